@@ -1,0 +1,39 @@
+import type { ZodType } from 'zod';
+
+import { awaitWithTimeout } from '~/lib/async/timeout';
+import type { Fetch } from '~/services/network';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export class HttpStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`expected a 2xx response, received status ${status}`);
+    this.name = 'HttpStatusError';
+  }
+}
+
+interface JsonRequest<Body> {
+  url: string;
+  schema: ZodType<Body>;
+  headers?: Record<string, string>;
+}
+
+/** Rejects on a timeout (body included), an error status, or a body that does not match `schema`. */
+export async function fetchJson<Body>(
+  fetch: Fetch,
+  { url, schema, headers }: JsonRequest<Body>,
+): Promise<Body> {
+  const controller = new AbortController();
+
+  const requestBody = async () => {
+    const response = await fetch(url, { headers, signal: controller.signal });
+    if (!response.ok) throw new HttpStatusError(response.status);
+    return schema.parse(await response.json());
+  };
+
+  try {
+    return await awaitWithTimeout(requestBody(), REQUEST_TIMEOUT_MS, 'fetch');
+  } finally {
+    controller.abort();
+  }
+}
