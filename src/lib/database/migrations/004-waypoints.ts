@@ -1,1 +1,10 @@
-export const CREATE_WAYPOINTS: string[] = [];
+export const CREATE_WAYPOINTS = [
+  `CREATE TABLE waypoints (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    lat REAL NOT NULL CHECK (lat BETWEEN -90 AND 90),
+    lon REAL NOT NULL CHECK (lon BETWEEN -180 AND 180),
+    altM REAL,
+    createdAt TEXT NOT NULL
+  )`,
+];

@@ -1,0 +1,50 @@
+import type { SqlDatabase, SqlStatement } from '~/services/storage';
+
+import type { Waypoint } from './types';
+
+const COLUMNS = ['id', 'name', 'lat', 'lon', 'altM', 'createdAt'] as const;
+const ROW_PLACEHOLDERS = `(${COLUMNS.map(() => '?').join(', ')})`;
+
+// Each statement is a round trip to native code, so a large import sends many rows in one.
+const MAX_ROWS_PER_INSERT = 150;
+
+/** Newest first. */
+export function listWaypoints(database: SqlDatabase): Promise<Waypoint[]> {
+  return database.query<Waypoint>(
+    `SELECT ${COLUMNS.join(', ')} FROM waypoints ORDER BY createdAt DESC, rowid DESC`,
+  );
+}
+
+/** Inserts all of the waypoints or none. Inserting a deleted waypoint again undoes the deletion. */
+export function insertWaypoints(
+  database: SqlDatabase,
+  waypoints: readonly Waypoint[],
+): Promise<void> {
+  const statements: SqlStatement[] = [];
+  for (let start = 0; start < waypoints.length; start += MAX_ROWS_PER_INSERT) {
+    const rows = waypoints.slice(start, start + MAX_ROWS_PER_INSERT);
+    statements.push({
+      sql: `INSERT INTO waypoints (${COLUMNS.join(', ')}) VALUES ${rows.map(() => ROW_PLACEHOLDERS).join(', ')}`,
+      parameters: rows.flatMap(row => COLUMNS.map(column => row[column])),
+    });
+  }
+  return database.executeTransaction(statements);
+}
+
+export function renameWaypoint(
+  database: SqlDatabase,
+  id: string,
+  name: string,
+): Promise<void> {
+  return database.execute('UPDATE waypoints SET name = ? WHERE id = ?', [
+    name,
+    id,
+  ]);
+}
+
+export function deleteWaypoint(
+  database: SqlDatabase,
+  id: string,
+): Promise<void> {
+  return database.execute('DELETE FROM waypoints WHERE id = ?', [id]);
+}
