@@ -1,0 +1,61 @@
+import { createSerialQueue } from '~/lib/async/serialQueue';
+import { HttpStatusError } from '~/lib/http/fetchJson';
+import type { GeocoderOptions } from '~/services/geocoder';
+
+// The policy allows one request a second. The extra 100 ms absorbs timer and network jitter.
+const REQUEST_INTERVAL_MS = 1100;
+const PAUSE_DURATION_MS = 60_000;
+const TOO_MANY_REQUESTS = 429;
+
+/**
+ * Returns a function that starts requests in call order, `REQUEST_INTERVAL_MS` apart. It rejects without
+ * sending if `signal` is aborted, or if the server answered 429 within `PAUSE_DURATION_MS`.
+ *
+ * Intervals use the monotonic `performance.now()`, because the user can set the wall clock.
+ */
+export function createRateLimiter() {
+  const enqueueTask = createSerialQueue();
+  const pauseEndMsByServerUrl = new Map<string, number>();
+  let nextRequestMs = -Infinity;
+
+  function assertSendable({ serverUrl, signal }: GeocoderOptions): void {
+    if (signal.aborted) throw new Error('request was aborted before sending');
+
+    const pauseEndMs = pauseEndMsByServerUrl.get(serverUrl) ?? -Infinity;
+    if (performance.now() < pauseEndMs) {
+      throw new Error(`requests to ${serverUrl} are paused after status 429`);
+    }
+  }
+
+  async function acquireSlot(options: GeocoderOptions): Promise<void> {
+    assertSendable(options);
+    const delayMs = nextRequestMs - performance.now();
+    if (delayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+      assertSendable(options);
+    }
+    nextRequestMs = performance.now() + REQUEST_INTERVAL_MS;
+  }
+
+  return async function limitRequest<Body>(
+    options: GeocoderOptions,
+    sendRequest: () => Promise<Body>,
+  ): Promise<Body> {
+    // Only the start is queued, so a request that hangs does not delay the next one.
+    await enqueueTask(() => acquireSlot(options));
+    try {
+      return await sendRequest();
+    } catch (error) {
+      if (
+        error instanceof HttpStatusError &&
+        error.status === TOO_MANY_REQUESTS
+      ) {
+        pauseEndMsByServerUrl.set(
+          options.serverUrl,
+          performance.now() + PAUSE_DURATION_MS,
+        );
+      }
+      throw error;
+    }
+  };
+}
