@@ -1,0 +1,37 @@
+// Letters that Unicode does not decompose into a base letter and an accent.
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+};
+
+const REPLACED_LETTERS = new RegExp(
+  `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’ʻ`]/g;
+const PUNCTUATION = /[-‐‑–—.,;:/()[\]"“”]/g;
+
+/**
+ * Returns lower-case words without accents, separated by single spaces: "St. John’s" becomes "saint johns".
+ * Line breaks stay, so that one call can fold a whole list.
+ */
+export function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(PUNCTUATION, ' ')
+    .replace(/ {2,}/g, ' ')
+    .trim()
+    .replace(/\bst /g, 'saint ')
+    .replace(/\bft /g, 'fort ');
+}
