@@ -1,4 +1,4 @@
-import { getShortestTurnDeg } from '~/lib/geo/angles';
+import { wrapLongitude } from '~/lib/geo/position';
 import type { Position } from '~/lib/geo/types';
 import type { Viewport } from '~/services/geocoder';
 
@@ -15,11 +15,6 @@ const MIN_HALF_SPAN_DEG = 0.01;
 export function normalizeQuery(query: string): string {
   const codePoints = Array.from(query.replace(/\s+/g, ' ').trim());
   return codePoints.slice(0, MAX_QUERY_LENGTH).join('');
-}
-
-// A map that is panned around the world reports longitudes beyond ±180.
-function wrapLongitude(lon: number): number {
-  return getShortestTurnDeg(0, lon);
 }
 
 /** Rounds to about 11 m, the precision at which a position leaves the device. */
