@@ -8,7 +8,7 @@ export type City = (typeof cityMapping)[number];
 
 // city-timezones drops the accents of most city names. These are the larger ones, by ISO 3166-1 country code.
 const ACCENTED_NAMES: Record<string, string> = {
-  BRA: 'Belém,Brasília,Cuiabá,Florianópolis,Foz do Iguaçu,Goiânia,João Pessoa,Maceió,Niterói,Nova Iguaçu,Ribeirão Preto,Santo André,São José dos Campos,Uberlândia',
+  BRA: 'Belém,Brasília,Cuiabá,Florianópolis,Foz do Iguaçu,Goiânia,João Pessoa,Maceió,Niterói,Nova Iguaçu,Ribeirão Preto,Santo André,São Carlos,São João da Boa Vista,São João del Rei,São José do Rio Preto,São José dos Campos,São José dos Pinhais,São Mateus,Uberlândia',
   CMR: 'Yaoundé',
   COL: 'Bogotá,Cúcuta,Ibagué,Medellín,Montería,Popayán',
   ESP: 'Córdoba,Gijón,Málaga',
@@ -17,6 +17,7 @@ const ACCENTED_NAMES: Record<string, string> = {
   MEX: 'Cancún,Culiacán,León,Nezahualcóyotl,Torreón,Tuxtla Gutiérrez',
   POL: 'Białystok,Gdańsk,Łódź,Poznań,Wrocław',
   ROU: 'Brașov,Constanța,Galați,Iași,Timișoara',
+  STP: 'São Tomé',
   TGO: 'Lomé',
   TUR: 'Diyarbakır,Eskişehir,İzmir,Şanlıurfa',
 };

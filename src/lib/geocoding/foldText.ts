@@ -17,6 +17,8 @@ const REPLACED_LETTERS = new RegExp(
   'g',
 );
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’ʻ`]/g;
+// "D.C." and "U.S.A." are one word each.
+const DOT_BETWEEN_INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
 const PUNCTUATION = /[-‐‑–—.,;:/()[\]"“”]/g;
 
 /**
@@ -29,6 +31,7 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(ACCENTS_AND_APOSTROPHES, '')
     .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(DOT_BETWEEN_INITIALS, '$1')
     .replace(PUNCTUATION, ' ')
     .replace(/ {2,}/g, ' ')
     .trim()

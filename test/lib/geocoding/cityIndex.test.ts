@@ -43,6 +43,8 @@ it.each([
   ["st john's canada", 'St. John’s'],
   ['saint petersburg', 'St. Petersburg'],
   ['fort worth', 'Ft. Worth'],
+  ['washington dc', 'Washington, D.C.'],
+  ['Boston, U.S.A.', 'Boston'],
   ['janeiro', 'Rio de Janeiro'],
   ['zvishavane', 'Zvishavane'],
 ])('finds %p as %s', (query, expectedName) => {
