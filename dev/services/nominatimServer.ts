@@ -3,9 +3,9 @@ import { cityMapping } from 'city-timezones';
 import type { Position } from '~/lib/geo/types';
 import { suggestCities } from '~/lib/geocoding/cityIndex';
 import { describeCity } from '~/lib/geocoding/cityNames';
+import { findNearest } from '~/lib/geocoding/findNearest';
 import { foldText } from '~/lib/geocoding/foldText';
 import type { NominatimRecord } from '~/lib/geocoding/nominatimResponse';
-import { findNearest } from '~/lib/geocoding/sphericalDistance';
 import type { SearchResult } from '~/services/geocoder';
 
 const LANDMARK_RADIUS_M = 1000;

@@ -1,3 +1,4 @@
+import { getApproximateDistanceM } from '~/lib/geo/geodesic';
 import type { Position } from '~/lib/geo/types';
 import type { SearchResult } from '~/services/geocoder';
 
@@ -8,7 +9,6 @@ import {
   MIN_QUERY_LENGTH,
   normalizeQuery,
 } from './requestParameters';
-import { getSphericalDistanceM } from './sphericalDistance';
 
 // One point of score is worth a tenfold population.
 const DISTANCE_WEIGHT = 1.5;
@@ -56,7 +56,7 @@ function getScore(
   center: Position,
 ): number {
   const position = { lat: city.lat, lon: city.lng };
-  const distanceM = getSphericalDistanceM(center, position);
+  const distanceM = getApproximateDistanceM(center, position);
   const isWholeName = `${queryKey} `.startsWith(nameKey);
   const isNamePrefix = isWholeName || nameKey.startsWith(queryKey);
 
