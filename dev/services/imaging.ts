@@ -1,0 +1,42 @@
+import type * as SkiaWeb from '@shopify/react-native-skia/lib/typescript/src/skia/web';
+import type CanvasKitInit from 'canvaskit-wasm';
+
+import type { ImagingService, SkiaModule } from '~/services/imaging';
+
+interface SimulatedImagingOptions {
+  /** The URL or file path of CanvasKit's full build. */
+  wasmLocation: string;
+  loadFont: (name: 'Inter_500Medium' | 'Inter_700Bold') => Promise<Uint8Array>;
+}
+
+// The package's entry point needs the native module, so the CanvasKit binding and the enums load on their own.
+async function loadCanvasKitSkia(wasmLocation: string): Promise<SkiaModule> {
+  const initCanvasKit: typeof CanvasKitInit = require('canvaskit-wasm/bin/full/canvaskit');
+  const {
+    JsiSkApi,
+  }: typeof SkiaWeb = require('@shopify/react-native-skia/lib/commonjs/skia/web');
+  const enums: Omit<
+    SkiaModule,
+    'Skia'
+  > = require('@shopify/react-native-skia/lib/commonjs/skia/types');
+
+  const canvasKit = await initCanvasKit({ locateFile: () => wasmLocation });
+  return { ...enums, Skia: JsiSkApi(canvasKit) };
+}
+
+/** Real Skia, compiled to WebAssembly. */
+export function createSimulatedImaging({
+  wasmLocation,
+  loadFont,
+}: SimulatedImagingOptions): ImagingService {
+  let skia: Promise<SkiaModule> | undefined;
+
+  return {
+    loadSkia: () => (skia ??= loadCanvasKitSkia(wasmLocation)),
+
+    loadStampFonts: async () => ({
+      title: await loadFont('Inter_700Bold'),
+      body: await loadFont('Inter_500Medium'),
+    }),
+  };
+}

@@ -1,0 +1,36 @@
+import type { CaptureSnapshot, Photo } from '~/lib/photos/types';
+
+export function buildSnapshot(
+  overrides: Partial<CaptureSnapshot> = {},
+): CaptureSnapshot {
+  return {
+    takenAt: '2027-06-12T13:32:08.000Z',
+    utcOffsetMinutes: 60,
+    isLocalTimeStamped: true,
+    isGmtStamped: true,
+    lat: 54.568389,
+    lon: -3.170833,
+    accuracyM: 4,
+    altM: 451,
+    headingDeg: 214,
+    northReference: 'true',
+    placeName: 'Cat Bells, Cumberland',
+    projectName: null,
+    projectNumber: null,
+    ...overrides,
+  };
+}
+
+export function buildPhoto(id: string, overrides: Partial<Photo> = {}): Photo {
+  return {
+    ...buildSnapshot(),
+    id,
+    fileName: `${id}.jpg`,
+    zoom: 1,
+    nightMode: false,
+    width: 3024,
+    height: 4032,
+    note: '',
+    ...overrides,
+  };
+}
