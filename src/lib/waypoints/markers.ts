@@ -1,0 +1,52 @@
+import { getShortestTurnDeg } from '~/lib/geo/angles';
+import type { Viewport } from '~/services/geocoder';
+
+import type { Waypoint } from './types';
+
+const GRID_SIZE = 10;
+const MAX_MARKER_COUNT = GRID_SIZE * GRID_SIZE;
+
+// A power of two stays the same while the span varies slightly, as it does during a pan.
+function getCellSizeDeg(spanDeg: number): number {
+  return 2 ** Math.ceil(Math.log2(spanDeg / (GRID_SIZE - 1)));
+}
+
+/** Keeps the first waypoint of each grid cell. The grid is fixed to the Earth, so a pan keeps its markers. */
+function thinByGrid(
+  waypoints: readonly Waypoint[],
+  { center, latSpanDeg, lonSpanDeg }: Viewport,
+): Waypoint[] {
+  const cellHeightDeg = getCellSizeDeg(latSpanDeg);
+  const cellWidthDeg = getCellSizeDeg(lonSpanDeg);
+  const waypointsByCell = new Map<string, Waypoint>();
+
+  for (const waypoint of waypoints) {
+    const unwrappedLon =
+      center.lon + getShortestTurnDeg(center.lon, waypoint.lon);
+    const cell = `${Math.floor(waypoint.lat / cellHeightDeg)},${Math.floor(unwrappedLon / cellWidthDeg)}`;
+    if (!waypointsByCell.has(cell)) waypointsByCell.set(cell, waypoint);
+  }
+  return [...waypointsByCell.values()];
+}
+
+/**
+ * Returns at most 100 of the waypoints in `viewport`, spread over it when there are more, and in addition
+ * those of `requiredIds`, such as the target and the selected waypoint.
+ */
+export function selectMarkers(
+  waypoints: readonly Waypoint[],
+  viewport: Viewport,
+  requiredIds: readonly string[] = [],
+): Waypoint[] {
+  const { center, latSpanDeg, lonSpanDeg } = viewport;
+  const visible = waypoints.filter(
+    ({ lat, lon }) =>
+      Math.abs(lat - center.lat) <= latSpanDeg / 2 &&
+      Math.abs(getShortestTurnDeg(center.lon, lon)) <= lonSpanDeg / 2,
+  );
+  const markers =
+    visible.length > MAX_MARKER_COUNT ? thinByGrid(visible, viewport) : visible;
+  const required = waypoints.filter(({ id }) => requiredIds.includes(id));
+
+  return [...new Set([...markers, ...required])];
+}
