@@ -1,5 +1,6 @@
 import { awaitWithTimeout } from '~/lib/async/timeout';
 import type { Position } from '~/lib/geo/types';
+import { decodeXml } from '~/lib/xml/decodeXml';
 import type { ClockService } from '~/services/clock';
 import type { DocumentPickerService } from '~/services/documentPicker';
 import type { SqlDatabase } from '~/services/storage';
@@ -34,7 +35,7 @@ const READ_TIMEOUT_MS = 60_000;
 /** Gives every error of `runStep` that is not already a GpxError the cause in `failure`. */
 async function runImportStep<Result>(
   failure: GpxFailure,
-  runStep: () => Result | Promise<Result>,
+  runStep: () => Promise<Result>,
 ): Promise<Result> {
   try {
     return await runStep();
@@ -133,7 +134,7 @@ export async function importGpx(
     if (!bytes) return { status: 'cancelled' };
 
     const text = await runImportStep({ cause: 'notUtf8' }, () =>
-      new TextDecoder('utf-8', { fatal: true }).decode(bytes),
+      decodeXml(bytes),
     );
     const content = await runImportStep(
       { cause: 'malformed', lineNumber: null },

@@ -1,5 +1,6 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
+import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import type { Position } from '~/lib/geo/types';
 
 import { normalizeWaypointName } from '../name';
@@ -110,7 +111,7 @@ export async function parseGpx(text: string): Promise<GpxContent> {
 
   for (const range of waypointRanges) {
     if (range.start - taskStart > MAX_CHARACTERS_PER_TASK) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       taskStart = range.start;
     }
     waypoints.push(parseWaypoint(text, range));
