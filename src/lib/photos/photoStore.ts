@@ -1,0 +1,110 @@
+import { createSerialQueue } from '~/lib/async/serialQueue';
+import type { ClockService } from '~/services/clock';
+import type { FilePath, FileService } from '~/services/files';
+import type { ImagingService } from '~/services/imaging';
+import type { MediaLibraryService } from '~/services/mediaLibrary';
+import type { SqlDatabase } from '~/services/storage';
+
+import type { PhotoContext } from './context';
+import { deletePhoto } from './deletePhoto';
+import { createLibraryCopier, type LibraryCopyResult } from './libraryCopy';
+import { getPhotoPath } from './paths';
+import { recoverPhotos, type RecoveryResult } from './recovery';
+import { loadPhotoRenderer, type PhotoRenderer } from './renderer';
+import { createPhotoRepository } from './repository';
+import { type CaptureOptions, savePhoto } from './savePhoto';
+import type { Photo } from './types';
+
+interface PhotoStoreServices {
+  database: SqlDatabase;
+  files: FileService;
+  imaging: ImagingService;
+  mediaLibrary: MediaLibraryService;
+  clock: ClockService;
+  createUuid: () => string;
+}
+
+export interface SavedCapture {
+  photo: Photo;
+  /** Resolves later and never rejects. The photo is kept whatever the result. */
+  libraryCopy: Promise<LibraryCopyResult>;
+}
+
+/** Keeps photo files and rows consistent by running every change through one queue. Create one per app. */
+export function createPhotoStore({
+  database,
+  files,
+  imaging,
+  mediaLibrary,
+  clock,
+  createUuid,
+}: PhotoStoreServices) {
+  const enqueueTask = createSerialQueue();
+  const copyToLibrary = createLibraryCopier(mediaLibrary);
+  const repository = createPhotoRepository(database);
+
+  let renderer: PhotoRenderer | undefined;
+  const context: PhotoContext = {
+    files,
+    clock,
+    repository,
+    loadRenderer: async () => (renderer ??= await loadPhotoRenderer(imaging)),
+  };
+
+  // Runs once, and before the first capture enters the directory. A failure only leaves files for the next start.
+  let temporaryCleanUp: Promise<void> | undefined;
+  const clearTemporaryFiles = () =>
+    (temporaryCleanUp ??= files
+      .deleteDirectory('temporary')
+      .catch(() => undefined));
+
+  return {
+    repository,
+
+    /** Call at start-up, before anything else uses the temporary directory. Captures need not wait for it. */
+    recoverPhotos: (): Promise<RecoveryResult> =>
+      enqueueTask(async () => {
+        await clearTemporaryFiles();
+        return recoverPhotos(context);
+      }),
+
+    /** Takes over the camera's unstamped file. Captures are saved in call order, and one failure affects no other. */
+    async saveCapture(
+      captureUri: string,
+      options: CaptureOptions,
+    ): Promise<SavedCapture> {
+      const id = createUuid();
+      const capturePath: FilePath = `temporary/capture-${id}.jpg`;
+
+      // The move does not wait in the queue, so that clean-up finds the unstamped file after a kill.
+      const move = clearTemporaryFiles().then(() =>
+        files.moveExternalFile(captureUri, capturePath),
+      );
+      // The queued task reports a rejection; this keeps it from counting as unhandled until then.
+      move.catch(() => undefined);
+
+      const photo = await enqueueTask(async () => {
+        try {
+          await move;
+          return await savePhoto(context, { id, capturePath }, options);
+        } finally {
+          await files.deleteFile(capturePath).catch(() => undefined);
+        }
+      });
+      const fileUri = files.getUri(getPhotoPath(photo.fileName));
+      return { photo, libraryCopy: copyToLibrary(fileUri) };
+    },
+
+    /** Stops at the first failure. An unknown id is ignored. The copies in the device's library stay. */
+    async deletePhotos(ids: readonly string[]): Promise<void> {
+      for (const id of ids) {
+        await enqueueTask(async () => {
+          const photo = await repository.getPhoto(id);
+          if (photo) await deletePhoto(context, photo.fileName);
+        });
+      }
+    },
+  };
+}
+
+export type PhotoStore = ReturnType<typeof createPhotoStore>;

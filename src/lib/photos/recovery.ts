@@ -1,0 +1,85 @@
+import type { PhotoContext } from './context';
+import { finishDeletion } from './deletePhoto';
+import { readCaptureRecord } from './exif';
+import {
+  DELETED_SUFFIX,
+  getPhotoPath,
+  getThumbnailPath,
+  PARTIAL_SUFFIX,
+  PHOTO_EXTENSION,
+} from './paths';
+import type { CaptureRecord } from './types';
+
+const EMPTY_RECORD: Omit<CaptureRecord, 'takenAt' | 'utcOffsetMinutes'> = {
+  isLocalTimeStamped: false,
+  isGmtStamped: false,
+  lat: null,
+  lon: null,
+  accuracyM: null,
+  altM: null,
+  headingDeg: null,
+  northReference: null,
+  placeName: null,
+  projectName: null,
+  projectNumber: null,
+  zoom: 1,
+  nightMode: false,
+};
+
+export interface RecoveryResult {
+  restoredCount: number;
+  /** Files that could not be handled. They stay as they are until the next start. */
+  failedCount: number;
+}
+
+async function restorePhoto(
+  { files, clock, repository, loadRenderer }: PhotoContext,
+  fileName: string,
+): Promise<void> {
+  const path = getPhotoPath(fileName);
+  const jpegBytes = await files.readBytes(path);
+  const fileInfo = await files.getInfo(path);
+  const fileTimeMs = fileInfo?.modifiedAtMs ?? clock.getTimeMs();
+
+  const renderer = await loadRenderer();
+  const { thumbnailBytes, ...size } = renderer.summarizePhoto(jpegBytes);
+  await files.writeFile(getThumbnailPath(fileName), thumbnailBytes);
+
+  await repository.insertPhoto({
+    ...EMPTY_RECORD,
+    takenAt: new Date(fileTimeMs).toISOString(),
+    utcOffsetMinutes: clock.getUtcOffsetMinutes(fileTimeMs),
+    ...readCaptureRecord(jpegBytes),
+    ...size,
+    id: fileName.slice(0, -PHOTO_EXTENSION.length),
+    fileName,
+    note: '',
+  });
+}
+
+/** Settles what a kill interrupted. When nothing was, it costs one directory listing and one query. */
+export async function recoverPhotos(
+  context: PhotoContext,
+): Promise<RecoveryResult> {
+  const { files, repository } = context;
+  const namesWithRow = new Set(await repository.listFileNames());
+  const result = { restoredCount: 0, failedCount: 0 };
+
+  for (const name of await files.listNames('photos')) {
+    if (namesWithRow.has(name)) continue;
+
+    try {
+      if (name.endsWith(PARTIAL_SUFFIX)) {
+        await files.deleteFile(getPhotoPath(name));
+      } else if (name.endsWith(DELETED_SUFFIX)) {
+        await finishDeletion(context, name.slice(0, -DELETED_SUFFIX.length));
+      } else if (name.endsWith(PHOTO_EXTENSION)) {
+        await restorePhoto(context, name);
+        result.restoredCount++;
+      }
+    } catch {
+      result.failedCount++;
+    }
+  }
+  return result;
+}

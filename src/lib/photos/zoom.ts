@@ -1,0 +1,57 @@
+import type { ImageSize } from './types';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 30;
+
+// A 15x crop of 12 MP is 269 pixels wide, which is too few for legible text.
+const MIN_LONG_EDGE_PX = 1920;
+
+/** In the camera's own units. */
+export interface DeviceZoomRange {
+  /** The value that gives 1x. It is above 1 where the iOS camera starts at an ultra-wide lens. */
+  baseZoom: number;
+  maxZoom: number;
+}
+
+export interface ZoomSplit {
+  deviceZoom: number;
+  /** The preview's scale and the photo's centre crop; 1 within the camera's range. */
+  cropFactor: number;
+}
+
+export function splitZoom(
+  zoom: number,
+  { baseZoom, maxZoom }: DeviceZoomRange,
+): ZoomSplit {
+  if (!(zoom >= MIN_ZOOM && zoom <= MAX_ZOOM)) {
+    throw new RangeError(
+      `zoom must be between ${MIN_ZOOM} and ${MAX_ZOOM}, received ${zoom}`,
+    );
+  }
+  const deviceZoom = Math.min(zoom * baseZoom, maxZoom);
+  return { deviceZoom, cropFactor: (zoom * baseZoom) / deviceZoom };
+}
+
+export function scaleSize(size: ImageSize, factor: number): ImageSize {
+  return {
+    width: Math.round(size.width * factor),
+    height: Math.round(size.height * factor),
+  };
+}
+
+/** Returns the centred area to keep, and the size at which to save it. */
+export function getCropLayout(source: ImageSize, cropFactor: number) {
+  const crop = scaleSize(source, 1 / cropFactor);
+  const minScale = Math.min(
+    1,
+    MIN_LONG_EDGE_PX / Math.max(source.width, source.height),
+  );
+  return {
+    cropRect: {
+      x: Math.round((source.width - crop.width) / 2),
+      y: Math.round((source.height - crop.height) / 2),
+      ...crop,
+    },
+    outputSize: scaleSize(source, Math.max(1 / cropFactor, minScale)),
+  };
+}

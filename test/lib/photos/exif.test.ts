@@ -1,0 +1,96 @@
+import exifr from 'exifr';
+
+import { readCaptureRecord } from '~/lib/photos/exif';
+import { getPhotoPath } from '~/lib/photos/paths';
+import type { CaptureSnapshot } from '~/lib/photos/types';
+import { buildSnapshot } from '~test/support/photos';
+import { setUpPhotoStore } from '~test/support/photoStore';
+
+async function saveJpeg(overrides: Partial<CaptureSnapshot>) {
+  const { takePhoto, files } = await setUpPhotoStore();
+  const { photo } = await takePhoto({ snapshot: buildSnapshot(overrides) });
+  return files.readBytes(getPhotoPath(photo.fileName));
+}
+
+async function readTags(overrides: Partial<CaptureSnapshot> = {}) {
+  return exifr.parse(await saveJpeg(overrides), { reviveValues: false });
+}
+
+it('writes a southern and western position', async () => {
+  expect(await readTags({ lat: -22.9519, lon: -43.2106 })).toMatchObject({
+    GPSLatitudeRef: 'S',
+    GPSLongitudeRef: 'W',
+    latitude: expect.closeTo(-22.9519, 6),
+    longitude: expect.closeTo(-43.2106, 6),
+    GPSHPositioningError: 4,
+  });
+});
+
+it('carries rounded seconds into the degree', async () => {
+  const tags = await readTags({ lat: 41.99999999999 });
+
+  expect(tags.GPSLatitude).toEqual([42, 0, 0]);
+});
+
+it.each([
+  [90, 'true', 90, 'T'],
+  [359.999, 'magnetic', 0, 'M'],
+] as const)(
+  'writes the heading %d° %s',
+  async (headingDeg, northReference, GPSImgDirection, GPSImgDirectionRef) => {
+    expect(await readTags({ headingDeg, northReference })).toMatchObject({
+      GPSImgDirection,
+      GPSImgDirectionRef,
+    });
+  },
+);
+
+it.each([
+  [1000, 1000, 0],
+  [-430.5, 430.5, 1],
+])('writes the altitude %d m', async (altM, magnitudeM, reference) => {
+  const tags = await readTags({ altM });
+
+  expect([tags.GPSAltitude, ...tags.GPSAltitudeRef]).toEqual([
+    magnitudeM,
+    reference,
+  ]);
+});
+
+it('writes the local time and its offset', async () => {
+  expect(await readTags()).toMatchObject({
+    DateTimeOriginal: '2027:06:12 14:32:08',
+    OffsetTimeOriginal: '+01:00',
+  });
+});
+
+it('writes GMT when the local time is off', async () => {
+  expect(await readTags({ isLocalTimeStamped: false })).toMatchObject({
+    DateTimeOriginal: '2027:06:12 13:32:08',
+    OffsetTimeOriginal: '+00:00',
+  });
+});
+
+it('writes no position or time tag when those fields are off', async () => {
+  const tags = await readTags({
+    isLocalTimeStamped: false,
+    isGmtStamped: false,
+    lat: null,
+    lon: null,
+    accuracyM: null,
+    altM: null,
+    headingDeg: null,
+  });
+
+  expect(Object.keys(tags)).toEqual(['Orientation', 'Software', 'ExifVersion']);
+});
+
+it('keeps the time out of the maker note when both times are off', async () => {
+  const record = readCaptureRecord(
+    await saveJpeg({ isLocalTimeStamped: false, isGmtStamped: false }),
+  );
+
+  expect(record).toMatchObject({ altM: 451 });
+  expect(record).not.toHaveProperty('takenAt');
+  expect(record).not.toHaveProperty('utcOffsetMinutes');
+});

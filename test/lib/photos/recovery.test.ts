@@ -1,0 +1,176 @@
+import { getPhotoPath } from '~/lib/photos/paths';
+import { createJpeg } from '~test/support/jpeg';
+import { buildSnapshot } from '~test/support/photos';
+import { setUpPhotoStore } from '~test/support/photoStore';
+
+type Setup = Awaited<ReturnType<typeof setUpPhotoStore>>;
+
+const IN_PROJECT = {
+  snapshot: buildSnapshot({ projectName: 'Мост 橋', placeName: 'Tromsø 🌄' }),
+};
+
+/** Runs `startOperation` and stops it for good, as a kill does, once `writeCount` writes have been made. */
+async function killAfterWrites(
+  { files, database }: Setup,
+  writeCount: number,
+  startOperation: () => Promise<unknown>,
+) {
+  const originalFiles = { ...files };
+  const originalDatabase = { ...database };
+  let remainingCount = writeCount;
+
+  await new Promise((resolve, reject) => {
+    const limitWrites =
+      <Arguments extends unknown[]>(
+        write: (...parameters: Arguments) => Promise<void>,
+      ) =>
+      (...parameters: Arguments) =>
+        remainingCount-- > 0
+          ? write(...parameters)
+          : new Promise<void>(() => resolve(undefined));
+
+    files.writeFile = limitWrites(files.writeFile);
+    files.moveFile = limitWrites(files.moveFile);
+    files.deleteFile = limitWrites(files.deleteFile);
+    database.execute = limitWrites(database.execute);
+    database.executeTransaction = limitWrites(database.executeTransaction);
+    startOperation().then(
+      () => reject(new Error(`finished within ${writeCount} writes`)),
+      reject,
+    );
+  });
+
+  Object.assign(files, originalFiles);
+  Object.assign(database, originalDatabase);
+}
+
+it.each([
+  ['reserving the number', 0, 0],
+  ['writing the file', 1, 0],
+  ['renaming the file', 2, 0],
+  ['writing the thumbnail', 3, 1],
+  ['inserting the row', 4, 1],
+  ['removing the capture', 5, 1],
+])(
+  'matches files and rows after a kill before %s',
+  async (_, writeCount, photoCount) => {
+    const setup = await setUpPhotoStore();
+    await killAfterWrites(setup, writeCount, () => setup.takePhoto(IN_PROJECT));
+
+    await setup.restartApp();
+
+    const photos = await setup.listPhotos();
+    expect(photos).toHaveLength(photoCount);
+    expect(setup.files.listPaths()).toEqual(
+      photos.flatMap(({ id }) => [`photos/${id}.jpg`, `thumbnails/${id}.jpg`]),
+    );
+  },
+);
+
+it.each([
+  ['row', 1],
+  ['thumbnail', 2],
+  ['file', 3],
+])(
+  'finishes a deletion that was killed before removing the %s',
+  async (_, writeCount) => {
+    const setup = await setUpPhotoStore();
+    const { photo } = await setup.takePhoto();
+    await killAfterWrites(setup, writeCount, () =>
+      setup.store.deletePhotos([photo.id]),
+    );
+
+    await setup.restartApp();
+
+    expect(await setup.listPhotos()).toEqual([]);
+    expect(setup.files.listPaths()).toEqual([]);
+  },
+);
+
+it('does not reuse the project number of a killed save', async () => {
+  const setup = await setUpPhotoStore();
+  await killAfterWrites(setup, 2, () => setup.takePhoto(IN_PROJECT));
+
+  await setup.restartApp();
+
+  expect(await setup.store.repository.getNextProjectNumber('Мост 橋')).toBe(2);
+});
+
+it('adds back a photo without a row, with all of its data', async () => {
+  const { takePhoto, database, restartApp, listPhotos } =
+    await setUpPhotoStore();
+  const { photo } = await takePhoto({
+    ...IN_PROJECT,
+    zoom: 5,
+    nightMode: true,
+  });
+  await database.execute('DELETE FROM photo');
+
+  await restartApp();
+
+  expect(await listPhotos()).toEqual([photo]);
+});
+
+it('restores the project counter after the database was lost', async () => {
+  const { takePhoto, database, restartApp, store } = await setUpPhotoStore();
+  await takePhoto(IN_PROJECT);
+  await database.execute('DELETE FROM photo');
+  await database.execute('DELETE FROM projectCounter');
+
+  await restartApp();
+
+  expect(await store.repository.getNextProjectNumber('Мост 橋')).toBe(2);
+});
+
+it('adds back a JPEG without a maker note, and claims no data for it', async () => {
+  const { files, restartApp, listPhotos } = await setUpPhotoStore();
+  const jpegBytes = await createJpeg({ width: 40, height: 30 });
+  await files.writeFile('photos/a.jpg', jpegBytes);
+
+  await restartApp();
+
+  expect(await listPhotos()).toMatchObject([
+    { id: 'a', width: 40, lat: null, isLocalTimeStamped: false },
+  ]);
+});
+
+it('keeps a file that it cannot decode', async () => {
+  const { files, restartApp } = await setUpPhotoStore();
+  await files.writeFile('photos/a.jpg', 'damaged');
+
+  expect(await restartApp()).toEqual({ restoredCount: 0, failedCount: 1 });
+  expect(files.listPaths()).toEqual(['photos/a.jpg']);
+});
+
+it('keeps the row of a missing file, which still holds the data', async () => {
+  const { takePhoto, files, restartApp, listPhotos } = await setUpPhotoStore();
+  const { photo } = await takePhoto();
+  await files.deleteFile(getPhotoPath(photo.fileName));
+
+  await restartApp();
+
+  expect(await listPhotos()).toEqual([photo]);
+});
+
+it('leaves alone the captures made just before and after it starts', async () => {
+  const { takePhoto, store, listPhotos } = await setUpPhotoStore();
+
+  const [, result] = await Promise.all([
+    takePhoto(),
+    store.recoverPhotos(),
+    takePhoto(),
+  ]);
+
+  expect(result).toEqual({ restoredCount: 0, failedCount: 0 });
+  expect(await listPhotos()).toHaveLength(2);
+});
+
+it('does not load Skia when nothing was interrupted', async () => {
+  const { takePhoto, imaging, restartApp } = await setUpPhotoStore();
+  await takePhoto();
+  const loadSkia = jest.spyOn(imaging, 'loadSkia');
+
+  await restartApp();
+
+  expect(loadSkia).not.toHaveBeenCalled();
+});
