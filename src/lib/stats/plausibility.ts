@@ -34,7 +34,7 @@ export function toUsableFix(fix: Fix): Fix | null {
   };
 }
 
-export interface Interval {
+interface Interval {
   distanceM: number;
   durationS: number;
   meanSpeedMs: number;

@@ -87,12 +87,12 @@ function startSegment(stats: SessionStats, fix: Fix): Accumulator {
 }
 
 function extendSegment({ stats, segment }: Accumulator, fix: Fix): Accumulator {
-  const { motion, movingInterval } = updateMotion(segment.motion, fix);
+  const { motion, travel } = updateMotion(segment.motion, fix);
   return {
     stats: {
       ...updateExtremes(stats, motion),
-      distanceM: stats.distanceM + (movingInterval?.distanceM ?? 0),
-      movingSeconds: stats.movingSeconds + (movingInterval?.durationS ?? 0),
+      distanceM: stats.distanceM + (travel?.distanceM ?? 0),
+      movingSeconds: stats.movingSeconds + (travel?.durationS ?? 0),
     },
     segment: { motion, pendingFix: null, statsBeforeFirstFix: null },
   };
