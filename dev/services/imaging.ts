@@ -1,5 +1,6 @@
 import type * as SkiaWeb from '@shopify/react-native-skia/lib/typescript/src/skia/web';
 import type CanvasKitInit from 'canvaskit-wasm';
+import type { CanvasKit } from 'canvaskit-wasm';
 
 import type { ImagingService, SkiaModule } from '~/services/imaging';
 
@@ -7,6 +8,35 @@ interface SimulatedImagingOptions {
   /** The URL or file path of CanvasKit's full build. */
   wasmLocation: string;
   loadFont: (name: 'Inter_500Medium' | 'Inter_700Bold') => Promise<Uint8Array>;
+}
+
+/** Phones draw on premultiplied surfaces. CanvasKit's default is unpremultiplied, which takes Skia's slow blending path. */
+function createPremultipliedSurface(
+  canvasKit: CanvasKit,
+  width: number,
+  height: number,
+) {
+  const bytesPerRow = width * 4;
+  const pixels = canvasKit.Malloc(Uint8Array, bytesPerRow * height);
+  const surface = canvasKit.MakeRasterDirectSurface(
+    {
+      width,
+      height,
+      colorType: canvasKit.ColorType.RGBA_8888,
+      alphaType: canvasKit.AlphaType.Premul,
+      colorSpace: canvasKit.ColorSpace.SRGB,
+    },
+    pixels,
+    bytesPerRow,
+  );
+  if (!surface) throw new Error(`cannot create a ${width} × ${height} surface`);
+
+  surface.getCanvas().clear(canvasKit.TRANSPARENT);
+  surface.dispose = () => {
+    surface.delete();
+    canvasKit.Free(pixels);
+  };
+  return surface;
 }
 
 // The package's entry point needs the native module, so the CanvasKit binding and the enums load on their own.
@@ -21,6 +51,8 @@ async function loadCanvasKitSkia(wasmLocation: string): Promise<SkiaModule> {
   > = require('@shopify/react-native-skia/lib/commonjs/skia/types');
 
   const canvasKit = await initCanvasKit({ locateFile: () => wasmLocation });
+  canvasKit.MakeSurface = (width, height) =>
+    createPremultipliedSurface(canvasKit, width, height);
   return { ...enums, Skia: JsiSkApi(canvasKit) };
 }
 

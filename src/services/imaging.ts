@@ -3,7 +3,7 @@ import type * as SkiaPackage from '@shopify/react-native-skia';
 /** The exports of the Skia package that the app uses. */
 export type SkiaModule = Pick<
   typeof SkiaPackage,
-  'Skia' | 'FilterMode' | 'ImageFormat' | 'MipmapMode'
+  'Skia' | 'BlendMode' | 'FilterMode' | 'ImageFormat' | 'MipmapMode'
 >;
 
 /** The content of two TrueType files. */

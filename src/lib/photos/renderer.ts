@@ -1,4 +1,8 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type {
+  FilterMode as SkFilterMode,
+  SkCanvas,
+  SkImage,
+} from '@shopify/react-native-skia';
 
 import type { ImagingService } from '~/services/imaging';
 
@@ -11,12 +15,6 @@ import { getCropLayout, scaleSize } from './zoom';
 export const PHOTO_JPEG_QUALITY = 92;
 const THUMBNAIL_JPEG_QUALITY = 80;
 const THUMBNAIL_SHORT_EDGE_PX = 360;
-
-// Night mode blends towards a gamma curve, which lifts shadows and, unlike a gain, clips no highlights.
-const NIGHT_GAMMA_WEIGHT = 0.6;
-const IDENTITY_COLOR_MATRIX = [
-  1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0,
-];
 
 interface RenderOptions {
   cropFactor: number;
@@ -35,7 +33,7 @@ function getBounds(image: SkImage) {
 
 export async function loadPhotoRenderer(imaging: ImagingService) {
   const skiaModule = await imaging.loadSkia();
-  const { Skia, FilterMode, ImageFormat, MipmapMode } = skiaModule;
+  const { Skia, BlendMode, FilterMode, ImageFormat, MipmapMode } = skiaModule;
   const drawStamp = createStampPainter(
     skiaModule,
     await imaging.loadStampFonts(),
@@ -67,7 +65,7 @@ export async function loadPhotoRenderer(imaging: ImagingService) {
   function resizeImage(
     image: SkImage,
     size: ImageSize,
-    filterMode: (typeof FilterMode)[keyof typeof FilterMode],
+    filterMode: SkFilterMode,
     trackObject: TrackObject,
   ): SkImage {
     return drawImage(size, trackObject, canvas =>
@@ -112,16 +110,6 @@ export async function loadPhotoRenderer(imaging: ImagingService) {
     };
   }
 
-  function createNightFilter(trackObject: TrackObject) {
-    const { ColorFilter } = Skia;
-    const filter = ColorFilter.MakeLerp(
-      NIGHT_GAMMA_WEIGHT,
-      trackObject(ColorFilter.MakeMatrix(IDENTITY_COLOR_MATRIX), 'filter'),
-      trackObject(ColorFilter.MakeLinearToSRGBGamma(), 'filter'),
-    );
-    return trackObject(filter, 'filter');
-  }
-
   return {
     /** Crops, brightens and stamps in one pass. The JPEG has no EXIF tags. */
     renderPhoto: (
@@ -135,9 +123,7 @@ export async function loadPhotoRenderer(imaging: ImagingService) {
           cropFactor,
         );
         const paint = trackObject(Skia.Paint(), 'paint');
-        if (nightMode) paint.setColorFilter(createNightFilter(trackObject));
-
-        const photo = drawImage(outputSize, trackObject, canvas => {
+        const drawCapture = (canvas: SkCanvas) =>
           canvas.drawImageRectOptions(
             capture,
             cropRect,
@@ -146,6 +132,14 @@ export async function loadPhotoRenderer(imaging: ImagingService) {
             MipmapMode.None,
             paint,
           );
+
+        const photo = drawImage(outputSize, trackObject, canvas => {
+          drawCapture(canvas);
+          if (nightMode) {
+            // Screening an image with itself doubles the shadows and, unlike a gain, clips no highlights.
+            paint.setBlendMode(BlendMode.Screen);
+            drawCapture(canvas);
+          }
           drawStamp(canvas, outputSize, stampLines);
         });
         return {
