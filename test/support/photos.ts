@@ -1,3 +1,4 @@
+import { createCaptureSnapshot } from '~/lib/photos/snapshot';
 import type { CaptureSnapshot, Photo } from '~/lib/photos/types';
 
 export function buildSnapshot(
@@ -34,3 +35,14 @@ export function buildPhoto(id: string, overrides: Partial<Photo> = {}): Photo {
     ...overrides,
   };
 }
+
+export const SNAPSHOT_WITHOUT_FIELDS = createCaptureSnapshot(
+  {
+    time: { timeMs: 0, utcOffsetMinutes: 0 },
+    fix: null,
+    heading: null,
+    north: { reference: 'magnetic', declinationDeg: null },
+    placeName: null,
+  },
+  { stampFields: [], projectName: null },
+);

@@ -3,7 +3,7 @@ import exifr from 'exifr';
 import { readCaptureRecord } from '~/lib/photos/exif';
 import { getPhotoPath } from '~/lib/photos/paths';
 import type { CaptureSnapshot } from '~/lib/photos/types';
-import { buildSnapshot } from '~test/support/photos';
+import { buildSnapshot, SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
 import { setUpPhotoStore } from '~test/support/photoStore';
 
 async function saveJpeg(overrides: Partial<CaptureSnapshot>) {
@@ -72,15 +72,7 @@ it('writes GMT when the local time is off', async () => {
 });
 
 it('writes no position or time tag when those fields are off', async () => {
-  const tags = await readTags({
-    isLocalTimeStamped: false,
-    isGmtStamped: false,
-    lat: null,
-    lon: null,
-    accuracyM: null,
-    altM: null,
-    headingDeg: null,
-  });
+  const tags = await readTags(SNAPSHOT_WITHOUT_FIELDS);
 
   expect(Object.keys(tags)).toEqual(['Orientation', 'Software', 'ExifVersion']);
 });
