@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '~/hooks/useTheme';
+
+export const Divider = () => {
+  const styles = useStyles();
+
+  return <View style={styles.divider} />;
+};
+
+const useStyles = createThemedStyles(colors => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

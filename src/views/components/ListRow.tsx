@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+
+import { createThemedStyles } from '~/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  label: string;
+  description?: string;
+  value?: string;
+  icon?: IconName;
+  onPress?: () => void;
+  /** A control beside the label; it wraps below when the row is too narrow. */
+  children?: ReactNode;
+}
+
+export const ListRow = ({
+  label,
+  description,
+  value,
+  icon,
+  onPress,
+  children,
+  ...accessibilityProps
+}: Props) => {
+  const styles = useStyles();
+
+  const content = (
+    <>
+      <View style={styles.labels}>
+        <Text>{label}</Text>
+        {description && (
+          <Text variant="secondary" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value && (
+        <Text color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {children}
+      {icon && <Icon name={icon} size={18} color="textMuted" />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, styles.wrapping]}>{content}</View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
+  value: { flexShrink: 1 },
+}));

@@ -1,0 +1,32 @@
+import type { Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import { useTheme } from '~/hooks/useTheme';
+import type { TextVariant } from '~/util/theme';
+
+import { useTextStyle } from './Text';
+
+export interface TextInputProps extends NativeTextInputProps {
+  variant?: TextVariant;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A bare input in the theme's type and colours. TextField adds the label, frame and error. */
+export const TextInput = ({ variant, style, ...props }: TextInputProps) => {
+  const { colors, themeName } = useTheme();
+  const { color, fontFamily, fontSize } = useTextStyle({ variant });
+
+  return (
+    <NativeTextInput
+      allowFontScaling={false}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      keyboardAppearance={themeName === 'classic' ? 'light' : 'dark'}
+      style={[{ color, fontFamily, fontSize }, style]}
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,89 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { createThemedStyles } from '~/hooks/useTheme';
+import { ToastContext, type Toast } from '~/hooks/useToast';
+import { CARD_RADIUS, MIN_TOUCH_SIZE } from '~/util/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+const TAB_BAR_CLEARANCE = 60;
+
+export const ToastProvider = ({ children }: { children: ReactNode }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (toast === null) return;
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const runAction = () => {
+    setToast(null);
+    toast?.action?.onPress();
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View
+          role="alert"
+          style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+        >
+          <Text
+            variant="secondary"
+            weight="medium"
+            color="background"
+            style={styles.message}
+          >
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable onPress={runAction} style={styles.action}>
+              <Text weight="semibold" color="background">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </ToastContext>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    pointerEvents: 'none',
+  },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+  },
+}));
