@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+
+import { useServices } from '~/services/context';
+import { useAppSelector } from '~/store/hooks';
+import { selectLanguage } from '~/store/selectors';
+import {
+  formatTime,
+  isSameDay,
+  type TimeStyle,
+  type ZonedTime,
+} from '~/util/time';
+import { createUnitFormatter } from '~/util/units';
+
+import { useSetting } from './useSettings';
+
+export const useLanguage = () => useAppSelector(selectLanguage);
+
+export const useUnitFormatter = () => {
+  const units = useSetting('units');
+  const tempUnit = useSetting('tempUnit');
+  const language = useLanguage();
+
+  return useMemo(
+    () => createUnitFormatter({ units, tempUnit, language }),
+    [units, tempUnit, language],
+  );
+};
+
+export const useTimeFormatter = () => {
+  const { clock } = useServices();
+  const language = useLanguage();
+
+  return useMemo(() => {
+    const toLocalTime = (timeMs: number): ZonedTime => ({
+      timeMs,
+      utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs),
+    });
+
+    const formatLocalTime = (timeMs: number, style: TimeStyle) =>
+      formatTime(toLocalTime(timeMs), style, language);
+
+    return {
+      formatLocalTime,
+
+      formatGmtTime: (timeMs: number, style: TimeStyle) =>
+        formatTime({ timeMs, utcOffsetMinutes: 0 }, style, language),
+
+      /** "13:41" on the day of `nowMs`, and "10 Jun 13:41" on any other. */
+      formatPastTime: (timeMs: number, nowMs: number) =>
+        isSameDay(toLocalTime(timeMs), toLocalTime(nowMs))
+          ? formatLocalTime(timeMs, 'time')
+          : `${formatLocalTime(timeMs, 'dayMonth')} ${formatLocalTime(timeMs, 'time')}`,
+    };
+  }, [clock, language]);
+};

@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useAppSelector } from '~/store/hooks';
+
+/** True while the user can see this scene. Sensors, cameras and timers run only then. */
+export const useIsSceneActive = () => {
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(state => state.system.isForeground);
+
+  return isFocused && isForeground;
+};

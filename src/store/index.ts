@@ -1,0 +1,96 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import {
+  createTransform,
+  PERSIST,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
+
+import { createStatsState, type StatsState } from '~/lib/stats/stats';
+import type { KeyValueStorage } from '~/services/storage';
+
+import { locationSlice } from './location';
+import { settingsSlice } from './settings';
+import { STORED_FORMAT_VERSION, type StoredState } from './storedState';
+import { systemChanged, systemSlice } from './system';
+import { targetSlice } from './target';
+import { tripSlice } from './trip';
+
+const PERSIST_KEY = 'northmark';
+export const STORAGE_KEY = `persist:${PERSIST_KEY}`;
+
+const rootReducer = combineSlices(
+  settingsSlice,
+  targetSlice,
+  tripSlice,
+  locationSlice,
+  systemSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** The rest of the trip slice holds recent positions, which are not stored. */
+const storeOnlyStats = createTransform((trip: StatsState) => trip.stats, null, {
+  whitelist: [tripSlice.name],
+});
+
+/** Skips a write of unchanged text, which a phone at rest would otherwise make on every fix. */
+function createStateWriter(
+  storage: KeyValueStorage,
+  onResult: (hasSaveFailed: boolean) => void,
+) {
+  let lastText: string | null = null;
+
+  return async function writeState(key: string, text: string) {
+    if (text === lastText) return;
+    lastText = text;
+    try {
+      await storage.setItem(key, text);
+      onResult(false);
+    } catch {
+      lastText = null;
+      onResult(true);
+    }
+  };
+}
+
+export function createAppStore(
+  { settings, target, stats }: StoredState,
+  storage: KeyValueStorage,
+) {
+  const writeState = createStateWriter(storage, hasSaveFailed => {
+    if (store.getState().system.hasSaveFailed !== hasSaveFailed) {
+      store.dispatch(systemChanged({ hasSaveFailed }));
+    }
+  });
+
+  const reducer = persistReducer<RootState>(
+    {
+      key: PERSIST_KEY,
+      version: STORED_FORMAT_VERSION,
+      whitelist: [settingsSlice.name, targetSlice.name, tripSlice.name],
+      transforms: [storeOnlyStats],
+      storage: { ...storage, setItem: writeState },
+      // After a failed or slow read of its own, redux-persist overwrites the stored state with
+      // defaults. The caller has therefore read it already, and it arrives as preloadedState.
+      getStoredState: async () => undefined,
+      timeout: 0,
+    },
+    rootReducer,
+  );
+
+  const trip = { ...createStatsState(new Date(stats.startedAt)), stats };
+  const store = configureStore({
+    reducer,
+    preloadedState: { settings, target, trip } as ReturnType<typeof reducer>,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [PERSIST], warnAfter: Infinity },
+      }),
+  });
+  persistStore(store);
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

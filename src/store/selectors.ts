@@ -1,0 +1,72 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+
+import { getMagneticField } from '~/lib/geo/magneticModel';
+import { getDisplayNorth } from '~/lib/geo/north';
+import type { Position } from '~/lib/geo/types';
+import { DAY_MS } from '~/util/time';
+
+import type { RootState } from './index';
+
+export const selectFix = (state: RootState) => state.location.fix;
+
+export const selectLanguage = (state: RootState) =>
+  state.settings.language ?? state.system.deviceLanguage;
+
+/** Why there is no fix, or 'available'. */
+export type LocationStatus =
+  | 'available'
+  | 'waiting'
+  | 'denied'
+  | 'servicesOff'
+  | 'failed';
+
+export const selectLocationStatus = ({
+  location: { access, fix, hasFailed },
+}: RootState): LocationStatus => {
+  if (fix !== null) return 'available';
+  // With the system-wide switch off, iOS also reports the permission as denied.
+  if (access?.isServiceEnabled === false) return 'servicesOff';
+  if (access !== null && access.permission !== 'granted') return 'denied';
+  return hasFailed ? 'failed' : 'waiting';
+};
+
+export const selectSpeedMs = ({ location, trip }: RootState) =>
+  location.fix === null || location.isFixStale ? null : trip.speedMs;
+
+export const selectCourseDeg = ({ location, trip }: RootState) =>
+  location.fix === null || location.isFixStale ? null : trip.courseDeg;
+
+const roundToHundredth = (valueDeg: number | undefined) =>
+  valueDeg === undefined ? null : Math.round(valueDeg * 100) / 100;
+
+// The default memoizer keeps a result for every number that it has ever seen.
+const createLatestSelector = createSelectorCreator(lruMemoize);
+
+/** The fix to 2 decimals (about 1 km). It keeps its identity between fixes, for values that vary slowly with position. */
+export const selectCoarsePosition = createLatestSelector(
+  [
+    (state: RootState) => roundToHundredth(state.location.fix?.lat),
+    (state: RootState) => roundToHundredth(state.location.fix?.lon),
+  ],
+  (lat, lon): Position | null =>
+    lat === null || lon === null ? null : { lat, lon },
+);
+
+const selectFixDay = (state: RootState) =>
+  Math.floor((state.location.fix?.time ?? 0) / DAY_MS);
+
+const selectAltitudeKm = (state: RootState) =>
+  Math.round((state.location.fix?.altM ?? 0) / 1000);
+
+/** The world magnetic model's field at the fix. */
+export const selectMagneticField = createLatestSelector(
+  [selectCoarsePosition, selectAltitudeKm, selectFixDay],
+  (position, altitudeKm, day) =>
+    position &&
+    getMagneticField(position, altitudeKm * 1000, new Date(day * DAY_MS)),
+);
+
+export const selectDisplayNorth = createLatestSelector(
+  [(state: RootState) => state.settings.north, selectMagneticField],
+  (north, field) => getDisplayNorth(north, field?.declinationDeg ?? null),
+);

@@ -1,0 +1,31 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+
+import {
+  applyFix,
+  createStatsState,
+  type SessionStats,
+} from '~/lib/stats/stats';
+
+import { fixReceived } from './location';
+
+export const tripSlice = createSlice({
+  name: 'trip',
+  // The store is always created with a preloaded trip, which has the real start time.
+  initialState: createStatsState(new Date(0)),
+  reducers: {
+    statsReset: (_state, action: PayloadAction<{ timeMs: number }>) =>
+      createStatsState(new Date(action.payload.timeMs)),
+
+    statsRestored(state, action: PayloadAction<SessionStats>) {
+      state.stats = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    // A fix that is stale on arrival is the system's cached one, and belongs to an earlier trip.
+    builder.addCase(fixReceived, (state, { payload }) =>
+      payload.isFixStale ? state : applyFix(original(state), payload.fix),
+    );
+  },
+});
+
+export const { statsReset, statsRestored } = tripSlice.actions;
