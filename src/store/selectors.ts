@@ -70,3 +70,7 @@ export const selectDisplayNorth = createLatestSelector(
   [(state: RootState) => state.settings.north, selectMagneticField],
   (north, field) => getDisplayNorth(north, field?.declinationDeg ?? null),
 );
+
+/** False on a fresh install until the first fix, when zeros would pass for measurements. */
+export const selectHasStats = ({ location, trip: { stats } }: RootState) =>
+  location.fix !== null || stats.maxSpeedMs > 0 || stats.distanceM > 0;

@@ -3,7 +3,6 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import {
   applyFix,
   createStatsState,
-  type SessionStats,
 } from '~/lib/stats/stats';
 
 import { fixReceived } from './location';
@@ -15,10 +14,6 @@ export const tripSlice = createSlice({
   reducers: {
     statsReset: (_state, action: PayloadAction<{ timeMs: number }>) =>
       createStatsState(new Date(action.payload.timeMs)),
-
-    statsRestored(state, action: PayloadAction<SessionStats>) {
-      state.stats = action.payload;
-    },
   },
   extraReducers: builder => {
     // A fix that is stale on arrival is the system's cached one, and belongs to an earlier trip.
@@ -28,4 +23,4 @@ export const tripSlice = createSlice({
   },
 });
 
-export const { statsReset, statsRestored } = tripSlice.actions;
+export const { statsReset } = tripSlice.actions;

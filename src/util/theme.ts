@@ -112,3 +112,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const CARD_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 44;
+export const TAB_BAR_HEIGHT = 49;

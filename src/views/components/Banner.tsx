@@ -50,7 +50,7 @@ export const Banner = ({
           </Text>
         )}
       </View>
-      {action && <Button variant="text" {...action} />}
+      {action && <Button variant="text" size="small" {...action} />}
     </View>
   );
 };

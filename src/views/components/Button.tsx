@@ -11,6 +11,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'text';
+  size?: 'regular' | 'small';
   icon?: IconName;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export const Button = ({
   label,
   onPress,
   variant = 'primary',
+  size = 'regular',
   icon,
   isDisabled,
   style,
@@ -34,7 +36,7 @@ export const Button = ({
       style={[styles.button, styles[variant], style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="semibold" color={color} align="center" style={styles.label}>
+      <Text variant={size === 'small' ? 'secondary' : 'body'} weight="semibold" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>

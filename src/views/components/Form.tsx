@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HEADER_HEIGHT } from './Header';
+import { HEADER_HEIGHT } from '~/util/theme';
 
 /** The scrolling body of a modal scene, which stays above the keyboard. */
 export const Form = ({ children }: { children: ReactNode }) => {

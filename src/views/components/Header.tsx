@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '~/hooks/useTheme';
-import { MIN_TOUCH_SIZE } from '~/util/theme';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
-
-export const HEADER_HEIGHT = 44;
 
 /** Bars have a fixed height, so their text grows only this far. */
 export const MAX_BAR_FONT_SCALE = 1.2;

@@ -11,6 +11,8 @@ interface Props {
   /** A line under the value. */
   detail?: string;
   variant?: 'title' | 'value';
+  /** The value is a remark, not a measurement. */
+  isMuted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export const Reading = ({
   unit,
   detail,
   variant = 'title',
+  isMuted = false,
   style,
 }: Props) => {
   const unitText = unit && value !== MISSING_VALUE ? ` ${unit}` : '';
@@ -34,7 +37,7 @@ export const Reading = ({
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={variant} isTabular>
+      <Text variant={variant} color={isMuted ? 'textMuted' : 'text'} weight={isMuted ? 'regular' : 'semibold'} isTabular>
         {value}
         {unitText !== '' && (
           <Text variant="caption" color="textMuted">

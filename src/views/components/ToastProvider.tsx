@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { ToastContext, type Toast } from '~/hooks/useToast';
-import { CARD_RADIUS, MIN_TOUCH_SIZE } from '~/util/theme';
+import { CARD_RADIUS, MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '~/util/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-const TAB_BAR_CLEARANCE = 60;
+const TAB_BAR_CLEARANCE = TAB_BAR_HEIGHT + 12;
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();

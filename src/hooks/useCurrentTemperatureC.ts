@@ -1,0 +1,1 @@
+export const useCurrentTemperatureC = (): number | null => null;

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '~/hooks/useTheme';
+import { TAB_BAR_HEIGHT } from '~/util/theme';
+import { Icon } from '~/views/components/Icon';
+import { Text } from '~/views/components/Text';
+import { Touchable } from '~/views/components/Touchable';
+
+import type { TabRoutes } from './routes';
+
+const TAB_ICONS = {
+  Compass: 'compass',
+  Weather: 'partly-sunny',
+  Map: 'map',
+  Camera: 'camera',
+  Settings: 'settings',
+} as const;
+
+export const TabBar = ({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) => {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const icon = TAB_ICONS[route.name as keyof TabRoutes];
+        const color = isSelected ? 'onPrimary' : 'onPrimaryMuted';
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name, route.params)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+            <Text
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={color}
+              numberOfLines={1}
+              maxFontScale={1}
+            >
+              {descriptors[route.key]?.options.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.primary },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    height: TAB_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: 2,
+  },
+}));

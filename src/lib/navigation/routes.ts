@@ -1,0 +1,32 @@
+import type {
+  NavigationProp,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+
+import type { Position } from '~/lib/geo/types';
+
+export type TabRoutes = {
+  Compass: undefined;
+  Weather: undefined;
+  Map: { center: Position } | undefined;
+  Camera: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Gallery: undefined;
+  /** Swiping moves through the photos of `projectName`, or through all of them. */
+  Photo: { photoId: string; projectName: string | null };
+  Waypoints: undefined;
+  About: undefined;
+  BearingEditor: undefined;
+  /** Without a `waypointId` it adds a waypoint from typed coordinates. */
+  WaypointEditor: { waypointId: string } | undefined;
+  ProjectEditor: undefined;
+  PhotoNoteEditor: { photoId: string };
+  PhotoExport: { photoIds: string[] };
+  GeocoderServerEditor: undefined;
+};
+
+export type AppNavigation = NavigationProp<StackRoutes>;

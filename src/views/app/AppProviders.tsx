@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { useLanguage } from '~/hooks/useFormatters';
+import { useSetting } from '~/hooks/useSettings';
+import { useSystemTracking } from '~/hooks/useSystemTracking';
+import { ThemeContext } from '~/hooks/useTheme';
+import { createI18n } from '~/lib/i18n';
+import { createQueryClient } from '~/lib/queryClient';
+import type { AppStorage } from '~/lib/startup';
+import type { Services } from '~/services';
+import { DatabaseContext, ServicesContext, useServices } from '~/services/context';
+import { useAppSelector } from '~/store/hooks';
+import { THEME_COLORS } from '~/util/theme';
+
+const AppearanceProvider = ({ children }: { children: ReactNode }) => {
+  const { display } = useServices();
+  const themeName = useSetting('theme');
+  const fontScale = useAppSelector(state => state.system.fontScale);
+  const language = useLanguage();
+  const theme = useMemo(() => ({ themeName, fontScale }), [themeName, fontScale]);
+  const i18n = useMemo(() => createI18n(language), [language]);
+  useSystemTracking();
+
+  useEffect(() => {
+    display.setWindowColor(THEME_COLORS[themeName].background);
+    display.hideSplash();
+  }, [display, themeName]);
+
+  return (
+    <ThemeContext value={theme}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </ThemeContext>
+  );
+};
+
+interface Props {
+  services: Services;
+  storage: AppStorage;
+  children: ReactNode;
+}
+
+export const AppProviders = ({ services, storage, children }: Props) => {
+  const [queryClient] = useState(createQueryClient);
+
+  return (
+    <ServicesContext value={services}>
+      <DatabaseContext value={storage.database}>
+        <StoreProvider store={storage.store}>
+          <QueryClientProvider client={queryClient}>
+            <AppearanceProvider>{children}</AppearanceProvider>
+          </QueryClientProvider>
+        </StoreProvider>
+      </DatabaseContext>
+    </ServicesContext>
+  );
+};

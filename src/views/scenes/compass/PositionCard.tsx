@@ -1,0 +1,129 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useActionMenu } from '~/hooks/useActionMenu';
+import { useUnitFormatter } from '~/hooks/useFormatters';
+import { useGrantLocationAccess } from '~/hooks/useLocationAccess';
+import { useLocationNotice } from '~/hooks/useLocationNotice';
+import { useLocationSharing } from '~/hooks/useLocationSharing';
+import { useSetting } from '~/hooks/useSettings';
+import { useTimeMs } from '~/hooks/useTimeMs';
+import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import type { Fix } from '~/lib/geo/types';
+import { getFixAgeMs } from '~/lib/location/fixAge';
+import { useAppSelector } from '~/store/hooks';
+import { selectFix } from '~/store/selectors';
+import { formatDuration } from '~/util/duration';
+import { SECOND_MS } from '~/util/time';
+import { MISSING_VALUE } from '~/util/units';
+import { Button } from '~/views/components/Button';
+import { Card } from '~/views/components/Card';
+import { Icon } from '~/views/components/Icon';
+import { IconButton } from '~/views/components/IconButton';
+import { Reading } from '~/views/components/Reading';
+import { Text } from '~/views/components/Text';
+
+const FixAge = () => {
+  const { t } = useTranslation();
+  const nowMs = useTimeMs(SECOND_MS);
+  const observedAtMs = useAppSelector(state => state.location.observedAtMs);
+  const ageS = getFixAgeMs(observedAtMs ?? nowMs, nowMs) / SECOND_MS;
+
+  return (
+    <Text variant="caption" weight="semibold" color="warning" isTabular>
+      {t('{{duration}} ago', { duration: formatDuration(ageS, t) })}
+    </Text>
+  );
+};
+
+const FixDetails = ({ fix }: { fix: Fix }) => {
+  const { t } = useTranslation();
+  const { formatAccuracy } = useUnitFormatter();
+  const coordFormat = useSetting('coordFormat');
+  const isStale = useAppSelector(state => state.location.isFixStale);
+  const isApproximate = useAppSelector(state => state.location.access?.isPrecise === false);
+  const grantAccess = useGrantLocationAccess();
+  const { copyCoordinates, sendSms, shareLocation } = useLocationSharing();
+  const showMenu = useActionMenu();
+
+  const coordinates = formatCoordinates(fix, coordFormat);
+  const accuracy = formatAccuracy(fix.accuracyM);
+  const label = isApproximate
+    ? t('Approximate position · {{accuracy}}', { accuracy })
+    : t('Position · {{accuracy}}', { accuracy });
+
+  const openShareMenu = () =>
+    showMenu({
+      title: coordinates,
+      message: isStale ? t('This is your last known position.') : label,
+      actions: [
+        { label: t('Copy'), icon: 'copy-outline', onPress: () => copyCoordinates(fix) },
+        { label: t('SMS'), icon: 'chatbubble-outline', onPress: () => sendSms(fix, null) },
+        { label: t('Share'), icon: 'share-outline', onPress: () => shareLocation(fix, null) },
+      ],
+    });
+
+  return (
+    <>
+      <View accessible style={styles.text}>
+        <View style={styles.labels}>
+          <Text variant="caption" color={isApproximate ? 'warning' : 'textMuted'}>
+            {label}
+          </Text>
+          {isStale && <FixAge />}
+        </View>
+        <Text variant="title" color={isStale ? 'textMuted' : 'text'} isTabular>
+          {coordinates}
+        </Text>
+      </View>
+      {isApproximate && <Button variant="text" size="small" label={t('Improve')} onPress={grantAccess} />}
+      <IconButton icon="share-outline" label={t('Share position')} onPress={openShareMenu} />
+    </>
+  );
+};
+
+export const PositionCard = () => {
+  const { t } = useTranslation();
+  const fix = useAppSelector(selectFix);
+  const notice = useLocationNotice();
+
+  return (
+    <Card style={styles.card}>
+      {fix && <FixDetails fix={fix} />}
+      {notice && (
+        <>
+          <Reading label={t('Position')} value={MISSING_VALUE} />
+          <View style={styles.notice}>
+            <Icon name={notice.icon} size={16} color="textMuted" />
+            <Text variant="secondary" color="textMuted" style={styles.noticeText}>
+              {notice.title}
+            </Text>
+          </View>
+          {notice.action && <Button variant="text" size="small" {...notice.action} style={styles.action} />}
+        </>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 4,
+    paddingRight: 4,
+  },
+  text: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  notice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    paddingHorizontal: 8,
+  },
+  noticeText: { flexShrink: 1 },
+  action: { marginRight: 4 },
+});

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useHeadingValue } from '~/hooks/useHeading';
+import type { HeadingFeed } from '~/lib/heading/feed';
+
+import { BearingMarker } from './BearingMarker';
+import { DeviationArc } from './DeviationArc';
+import { DialLabels } from './DialLabels';
+import { DialTicks } from './DialTicks';
+import { getDialGeometry } from './geometry';
+import { HeadingLine } from './HeadingLine';
+import { HeadingReadout } from './HeadingReadout';
+import { SkyMarkers } from './SkyMarkers';
+import { useDialGesture } from './useDialGesture';
+import { useDialHeading } from './useDialHeading';
+
+export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
+  const geometry = useMemo(() => getDialGeometry(size), [size]);
+  const headingDeg = useDialHeading(feed);
+  const gesture = useDialGesture(feed, geometry);
+  const hasHeading = useHeadingValue(feed, state => state.estimate !== null);
+
+  const rotation = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-headingDeg.get()}deg` }],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View testID="dial" collapsable={false} style={[styles.dial, { width: size, height: size }]}>
+        <Animated.View testID="dial-rose" aria-hidden style={[styles.layer, rotation]}>
+          <DialTicks geometry={geometry} hasNorth={hasHeading} />
+          {hasHeading && (
+            <>
+              <DialLabels geometry={geometry} headingDeg={headingDeg} />
+              <SkyMarkers geometry={geometry} headingDeg={headingDeg} />
+            </>
+          )}
+        </Animated.View>
+        <DeviationArc feed={feed} geometry={geometry} headingDeg={headingDeg} />
+        <HeadingLine geometry={geometry} />
+        <Animated.View aria-hidden style={[styles.layer, rotation]}>
+          <BearingMarker feed={feed} geometry={geometry} />
+        </Animated.View>
+        <HeadingReadout feed={feed} />
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  dial: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

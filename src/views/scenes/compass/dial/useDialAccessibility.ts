@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import type { AccessibilityActionEvent, ViewProps } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { useTargetActions } from '~/hooks/useTargetActions';
+import type { HeadingFeed } from '~/lib/heading/feed';
+import { useAppSelector } from '~/store/hooks';
+import { selectDisplayNorth } from '~/store/selectors';
+
+import { useDeviationDeg } from '../useDeviation';
+import { useSetRelativeBearing } from './useSetRelativeBearing';
+
+/** A screen reader repeats the focused element whenever it changes, and needs this long to finish. */
+const SPEECH_INTERVAL_MS = 3000;
+
+export const useDialAccessibility = (feed: HeadingFeed, headingDeg: number | null): ViewProps => {
+  const { t } = useTranslation();
+  const { reference } = useAppSelector(selectDisplayNorth);
+  const deviationDeg = useDeviationDeg(feed);
+  const setRelativeBearing = useSetRelativeBearing(feed);
+  const { clearTarget } = useTargetActions();
+
+  const describeHeading = () => {
+    if (headingDeg === null) return t('Waiting for the sensor…');
+    return reference === 'true'
+      ? t('Heading {{degrees}}° true.', { degrees: headingDeg })
+      : t('Heading {{degrees}}° magnetic.', { degrees: headingDeg });
+  };
+
+  const describeDeviation = () => {
+    if (deviationDeg === null) return '';
+    if (deviationDeg === 0) return t('On bearing');
+    return deviationDeg > 0
+      ? t('Turn right {{degrees}}°', { degrees: deviationDeg })
+      : t('Turn left {{degrees}}°', { degrees: -deviationDeg });
+  };
+
+  const [description] = useDebounce(`${describeHeading()} ${describeDeviation()}`.trim(), SPEECH_INTERVAL_MS, {
+    maxWait: SPEECH_INTERVAL_MS,
+  });
+
+  return {
+    accessible: true,
+    role: 'button',
+    'aria-label': t('Compass dial'),
+    'aria-valuetext': description,
+    accessibilityActions: [
+      { name: 'activate', label: t('Set the bearing to this heading') },
+      { name: 'longpress', label: t('Clear bearing') },
+    ],
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      nativeEvent.actionName === 'activate' ? setRelativeBearing(0) : clearTarget(),
+  };
+};
