@@ -59,10 +59,13 @@ export const simulatorStateSchema = z.object({
   hasSms: flag(true),
 
   // System
+  /** A change restarts the app and keeps its storage. */
+  launchCount: number(1),
   isForeground: flag(true),
   /** The clock runs on from this ISO 8601 time; empty follows the computer's clock. */
   time: z.union([z.literal(''), z.iso.datetime({ offset: true })]).default(''),
   timeZone: z.string().default('Europe/London'),
+  fontScale: number(1),
   deviceLanguage: z.string().default('en'),
 });
 

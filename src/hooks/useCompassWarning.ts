@@ -15,7 +15,10 @@ export const useCompassWarning = (feed: HeadingFeed): BannerProps | null => {
   const expectedField = useAppSelector(selectMagneticField);
   const needsCalibration = useNeedsCalibration();
   const hasHeading = useHeadingValue(feed, state => state.estimate !== null);
-  const hasInterference = useHeadingValue(feed, state => state.estimate?.hasInterference ?? false);
+  const hasInterference = useHeadingValue(
+    feed,
+    state => state.estimate?.hasInterference ?? false,
+  );
 
   if (!hasHeading) return null;
   if (expectedField !== null && isCompassUnreliable(expectedField)) {

@@ -42,7 +42,8 @@ export const useGrantLocationAccess = () => {
 
   const requestAccess = () => {
     const { access } = store.getState().location;
-    if (access?.isServiceEnabled === false) return system.openLocationSettings();
+    if (access?.isServiceEnabled === false)
+      return system.openLocationSettings();
 
     const canPrompt =
       access?.permission === 'undetermined' || access?.permission === 'denied';
@@ -52,7 +53,9 @@ export const useGrantLocationAccess = () => {
   return () => {
     requestAccess().then(refreshAccess, () =>
       showToast({
-        message: t('Open the phone’s settings and allow location for Northmark.'),
+        message: t(
+          'Open the phone’s settings and allow location for Northmark.',
+        ),
       }),
     );
   };

@@ -12,6 +12,8 @@ export const useOpenUrl = () => {
   return (url: string) => {
     system
       .openUrl(url)
-      .catch(() => showToast({ message: t('No app could open {{url}}', { url }) }));
+      .catch(() =>
+        showToast({ message: t('No app could open {{url}}', { url }) }),
+      );
   };
 };

@@ -24,7 +24,9 @@ export const useTheme = () => {
 };
 
 /** Returns a hook that gives the style sheet for the current theme. */
-export const createThemedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
+export const createThemedStyles = <
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
   defineStyles: (colors: Colors) => Styles,
 ) => {
   const styleSheets: Partial<Record<ThemeName, Styles>> = {};

@@ -8,7 +8,8 @@ export const DatabaseContext = createContext<SqlDatabase | null>(null);
 
 export const useRequiredContext = <Value>(context: Context<Value | null>) => {
   const value = useContext(context);
-  if (value === null) throw new Error('context has no provider above this component');
+  if (value === null)
+    throw new Error('context has no provider above this component');
   return value;
 };
 

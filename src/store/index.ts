@@ -70,7 +70,11 @@ export function createAppStore(
       version: STORED_FORMAT_VERSION,
       whitelist: [settingsSlice.name, targetSlice.name, tripSlice.name],
       transforms: [storeOnlyStats],
-      storage: { ...storage, setItem: writeState },
+      storage: {
+        getItem: storage.getItem,
+        removeItem: storage.removeItem,
+        setItem: writeState,
+      },
       // After a failed or slow read of its own, redux-persist overwrites the stored state with
       // defaults. The caller has therefore read it already, and it arrives as preloadedState.
       getStoredState: async () => undefined,

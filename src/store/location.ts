@@ -36,7 +36,10 @@ export const locationSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
-    accessChanged: (state, { payload: access }: PayloadAction<LocationAccess>) =>
+    accessChanged: (
+      state,
+      { payload: access }: PayloadAction<LocationAccess>,
+    ) =>
       canReceiveFixes(access)
         ? { ...state, access }
         : { ...initialState, access },

@@ -1,10 +1,9 @@
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-
 import { getMagneticField } from '~/lib/geo/magneticModel';
 import { getDisplayNorth } from '~/lib/geo/north';
 import type { Position } from '~/lib/geo/types';
 import { DAY_MS } from '~/util/time';
 
+import { createLatestSelector } from './createLatestSelector';
 import type { RootState } from './index';
 
 export const selectFix = (state: RootState) => state.location.fix;
@@ -14,11 +13,7 @@ export const selectLanguage = (state: RootState) =>
 
 /** Why there is no fix, or 'available'. */
 export type LocationStatus =
-  | 'available'
-  | 'waiting'
-  | 'denied'
-  | 'servicesOff'
-  | 'failed';
+  'available' | 'waiting' | 'denied' | 'servicesOff' | 'failed';
 
 export const selectLocationStatus = ({
   location: { access, fix, hasFailed },
@@ -38,9 +33,6 @@ export const selectCourseDeg = ({ location, trip }: RootState) =>
 
 const roundToHundredth = (valueDeg: number | undefined) =>
   valueDeg === undefined ? null : Math.round(valueDeg * 100) / 100;
-
-// The default memoizer keeps a result for every number that it has ever seen.
-const createLatestSelector = createSelectorCreator(lruMemoize);
 
 /** The fix to 2 decimals (about 1 km). It keeps its identity between fixes, for values that vary slowly with position. */
 export const selectCoarsePosition = createLatestSelector(

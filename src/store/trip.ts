@@ -1,9 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import {
-  applyFix,
-  createStatsState,
-} from '~/lib/stats/stats';
+import { applyFix, createStatsState } from '~/lib/stats/stats';
 
 import { fixReceived } from './location';
 

@@ -89,6 +89,9 @@ export const THEME_COLORS: Record<ThemeName, Colors> = {
   },
 };
 
+/** Dims a map, photo or camera preview and tints it red. It is translucent for views that cannot be blended. */
+export const NIGHT_TINT_COLOR = '#820000E0';
+
 export const FONT_FAMILIES = {
   light: 'Inter_300Light',
   regular: 'Inter_400Regular',

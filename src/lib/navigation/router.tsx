@@ -49,10 +49,26 @@ const Tabs = () => {
           headerRight: () => <BearingEditorButton />,
         }}
       />
-      <Tab.Screen name="Weather" component={WeatherScene} options={{ title: t('Weather') }} />
-      <Tab.Screen name="Map" component={MapScene} options={{ title: t('Map') }} />
-      <Tab.Screen name="Camera" component={CameraScene} options={{ title: t('Camera') }} />
-      <Tab.Screen name="Settings" component={SettingsScene} options={{ title: t('Settings') }} />
+      <Tab.Screen
+        name="Weather"
+        component={WeatherScene}
+        options={{ title: t('Weather') }}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScene}
+        options={{ title: t('Map') }}
+      />
+      <Tab.Screen
+        name="Camera"
+        component={CameraScene}
+        options={{ title: t('Camera') }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScene}
+        options={{ title: t('Settings') }}
+      />
     </Tab.Navigator>
   );
 };
@@ -80,12 +96,34 @@ export const Router = () => {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ header: props => <StackHeader {...props} /> }}>
-        <Stack.Screen name="Tabs" component={Tabs} options={{ title: 'Northmark', headerShown: false }} />
-        <Stack.Screen name="Gallery" component={GalleryScene} options={{ title: t('Gallery') }} />
-        <Stack.Screen name="Photo" component={PhotoScene} options={{ title: t('Photo') }} />
-        <Stack.Screen name="Waypoints" component={WaypointsScene} options={{ title: t('Places') }} />
-        <Stack.Screen name="About" component={AboutScene} options={{ title: t('About') }} />
+      <Stack.Navigator
+        screenOptions={{ header: props => <StackHeader {...props} /> }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{ title: 'Northmark', headerShown: false }}
+        />
+        <Stack.Screen
+          name="Gallery"
+          component={GalleryScene}
+          options={{ title: t('Gallery') }}
+        />
+        <Stack.Screen
+          name="Photo"
+          component={PhotoScene}
+          options={{ title: t('Photo') }}
+        />
+        <Stack.Screen
+          name="Waypoints"
+          component={WaypointsScene}
+          options={{ title: t('Places') }}
+        />
+        <Stack.Screen
+          name="About"
+          component={AboutScene}
+          options={{ title: t('About') }}
+        />
 
         {/* A native modal presentation would cover the action sheet and the toast on iOS. */}
         <Stack.Group
@@ -95,16 +133,38 @@ export const Router = () => {
             gestureEnabled: false,
           }}
         >
-          <Stack.Screen name="BearingEditor" component={BearingEditorScene} options={{ title: t('Set bearing') }} />
+          <Stack.Screen
+            name="BearingEditor"
+            component={BearingEditorScene}
+            options={{ title: t('Set bearing') }}
+          />
           <Stack.Screen
             name="WaypointEditor"
             component={WaypointEditorScene}
-            options={({ route }) => ({ title: route.params ? t('Rename place') : t('Add place') })}
+            options={({ route }) => ({
+              title: route.params ? t('Rename place') : t('Add place'),
+            })}
           />
-          <Stack.Screen name="ProjectEditor" component={ProjectEditorScene} options={{ title: t('Project') }} />
-          <Stack.Screen name="PhotoNoteEditor" component={PhotoNoteEditorScene} options={{ title: t('Note') }} />
-          <Stack.Screen name="PhotoExport" component={PhotoExportScene} options={{ title: t('Export') }} />
-          <Stack.Screen name="GeocoderServerEditor" component={GeocoderServerEditorScene} options={{ title: t('Search server') }} />
+          <Stack.Screen
+            name="ProjectEditor"
+            component={ProjectEditorScene}
+            options={{ title: t('Project') }}
+          />
+          <Stack.Screen
+            name="PhotoNoteEditor"
+            component={PhotoNoteEditorScene}
+            options={{ title: t('Note') }}
+          />
+          <Stack.Screen
+            name="PhotoExport"
+            component={PhotoExportScene}
+            options={{ title: t('Export') }}
+          />
+          <Stack.Screen
+            name="GeocoderServerEditor"
+            component={GeocoderServerEditorScene}
+            options={{ title: t('Search server') }}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

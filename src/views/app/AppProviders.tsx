@@ -11,7 +11,11 @@ import { createI18n } from '~/lib/i18n';
 import { createQueryClient } from '~/lib/queryClient';
 import type { AppStorage } from '~/lib/startup';
 import type { Services } from '~/services';
-import { DatabaseContext, ServicesContext, useServices } from '~/services/context';
+import {
+  DatabaseContext,
+  ServicesContext,
+  useServices,
+} from '~/services/context';
 import { useAppSelector } from '~/store/hooks';
 import { THEME_COLORS } from '~/util/theme';
 
@@ -20,7 +24,10 @@ const AppearanceProvider = ({ children }: { children: ReactNode }) => {
   const themeName = useSetting('theme');
   const fontScale = useAppSelector(state => state.system.fontScale);
   const language = useLanguage();
-  const theme = useMemo(() => ({ themeName, fontScale }), [themeName, fontScale]);
+  const theme = useMemo(
+    () => ({ themeName, fontScale }),
+    [themeName, fontScale],
+  );
   const i18n = useMemo(() => createI18n(language), [language]);
   useSystemTracking();
 

@@ -13,7 +13,9 @@ const useSaveFailureNotice = () => {
   useEffect(() => {
     if (!hasSaveFailed) return;
     showToast({
-      message: t('Settings and statistics could not be saved. The phone’s storage may be full.'),
+      message: t(
+        'Settings and statistics could not be saved. The phone’s storage may be full.',
+      ),
     });
   }, [hasSaveFailed, showToast, t]);
 };

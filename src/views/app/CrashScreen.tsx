@@ -14,7 +14,10 @@ export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => {
         icon="construct-outline"
         title={t('Something went wrong')}
         message={t('Your photos, places and settings are safe.')}
-        action={{ label: t('Back to the compass'), onPress: resetErrorBoundary }}
+        action={{
+          label: t('Back to the compass'),
+          onPress: resetErrorBoundary,
+        }}
       />
     </>
   );

@@ -22,12 +22,20 @@ export const StorageFailureScreen = ({ error, onRetry, onContinue }: Props) => {
         title={t('Your saved data could not be opened')}
         message={
           error instanceof NewerFormatError
-            ? t('It was saved by a newer version of Northmark and has not been changed. Update the app to open it.')
-            : t('Nothing was deleted. Free some storage on the phone, then try again.')
+            ? t(
+                'It was saved by a newer version of Northmark and has not been changed. Update the app to open it.',
+              )
+            : t(
+                'Nothing was deleted. Free some storage on the phone, then try again.',
+              )
         }
         action={{ label: t('Try again'), onPress: onRetry }}
       >
-        <Button variant="text" label={t('Use the compass without saving')} onPress={onContinue} />
+        <Button
+          variant="text"
+          label={t('Use the compass without saving')}
+          onPress={onContinue}
+        />
       </EmptyState>
     </>
   );

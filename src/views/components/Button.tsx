@@ -36,7 +36,13 @@ export const Button = ({
       style={[styles.button, styles[variant], style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant={size === 'small' ? 'secondary' : 'body'} weight="semibold" color={color} align="center" style={styles.label}>
+      <Text
+        variant={size === 'small' ? 'secondary' : 'body'}
+        weight="semibold"
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,9 @@
-import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { createThemedStyles } from '~/hooks/useTheme';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
@@ -7,7 +12,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+interface Props extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
   label: string;
   icon?: IconName;
   isFilled?: boolean;
@@ -15,15 +23,32 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria
   style?: StyleProp<ViewStyle>;
 }
 
-export const Chip = ({ label, icon, isFilled = false, onPress, style, ...accessibilityProps }: Props) => {
+export const Chip = ({
+  label,
+  icon,
+  isFilled = false,
+  onPress,
+  style,
+  ...accessibilityProps
+}: Props) => {
   const styles = useStyles();
   const color = isFilled ? 'onAccent' : 'accent';
 
   return (
-    <Touchable onPress={() => onPress()} style={[styles.touchArea, style]} {...accessibilityProps}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.touchArea, style]}
+      {...accessibilityProps}
+    >
       <View style={[styles.chip, isFilled && styles.filled]}>
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

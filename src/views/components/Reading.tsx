@@ -37,7 +37,12 @@ export const Reading = ({
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={variant} color={isMuted ? 'textMuted' : 'text'} weight={isMuted ? 'regular' : 'semibold'} isTabular>
+      <Text
+        variant={variant}
+        color={isMuted ? 'textMuted' : 'text'}
+        weight={isMuted ? 'regular' : 'semibold'}
+        isTabular
+      >
         {value}
         {unitText !== '' && (
           <Text variant="caption" color="textMuted">

@@ -68,6 +68,10 @@ export const Text = ({
 
   // textStyle already includes the system's factor, the same one by which layouts adapt.
   return (
-    <NativeText allowFontScaling={false} style={[textStyle, style]} {...props} />
+    <NativeText
+      allowFontScaling={false}
+      style={[textStyle, style]}
+      {...props}
+    />
   );
 };

@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useTheme } from '~/hooks/useTheme';
@@ -22,9 +25,14 @@ const MIN_WIDTH_FOR_CORNER_TOGGLES = 375;
 const useDialSize = () => {
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
-  const freeHeight = height - top - bottom - HEADER_HEIGHT - TAB_BAR_HEIGHT - DATA_PANEL_HEIGHT;
+  const freeHeight =
+    height - top - bottom - HEADER_HEIGHT - TAB_BAR_HEIGHT - DATA_PANEL_HEIGHT;
 
-  return Math.min(Math.max(freeHeight, MIN_DIAL_SIZE), width - 24, MAX_DIAL_SIZE);
+  return Math.min(
+    Math.max(freeHeight, MIN_DIAL_SIZE),
+    width - 24,
+    MAX_DIAL_SIZE,
+  );
 };
 
 export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
@@ -32,12 +40,20 @@ export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
   const { width } = useSafeAreaFrame();
   const { hasLargeText } = useTheme();
   const isSensorMissing = useHeadingValue(feed, state => state.isSensorMissing);
-  const hasCornerToggles = width >= MIN_WIDTH_FOR_CORNER_TOGGLES && !hasLargeText;
+  const hasCornerToggles =
+    width >= MIN_WIDTH_FOR_CORNER_TOGGLES && !hasLargeText;
 
   return (
     <View>
-      <DialToggles hasDial={!isSensorMissing} style={hasCornerToggles && styles.cornerToggles} />
-      {isSensorMissing ? <MissingSensorNotice size={size} /> : <Dial feed={feed} size={size} />}
+      <DialToggles
+        hasDial={!isSensorMissing}
+        style={hasCornerToggles && styles.cornerToggles}
+      />
+      {isSensorMissing ? (
+        <MissingSensorNotice size={size} />
+      ) : (
+        <Dial feed={feed} size={size} />
+      )}
       <DialBanner feed={feed} />
     </View>
   );

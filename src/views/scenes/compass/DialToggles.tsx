@@ -19,7 +19,9 @@ export const DialToggles = ({ hasDial, style }: Props) => {
   const { reference, labels, selectReference } = useNorthReference();
 
   const switchNorth = () => {
-    const isAccepted = selectReference(reference === 'true' ? 'magnetic' : 'true');
+    const isAccepted = selectReference(
+      reference === 'true' ? 'magnetic' : 'true',
+    );
     if (!isAccepted) showToast({ message: t('True north needs location') });
   };
 

@@ -8,7 +8,12 @@ export const WaypointsButton = () => {
   const navigation = useAppNavigation();
 
   return (
-    <IconButton icon="flag-outline" label={t('Places')} color="onPrimary" onPress={() => navigation.navigate('Waypoints')} />
+    <IconButton
+      icon="flag-outline"
+      label={t('Places')}
+      color="onPrimary"
+      onPress={() => navigation.navigate('Waypoints')}
+    />
   );
 };
 
@@ -17,6 +22,11 @@ export const BearingEditorButton = () => {
   const navigation = useAppNavigation();
 
   return (
-    <IconButton icon="keypad-outline" label={t('Set bearing')} color="onPrimary" onPress={() => navigation.navigate('BearingEditor')} />
+    <IconButton
+      icon="keypad-outline"
+      label={t('Set bearing')}
+      color="onPrimary"
+      onPress={() => navigation.navigate('BearingEditor')}
+    />
   );
 };

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
-import { useLanguage, useTimeFormatter, useUnitFormatter } from '~/hooks/useFormatters';
+import {
+  useLanguage,
+  useTimeFormatter,
+  useUnitFormatter,
+} from '~/hooks/useFormatters';
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useTheme } from '~/hooks/useTheme';
 import { useTimeMs } from '~/hooks/useTimeMs';
@@ -21,7 +25,11 @@ import { usePressure } from './usePressure';
 /** A column's width does not depend on its value, so a changing number never shifts its neighbours. */
 const useColumnStyle = (widthAtDefaultTextSize: number) => {
   const { fontScale } = useTheme();
-  return { flexGrow: 1, flexShrink: 1, flexBasis: widthAtDefaultTextSize * fontScale };
+  return {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: widthAtDefaultTextSize * fontScale,
+  };
 };
 
 const CourseReading = () => {
@@ -41,9 +49,18 @@ const CourseReading = () => {
 const FieldReading = ({ feed }: { feed: HeadingFeed }) => {
   const { t } = useTranslation();
   const language = useLanguage();
-  const value = useHeadingValue(feed, ({ estimate }) => formatNumber(estimate?.fieldStrengthUt ?? null, 1, language));
+  const value = useHeadingValue(feed, ({ estimate }) =>
+    formatNumber(estimate?.fieldStrengthUt ?? null, 1, language),
+  );
 
-  return <Reading label={t('Field')} value={value} unit="µT" style={useColumnStyle(70)} />;
+  return (
+    <Reading
+      label={t('Field')}
+      value={value}
+      unit="µT"
+      style={useColumnStyle(70)}
+    />
+  );
 };
 
 const PressureReading = () => {
@@ -53,9 +70,19 @@ const PressureReading = () => {
   const style = useColumnStyle(88);
 
   return pressure === 'unavailable' ? (
-    <Reading label={t('Pressure')} value={t('No sensor')} isMuted style={style} />
+    <Reading
+      label={t('Pressure')}
+      value={t('No sensor')}
+      isMuted
+      style={style}
+    />
   ) : (
-    <Reading label={t('Pressure')} value={formatNumber(pressure, 1, language)} unit="hPa" style={style} />
+    <Reading
+      label={t('Pressure')}
+      value={formatNumber(pressure, 1, language)}
+      unit="hPa"
+      style={style}
+    />
   );
 };
 
@@ -64,7 +91,13 @@ const TemperatureReading = () => {
   const { formatTemperature } = useUnitFormatter();
   const tempC = useCurrentTemperatureC();
 
-  return <Reading label={t('Temp')} {...formatTemperature(tempC)} style={useColumnStyle(50)} />;
+  return (
+    <Reading
+      label={t('Temp')}
+      {...formatTemperature(tempC)}
+      style={useColumnStyle(50)}
+    />
+  );
 };
 
 const ClockReadings = () => {
@@ -76,9 +109,21 @@ const ClockReadings = () => {
 
   return (
     <View style={styles.row}>
-      <Reading label={t('Local')} value={formatLocalTime(nowMs, 'timeWithSeconds')} style={timeStyle} />
-      <Reading label="GMT" value={formatGmtTime(nowMs, 'timeWithSeconds')} style={timeStyle} />
-      <Reading label={t('Date')} value={formatLocalTime(nowMs, 'weekdayDate')} style={dateStyle} />
+      <Reading
+        label={t('Local')}
+        value={formatLocalTime(nowMs, 'timeWithSeconds')}
+        style={timeStyle}
+      />
+      <Reading
+        label="GMT"
+        value={formatGmtTime(nowMs, 'timeWithSeconds')}
+        style={timeStyle}
+      />
+      <Reading
+        label={t('Date')}
+        value={formatLocalTime(nowMs, 'weekdayDate')}
+        style={dateStyle}
+      />
     </View>
   );
 };

@@ -18,7 +18,9 @@ export const MissingSensorNotice = ({ size }: { size: number }) => {
         {t('This device has no compass sensor')}
       </Text>
       <Text variant="secondary" color="textMuted" align="center">
-        {course ? t('Your course over the ground') : t('Start moving to see your course.')}
+        {course
+          ? t('Your course over the ground')
+          : t('Start moving to see your course.')}
       </Text>
       {course && (
         <Text variant="value" color="accent" isTabular>
@@ -30,5 +32,10 @@ export const MissingSensorNotice = ({ size }: { size: number }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', justifyContent: 'center', gap: 8, padding: 16 },
+  notice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 16,
+  },
 });

@@ -41,7 +41,9 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
   const { formatAccuracy } = useUnitFormatter();
   const coordFormat = useSetting('coordFormat');
   const isStale = useAppSelector(state => state.location.isFixStale);
-  const isApproximate = useAppSelector(state => state.location.access?.isPrecise === false);
+  const isApproximate = useAppSelector(
+    state => state.location.access?.isPrecise === false,
+  );
   const grantAccess = useGrantLocationAccess();
   const { copyCoordinates, sendSms, shareLocation } = useLocationSharing();
   const showMenu = useActionMenu();
@@ -57,9 +59,21 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
       title: coordinates,
       message: isStale ? t('This is your last known position.') : label,
       actions: [
-        { label: t('Copy'), icon: 'copy-outline', onPress: () => copyCoordinates(fix) },
-        { label: t('SMS'), icon: 'chatbubble-outline', onPress: () => sendSms(fix, null) },
-        { label: t('Share'), icon: 'share-outline', onPress: () => shareLocation(fix, null) },
+        {
+          label: t('Copy'),
+          icon: 'copy-outline',
+          onPress: () => copyCoordinates(fix),
+        },
+        {
+          label: t('SMS'),
+          icon: 'chatbubble-outline',
+          onPress: () => sendSms(fix, null),
+        },
+        {
+          label: t('Share'),
+          icon: 'share-outline',
+          onPress: () => shareLocation(fix, null),
+        },
       ],
     });
 
@@ -67,7 +81,10 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
     <>
       <View accessible style={styles.text}>
         <View style={styles.labels}>
-          <Text variant="caption" color={isApproximate ? 'warning' : 'textMuted'}>
+          <Text
+            variant="caption"
+            color={isApproximate ? 'warning' : 'textMuted'}
+          >
             {label}
           </Text>
           {isStale && <FixAge />}
@@ -76,8 +93,19 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
           {coordinates}
         </Text>
       </View>
-      {isApproximate && <Button variant="text" size="small" label={t('Improve')} onPress={grantAccess} />}
-      <IconButton icon="share-outline" label={t('Share position')} onPress={openShareMenu} />
+      {isApproximate && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('Improve')}
+          onPress={grantAccess}
+        />
+      )}
+      <IconButton
+        icon="share-outline"
+        label={t('Share position')}
+        onPress={openShareMenu}
+      />
     </>
   );
 };
@@ -95,11 +123,22 @@ export const PositionCard = () => {
           <Reading label={t('Position')} value={MISSING_VALUE} />
           <View style={styles.notice}>
             <Icon name={notice.icon} size={16} color="textMuted" />
-            <Text variant="secondary" color="textMuted" style={styles.noticeText}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              style={styles.noticeText}
+            >
               {notice.title}
             </Text>
           </View>
-          {notice.action && <Button variant="text" size="small" {...notice.action} style={styles.action} />}
+          {notice.action && (
+            <Button
+              variant="text"
+              size="small"
+              {...notice.action}
+              style={styles.action}
+            />
+          )}
         </>
       )}
     </Card>

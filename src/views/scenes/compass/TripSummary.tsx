@@ -27,7 +27,9 @@ export const TripSummary = () => {
   const confirmReset = () =>
     showMenu({
       title: t('Start a new trip?'),
-      message: t('Distance, speed and altitude statistics start again from zero.'),
+      message: t(
+        'Distance, speed and altitude statistics start again from zero.',
+      ),
       actions: [
         {
           label: t('Reset'),
@@ -48,7 +50,12 @@ export const TripSummary = () => {
             })
           : t('Distance —')}
       </Text>
-      <Button variant="text" size="small" label={t('Reset stats')} onPress={confirmReset} />
+      <Button
+        variant="text"
+        size="small"
+        label={t('Reset stats')}
+        onPress={confirmReset}
+      />
     </View>
   );
 };

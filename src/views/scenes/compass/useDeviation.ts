@@ -21,7 +21,8 @@ const useDeviationSelector = () => {
 };
 
 /** In whole degrees; 0 while on bearing, and null without a heading or a bearing. */
-export const useDeviationDeg = (feed: HeadingFeed) => useHeadingValue(feed, useDeviationSelector());
+export const useDeviationDeg = (feed: HeadingFeed) =>
+  useHeadingValue(feed, useDeviationSelector());
 
 /** Unlike the deviation, this stays the same during most of a turn. */
 export const useAlignment = (feed: HeadingFeed) => {

@@ -10,7 +10,10 @@ export const useOnBearingPulse = (deviationDeg: number | null) => {
   const isArmedRef = useRef(true);
 
   useEffect(() => {
-    if (deviationDeg === null || Math.abs(deviationDeg) >= REARM_DEVIATION_DEG) {
+    if (
+      deviationDeg === null ||
+      Math.abs(deviationDeg) >= REARM_DEVIATION_DEG
+    ) {
       isArmedRef.current = true;
     } else if (deviationDeg === 0 && isArmedRef.current) {
       isArmedRef.current = false;

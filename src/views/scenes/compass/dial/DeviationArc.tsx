@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
@@ -17,18 +20,32 @@ interface Props {
   headingDeg: SharedValue<number>;
 }
 
-const Arc = ({ geometry, headingDeg, bearingDeg }: Omit<Props, 'feed'> & { bearingDeg: number }) => {
+const Arc = ({
+  geometry,
+  headingDeg,
+  bearingDeg,
+}: Omit<Props, 'feed'> & { bearingDeg: number }) => {
   const { colors } = useTheme();
   const { size, center, arcRadius } = geometry;
 
   const animatedProps = useAnimatedProps(() => ({
-    d: getArcPath(center, arcRadius, getShortestTurnDeg(headingDeg.get(), bearingDeg)),
+    d: getArcPath(
+      center,
+      arcRadius,
+      getShortestTurnDeg(headingDeg.get(), bearingDeg),
+    ),
   }));
 
   return (
     <View style={styles.layer}>
       <Svg width={size} height={size}>
-        <AnimatedPath testID="deviation-arc" animatedProps={animatedProps} fill="none" stroke={colors.deviation} strokeWidth={7} />
+        <AnimatedPath
+          testID="deviation-arc"
+          animatedProps={animatedProps}
+          fill="none"
+          stroke={colors.deviation}
+          strokeWidth={7}
+        />
       </Svg>
     </View>
   );
@@ -38,7 +55,9 @@ export const DeviationArc = ({ feed, ...props }: Props) => {
   const bearingDeg = useDrawnBearingDeg();
   const alignment = useAlignment(feed);
 
-  return bearingDeg !== null && alignment === 'offBearing' ? <Arc {...props} bearingDeg={bearingDeg} /> : null;
+  return bearingDeg !== null && alignment === 'offBearing' ? (
+    <Arc {...props} bearingDeg={bearingDeg} />
+  ) : null;
 };
 
 const styles = StyleSheet.create({

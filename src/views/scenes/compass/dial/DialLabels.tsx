@@ -25,7 +25,11 @@ export const DialLabels = ({ geometry, headingDeg }: Props) => {
       headingDeg={headingDeg}
     >
       {angleDeg % 90 === 0 ? (
-        <Text variant="title" color={angleDeg === 0 ? 'deviation' : 'text'} style={styles.cardinal}>
+        <Text
+          variant="title"
+          color={angleDeg === 0 ? 'deviation' : 'text'}
+          style={styles.cardinal}
+        >
           {formatCompassPoint(angleDeg, t)}
         </Text>
       ) : (

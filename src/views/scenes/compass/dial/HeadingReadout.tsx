@@ -18,7 +18,11 @@ export const HeadingReadout = ({ feed }: { feed: HeadingFeed }) => {
   const north = useAppSelector(selectDisplayNorth);
   const headingDeg = useHeadingValue(
     feed,
-    ({ estimate }) => estimate && roundDirectionDeg(convertFromMagnetic(estimate.headingDeg, north).angleDeg),
+    ({ estimate }) =>
+      estimate &&
+      roundDirectionDeg(
+        convertFromMagnetic(estimate.headingDeg, north).angleDeg,
+      ),
   );
   const accessibilityProps = useDialAccessibility(feed, headingDeg);
 

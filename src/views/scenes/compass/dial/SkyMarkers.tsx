@@ -51,7 +51,11 @@ export const SkyMarkers = ({ geometry, headingDeg }: Props) => {
           testID={isAboveHorizon ? `${name}-filled` : `${name}-hollow`}
           style={[styles.badge, isAboveHorizon ? styles[name] : styles.hollow]}
         >
-          <Icon name={isAboveHorizon ? icon : `${icon}-outline`} size={17} color={isAboveHorizon ? 'surface' : name} />
+          <Icon
+            name={isAboveHorizon ? icon : `${icon}-outline`}
+            size={17}
+            color={isAboveHorizon ? 'surface' : name}
+          />
         </View>
       </UprightItem>
     );
@@ -59,8 +63,18 @@ export const SkyMarkers = ({ geometry, headingDeg }: Props) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  badge: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 13 },
+  badge: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 13,
+  },
   sun: { backgroundColor: colors.sun },
   moon: { backgroundColor: colors.moon },
-  hollow: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  hollow: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

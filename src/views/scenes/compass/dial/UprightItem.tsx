@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 const ITEM_SIZE = 40;
 
@@ -18,7 +21,10 @@ export const UprightItem = ({ point, headingDeg, testID, children }: Props) => {
   }));
 
   return (
-    <Animated.View testID={testID} style={[styles.item, { left: point.x, top: point.y }, counterRotation]}>
+    <Animated.View
+      testID={testID}
+      style={[styles.item, { left: point.x, top: point.y }, counterRotation]}
+    >
       {children}
     </Animated.View>
   );

@@ -29,8 +29,16 @@ export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="dial" collapsable={false} style={[styles.dial, { width: size, height: size }]}>
-        <Animated.View testID="dial-rose" aria-hidden style={[styles.layer, rotation]}>
+      <View
+        testID="dial"
+        collapsable={false}
+        style={[styles.dial, { width: size, height: size }]}
+      >
+        <Animated.View
+          testID="dial-rose"
+          aria-hidden
+          style={[styles.layer, rotation]}
+        >
           <DialTicks geometry={geometry} hasNorth={hasHeading} />
           {hasHeading && (
             <>
@@ -51,6 +59,11 @@ export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
 };
 
 const styles = StyleSheet.create({
-  dial: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  dial: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -13,7 +13,10 @@ import { useSetRelativeBearing } from './useSetRelativeBearing';
 /** A screen reader repeats the focused element whenever it changes, and needs this long to finish. */
 const SPEECH_INTERVAL_MS = 3000;
 
-export const useDialAccessibility = (feed: HeadingFeed, headingDeg: number | null): ViewProps => {
+export const useDialAccessibility = (
+  feed: HeadingFeed,
+  headingDeg: number | null,
+): ViewProps => {
   const { t } = useTranslation();
   const { reference } = useAppSelector(selectDisplayNorth);
   const deviationDeg = useDeviationDeg(feed);
@@ -35,9 +38,13 @@ export const useDialAccessibility = (feed: HeadingFeed, headingDeg: number | nul
       : t('Turn left {{degrees}}°', { degrees: -deviationDeg });
   };
 
-  const [description] = useDebounce(`${describeHeading()} ${describeDeviation()}`.trim(), SPEECH_INTERVAL_MS, {
-    maxWait: SPEECH_INTERVAL_MS,
-  });
+  const [description] = useDebounce(
+    `${describeHeading()} ${describeDeviation()}`.trim(),
+    SPEECH_INTERVAL_MS,
+    {
+      maxWait: SPEECH_INTERVAL_MS,
+    },
+  );
 
   return {
     accessible: true,
@@ -49,6 +56,8 @@ export const useDialAccessibility = (feed: HeadingFeed, headingDeg: number | nul
       { name: 'longpress', label: t('Clear bearing') },
     ],
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      nativeEvent.actionName === 'activate' ? setRelativeBearing(0) : clearTarget(),
+      nativeEvent.actionName === 'activate'
+        ? setRelativeBearing(0)
+        : clearTarget(),
   };
 };

@@ -23,7 +23,9 @@ export const useDialGesture = (feed: HeadingFeed, { center }: DialGeometry) => {
       const [right, up] = [x - center, center - y];
       const radius = Math.hypot(right, up);
       if (radius > center) return;
-      setRelativeBearing(radius < CENTER_RADIUS ? 0 : toDegrees(Math.atan2(right, up)));
+      setRelativeBearing(
+        radius < CENTER_RADIUS ? 0 : toDegrees(Math.atan2(right, up)),
+      );
     });
 
   const longPress = Gesture.LongPress()

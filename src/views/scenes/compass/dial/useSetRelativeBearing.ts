@@ -14,7 +14,10 @@ export const useSetRelativeBearing = (feed: HeadingFeed) => {
     const estimate = feed.getLatestEstimate();
     if (estimate === null) return;
 
-    const { angleDeg, reference } = convertFromMagnetic(estimate.headingDeg + offsetDeg, north);
+    const { angleDeg, reference } = convertFromMagnetic(
+      estimate.headingDeg + offsetDeg,
+      north,
+    );
     setBearing({ angleDeg: roundDirectionDeg(angleDeg), reference });
   };
 };

@@ -1,0 +1,101 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.northmark';
+const SPLASH_COLOR = '#070C10';
+
+const USAGE_TEXTS = {
+  location:
+    'Northmark uses your location for coordinates, true north, weather and photo stamps.',
+  camera:
+    'Northmark uses the camera to take photos stamped with your location.',
+  motion: 'Northmark uses the barometer to show the air pressure.',
+  photoLibrary: 'Northmark saves a copy of each stamped photo to your library.',
+};
+
+function readMapKey(variableName: string): string | undefined {
+  const key = process.env[variableName]?.trim() || undefined;
+  if (key === undefined && process.env.APP_VARIANT === 'release') {
+    throw new Error(
+      `${variableName} must be set when APP_VARIANT is "release"`,
+    );
+  }
+  return key;
+}
+
+export default function createConfig(): ExpoConfig {
+  const iosGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_IOS_API_KEY');
+  const androidGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_ANDROID_API_KEY');
+
+  return {
+    name: 'Northmark',
+    slug: 'northmark',
+    scheme: 'northmark',
+    version,
+    orientation: 'portrait',
+    icon: './assets/images/icon.png',
+    // The app draws its own themes. This keeps the system's parts, such as the share sheet, from dazzling at night.
+    userInterfaceStyle: 'dark',
+    backgroundColor: SPLASH_COLOR,
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSCameraUsageDescription: USAGE_TEXTS.camera },
+    },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/adaptive-icon.png',
+        backgroundColor: '#0B4F6C',
+      },
+      permissions: [
+        'android.permission.CAMERA',
+        // Without it, Android 12 and later deliver about 5 motion samples a second.
+        'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      ],
+      blockedPermissions: [
+        'android.permission.ACTIVITY_RECOGNITION',
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/splash.png',
+          imageWidth: 160,
+          backgroundColor: SPLASH_COLOR,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: USAGE_TEXTS.location,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: USAGE_TEXTS.motion,
+        },
+      ],
+      ['expo-sensors', { motionPermission: USAGE_TEXTS.motion }],
+      [
+        'expo-media-library',
+        {
+          photosPermission: false,
+          savePhotosPermission: USAGE_TEXTS.photoLibrary,
+          granularPermissions: [],
+        },
+      ],
+      ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    ],
+    extra: {
+      hasGoogleMapsKey: {
+        ios: iosGoogleMapsApiKey !== undefined,
+        android: androidGoogleMapsApiKey !== undefined,
+      },
+    },
+  };
+}

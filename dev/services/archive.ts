@@ -1,0 +1,5 @@
+import type { ArchiveService } from '~/services/archive';
+
+export function createSimulatedArchive(_dependencies: object): ArchiveService {
+  return {};
+}

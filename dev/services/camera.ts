@@ -1,0 +1,5 @@
+import type { CameraService } from '~/services/camera';
+
+export function createSimulatedCamera(_dependencies: object): CameraService {
+  return {};
+}

@@ -1,0 +1,71 @@
+import { createNominatimGeocoder } from '~/lib/geocoding/nominatim';
+import type { Services } from '~/services';
+import type { ImagingService } from '~/services/imaging';
+import { createEventLog } from '~dev/simulator/eventLog';
+import { watchField, type Simulator } from '~dev/simulator/state';
+
+import { createSimulatedArchive } from './archive';
+import { createSimulatedCamera } from './camera';
+import { createSimulatedClock } from './clock';
+import { createSimulatedDocumentPicker } from './documentPicker';
+import { createSimulatedFetch } from './fetch';
+import { createSimulatedFiles } from './files';
+import { createSimulatedLocation } from './location';
+import { createSimulatedMap } from './map';
+import { createSimulatedMediaLibrary } from './mediaLibrary';
+import { createSimulatedBarometer, createSimulatedMotion } from './motion';
+import { createSimulatedSharing, type SharedFile } from './sharing';
+import { createSimulatedStorage, type TextStore } from './storage';
+import { createSimulatedDisplay, createSimulatedSystem } from './system';
+
+/** The parts that differ between the browser and Node. */
+interface Host {
+  textStore: TextStore;
+  imaging: ImagingService;
+  chooseFile: () => Promise<Uint8Array | null>;
+  receiveSharedFile: (file: SharedFile) => void;
+}
+
+export function createSimulatedPhone(simulator: Simulator, host: Host) {
+  const { textStore, imaging, chooseFile, receiveSharedFile } = host;
+  const eventLog = createEventLog();
+  const clock = createSimulatedClock(simulator);
+  const files = createSimulatedFiles(simulator);
+  const fetch = createSimulatedFetch(simulator, clock, eventLog);
+
+  const services = {
+    ...createSimulatedStorage(simulator, textStore),
+    archive: createSimulatedArchive({ simulator, files }),
+    barometer: createSimulatedBarometer(simulator),
+    camera: createSimulatedCamera({ simulator, files, imaging }),
+    clock,
+    connectivity: {
+      watchOnline: onChange => watchField(simulator, 'isOnline', onChange),
+    },
+    display: createSimulatedDisplay(simulator),
+    documentPicker: createSimulatedDocumentPicker(chooseFile),
+    fetch,
+    files,
+    geocoder: createNominatimGeocoder({
+      fetch,
+      userAgent: 'Northmark (simulated)',
+    }),
+    haptics: { playPulse: () => eventLog.record('haptic') },
+    imaging,
+    location: createSimulatedLocation(simulator, clock),
+    map: createSimulatedMap({ simulator }),
+    mediaLibrary: createSimulatedMediaLibrary(simulator),
+    motion: createSimulatedMotion(simulator, clock),
+    sharing: createSimulatedSharing({
+      simulator,
+      eventLog,
+      files,
+      receiveSharedFile,
+    }),
+    system: createSimulatedSystem(simulator, eventLog),
+  } satisfies Services;
+
+  return { simulator, eventLog, services };
+}
+
+export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;

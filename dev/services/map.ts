@@ -1,0 +1,5 @@
+import type { MapService } from '~/services/map';
+
+export function createSimulatedMap(_dependencies: object): MapService {
+  return {};
+}

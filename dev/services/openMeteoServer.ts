@@ -1,0 +1,3 @@
+export function getOpenMeteoResponseBody(_url: URL, _nowMs: number): unknown {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ArchiveService } from '~/services/archive';
+
+export const archiveService: ArchiveService = {};

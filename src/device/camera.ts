@@ -1,0 +1,3 @@
+import type { CameraService } from '~/services/camera';
+
+export const cameraService: CameraService = {};

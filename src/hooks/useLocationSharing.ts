@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import type { Position } from '~/lib/geo/types';
+import { formatShareText } from '~/lib/geocoding/shareText';
+import { useServices } from '~/services/context';
+
+import { useSetting } from './useSettings';
+import { useToast } from './useToast';
+
+/** None of these needs a connection, and each reports its own failure. */
+export const useLocationSharing = () => {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const coordFormat = useSetting('coordFormat');
+  const showToast = useToast();
+
+  const copyCoordinates = (position: Position) => {
+    const text = formatCoordinates(position, coordFormat);
+    // Grid references do not exist near the poles.
+    sharing
+      .copyText(text === 'n/a' ? formatCoordinates(position, 'DD') : text)
+      .then(
+        () => showToast({ message: t('Coordinates copied') }),
+        () => showToast({ message: t('The coordinates could not be copied.') }),
+      );
+  };
+
+  const shareLocation = (position: Position, placeName: string | null) => {
+    sharing
+      .shareText(formatShareText(position, placeName, t))
+      .catch(() =>
+        showToast({ message: t('The share sheet could not be opened.') }),
+      );
+  };
+
+  const sendSms = (position: Position, placeName: string | null) => {
+    sharing.composeSms(formatShareText(position, placeName, t)).catch(() =>
+      showToast({
+        message: t('This device cannot send SMS.'),
+        action: {
+          label: t('Share'),
+          onPress: () => shareLocation(position, placeName),
+        },
+      }),
+    );
+  };
+
+  return { copyCoordinates, shareLocation, sendSms };
+};

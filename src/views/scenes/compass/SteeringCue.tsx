@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '~/hooks/useTheme';
+import type { HeadingFeed } from '~/lib/heading/feed';
+import { useAppSelector } from '~/store/hooks';
+import { selectGuidance } from '~/store/targetSelectors';
+import type { ColorName } from '~/util/theme';
+import { MISSING_VALUE } from '~/util/units';
+import { Icon, type IconName } from '~/views/components/Icon';
+import { Text } from '~/views/components/Text';
+
+import { useDeviationDeg } from './useDeviation';
+import { useOnBearingPulse } from './useOnBearingPulse';
+
+/** The width of "+180°", so that the instruction beside it stays still. */
+const DEVIATION_WIDTH = 54;
+
+interface Cue {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  instruction?: string;
+}
+
+const useCue = (deviationDeg: number | null): Cue => {
+  const { t } = useTranslation();
+  const guidanceStatus = useAppSelector(state => selectGuidance(state)?.status);
+
+  if (guidanceStatus === 'arrived')
+    return { icon: 'flag', color: 'bearingAligned', title: t('Arrived') };
+  if (guidanceStatus === 'uncertain')
+    return {
+      icon: 'help-circle-outline',
+      color: 'warning',
+      title: t('Weak GPS'),
+    };
+  if (deviationDeg === null)
+    return {
+      icon: 'navigate-outline',
+      color: 'textMuted',
+      title: MISSING_VALUE,
+    };
+  if (deviationDeg === 0)
+    return {
+      icon: 'checkmark-circle',
+      color: 'bearingAligned',
+      title: t('On bearing'),
+    };
+
+  return deviationDeg > 0
+    ? {
+        icon: 'arrow-redo',
+        color: 'deviation',
+        title: `+${deviationDeg}°`,
+        instruction: t('Turn right'),
+      }
+    : {
+        icon: 'arrow-undo',
+        color: 'deviation',
+        title: `−${-deviationDeg}°`,
+        instruction: t('Turn left'),
+      };
+};
+
+export const SteeringCue = ({ feed }: { feed: HeadingFeed }) => {
+  const { fontScale } = useTheme();
+  const deviationDeg = useDeviationDeg(feed);
+  const { icon, color, title, instruction } = useCue(deviationDeg);
+  useOnBearingPulse(deviationDeg);
+
+  // The dial already speaks the deviation, at a pace that a screen reader can follow.
+  return (
+    <View aria-hidden={instruction !== undefined} style={styles.cue}>
+      <Icon name={icon} size={20} color={color} />
+      <Text
+        variant="title"
+        color={color}
+        isTabular
+        style={{ minWidth: DEVIATION_WIDTH * fontScale }}
+      >
+        {title}
+      </Text>
+      {instruction && (
+        <Text variant="secondary" color="textMuted" style={styles.instruction}>
+          {instruction}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  cue: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  instruction: { flexShrink: 1 },
+});
