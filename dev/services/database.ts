@@ -5,7 +5,7 @@ import type { SqlDatabase, SqlValue } from '~/services/storage';
 interface SimulatedDatabaseOptions {
   /** The content of an SQLite file to start from. */
   fileBytes?: Uint8Array;
-  /** Runs before each write, and fails it by throwing. */
+  /** Runs before each write that needs space, and fails it by throwing. */
   onWrite?: () => void;
 }
 
@@ -34,7 +34,7 @@ export async function createSimulatedDatabase({
     },
 
     async execute(sql, parameters = []) {
-      onWrite?.();
+      if (!sql.startsWith('DELETE')) onWrite?.();
       database.run(sql, [...parameters]);
     },
 

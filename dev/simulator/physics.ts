@@ -1,48 +1,44 @@
-import { quat, vec3 } from 'gl-matrix';
-
 import { toRadians } from '~/lib/geo/angles';
 import type {
   LevelledMagneticField,
   MotionSample,
   Vector3,
 } from '~/lib/heading/types';
+import {
+  combineRotations,
+  integrateRotationRate,
+  invertRotation,
+  rotateVector,
+  type Quaternion,
+} from '~/lib/heading/vectors';
 
 const GRAVITY_MPS2 = 9.81;
 
-export interface Pose {
+interface Pose {
   headingDeg: number;
   pitchDeg: number;
   rollDeg: number;
 }
 
 /** The rotation from device coordinates to east, magnetic north and up. */
-export function getAttitude({ headingDeg, pitchDeg, rollDeg }: Pose): quat {
-  const attitude: quat = [0, 0, 0, 1];
-  quat.rotateZ(attitude, attitude, toRadians(-headingDeg));
-  quat.rotateX(attitude, attitude, toRadians(pitchDeg));
-  return quat.rotateY(attitude, attitude, toRadians(rollDeg));
-}
-
-function toDeviceFrame(worldVector: vec3, attitude: quat): Vector3 {
-  const [x, y, z] = vec3.transformQuat(
-    [0, 0, 0],
-    worldVector,
-    quat.conjugate([0, 0, 0, 1], attitude),
-  );
-  return [x, y, z];
+export function getAttitude({
+  headingDeg,
+  pitchDeg,
+  rollDeg,
+}: Pose): Quaternion {
+  const roll = integrateRotationRate([0, 1, 0], toRadians(rollDeg));
+  const pitch = integrateRotationRate([1, 0, 0], toRadians(pitchDeg));
+  const yaw = integrateRotationRate([0, 0, 1], toRadians(-headingDeg));
+  return combineRotations(combineRotations(roll, pitch), yaw);
 }
 
 /** The constant rate that turns `from` into `to` within `intervalS`. */
 export function getRotationRate(
-  from: quat,
-  to: quat,
+  from: Quaternion,
+  to: Quaternion,
   intervalS: number,
 ): Vector3 {
-  const [x, y, z, w] = quat.multiply(
-    [0, 0, 0, 1],
-    quat.conjugate([0, 0, 0, 1], from),
-    to,
-  );
+  const [x, y, z, w] = combineRotations(to, invertRotation(from));
   const sinHalfAngle = Math.hypot(x, y, z);
   if (sinHalfAngle === 0) return [0, 0, 0];
 
@@ -52,15 +48,16 @@ export function getRotationRate(
 
 /** What the accelerometer and magnetometer read at `attitude`. The interference points east. */
 export function getFieldVectors(
-  attitude: quat,
+  attitude: Quaternion,
   { horizontalUt, downUt }: LevelledMagneticField,
   interferenceUt: number,
 ): Pick<MotionSample, 'accelerationMps2' | 'magneticFieldUt'> {
+  const toDevice = invertRotation(attitude);
   return {
-    accelerationMps2: toDeviceFrame([0, 0, GRAVITY_MPS2], attitude),
-    magneticFieldUt: toDeviceFrame(
+    accelerationMps2: rotateVector([0, 0, GRAVITY_MPS2], toDevice),
+    magneticFieldUt: rotateVector(
       [interferenceUt, horizontalUt, -downUt],
-      attitude,
+      toDevice,
     ),
   };
 }

@@ -62,6 +62,7 @@ const useStyles = createThemedStyles(colors => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 56,
     height: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -4,10 +4,12 @@ import { I18nextProvider } from 'react-i18next';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { useLanguage } from '~/hooks/useFormatters';
+import { PhotoStoreContext } from '~/hooks/usePhotoStore';
 import { useSetting } from '~/hooks/useSettings';
 import { useSystemTracking } from '~/hooks/useSystemTracking';
 import { ThemeContext } from '~/hooks/useTheme';
 import { createI18n } from '~/lib/i18n';
+import { createPhotoStore } from '~/lib/photos/photoStore';
 import { createQueryClient } from '~/lib/queryClient';
 import type { AppStorage } from '~/lib/startup';
 import type { Services } from '~/services';
@@ -51,13 +53,25 @@ interface Props {
 
 export const AppProviders = ({ services, storage, children }: Props) => {
   const [queryClient] = useState(createQueryClient);
+  const { database, store } = storage;
+  const photoStore = useMemo(
+    () =>
+      createPhotoStore({
+        ...services,
+        database,
+        createUuid: services.system.createUuid,
+      }),
+    [services, database],
+  );
 
   return (
     <ServicesContext value={services}>
-      <DatabaseContext value={storage.database}>
-        <StoreProvider store={storage.store}>
+      <DatabaseContext value={database}>
+        <StoreProvider store={store}>
           <QueryClientProvider client={queryClient}>
-            <AppearanceProvider>{children}</AppearanceProvider>
+            <PhotoStoreContext value={photoStore}>
+              <AppearanceProvider>{children}</AppearanceProvider>
+            </PhotoStoreContext>
           </QueryClientProvider>
         </StoreProvider>
       </DatabaseContext>

@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationTracking } from '~/hooks/useLocationTracking';
+import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
 import { useToast } from '~/hooks/useToast';
 import { useAppSelector } from '~/store/hooks';
 
@@ -20,9 +22,27 @@ const useSaveFailureNotice = () => {
   }, [hasSaveFailed, showToast, t]);
 };
 
+const usePhotoRecovery = () => {
+  const photoStore = usePhotoStore();
+  const queryClient = useQueryClient();
+  const isStartupComplete = useAppSelector(
+    state => state.system.isStartupComplete,
+  );
+
+  useEffect(() => {
+    if (!isStartupComplete) return;
+    // A failed recovery deletes no photo, and runs again at the next start.
+    photoStore.recoverPhotos().then(
+      () => queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY }),
+      () => undefined,
+    );
+  }, [isStartupComplete, photoStore, queryClient]);
+};
+
 /** Work that runs on every tab. It is a leaf, so its updates re-render nothing else. */
 export const BackgroundTasks = () => {
   useLocationTracking();
   useSaveFailureNotice();
+  usePhotoRecovery();
   return null;
 };

@@ -104,8 +104,8 @@ const ClockReadings = () => {
   const { t } = useTranslation();
   const { formatLocalTime, formatGmtTime } = useTimeFormatter();
   const nowMs = useTimeMs(SECOND_MS);
-  const timeStyle = useColumnStyle(84);
-  const dateStyle = useColumnStyle(150);
+  const timeStyle = useColumnStyle(88);
+  const dateStyle = useColumnStyle(138);
 
   return (
     <View style={styles.row}>

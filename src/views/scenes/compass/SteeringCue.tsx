@@ -27,9 +27,11 @@ const useCue = (deviationDeg: number | null): Cue => {
   const { t } = useTranslation();
   const guidanceStatus = useAppSelector(state => selectGuidance(state)?.status);
 
-  if (guidanceStatus === 'arrived')
+  const isFixStale = useAppSelector(state => state.location.isFixStale);
+
+  if (guidanceStatus === 'arrived' && !isFixStale)
     return { icon: 'flag', color: 'bearingAligned', title: t('Arrived') };
-  if (guidanceStatus === 'uncertain')
+  if (guidanceStatus === 'arrived' || guidanceStatus === 'uncertain')
     return {
       icon: 'help-circle-outline',
       color: 'warning',

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { THEME_NAMES, type ThemeName } from '~/lib/settings/schema';
+import { openApp, test } from '~test/e2e/support/preview';
+import type { LaunchOptions } from '~test/support/storedState';
+
+const SETTLE_TIME_MS = 600;
+
+export interface ScreenState extends LaunchOptions {
+  /** Brings the app from its first screen into the state, and waits for proof of it. */
+  prepare: (page: Page) => Promise<unknown>;
+  /** A main screen is also captured on a small phone and with 200% text. */
+  isMain?: boolean;
+}
+
+interface Variant {
+  name: string;
+  theme: ThemeName;
+  viewport?: { width: number; height: number };
+  fontScale?: number;
+}
+
+const THEME_VARIANTS: Variant[] = THEME_NAMES.map(theme => ({
+  name: theme,
+  theme,
+}));
+
+const SIZE_VARIANTS: Variant[] = [
+  { name: 'small', theme: 'classic', viewport: { width: 320, height: 568 } },
+  { name: 'largeText', theme: 'classic', fontScale: 2 },
+];
+
+/** Saves build/screenshots/SCENE/STATE.VARIANT.png for every state. */
+export function captureStates(
+  sceneName: string,
+  states: Record<string, ScreenState>,
+) {
+  for (const [stateName, state] of Object.entries(states)) {
+    const variants = [
+      ...THEME_VARIANTS,
+      ...(state.isMain ? SIZE_VARIANTS : []),
+    ];
+
+    for (const { name, theme, viewport, fontScale = 1 } of variants) {
+      test(`${sceneName} ${stateName} ${name}`, async ({ page }) => {
+        if (viewport) await page.setViewportSize(viewport);
+        await openApp(page, {
+          ...state,
+          simulator: { fontScale, ...state.simulator },
+          settings: { theme, ...state.settings },
+        });
+        await state.prepare(page);
+        await page.waitForTimeout(SETTLE_TIME_MS);
+        await page.screenshot({
+          path: `build/screenshots/${sceneName}/${stateName}.${name}.png`,
+        });
+      });
+    }
+  }
+}
+
+export function waitForText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}

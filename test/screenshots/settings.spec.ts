@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, tapButton } from '~test/e2e/support/preview';
+
+import { captureStates, waitForText } from './captureStates';
+
+async function openRow(page: Page, name: RegExp) {
+  await openTab(page, 'Settings');
+  await tapButton(page, name);
+}
+
+captureStates('settings', {
+  top: {
+    settings: { north: 'true', coordFormat: 'DMS' },
+    prepare: page => openTab(page, 'Settings'),
+    isMain: true,
+  },
+  bottom: {
+    isMain: true,
+    async prepare(page) {
+      await openTab(page, 'Settings');
+      await page.getByRole('switch', { name: 'Heading', exact: true }).tap();
+      await page
+        .getByRole('button', { name: 'About' })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  trueNorthRefused: {
+    simulator: { locationPermission: 'blocked', hasGyroscope: false },
+    async prepare(page) {
+      await openTab(page, 'Settings');
+      await page.getByRole('radio', { name: 'True' }).tap();
+      await waitForText(page, 'True north needs location');
+    },
+  },
+  language: { prepare: page => openRow(page, /^Language/) },
+  searchServer: { prepare: page => openRow(page, /^Search server/) },
+  about: { prepare: page => openRow(page, /^About/), isMain: true },
+});

@@ -1,0 +1,110 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Root } from '~/root';
+import type { Services } from '~/services';
+import { createSimulatedPhone } from '~dev/services';
+import type { SharedFile } from '~dev/services/sharing';
+import { createSimulator, type SimulatorState } from '~dev/simulator/state';
+
+import { nodeImaging } from './imaging';
+import {
+  serializeStoredState,
+  START_TIME,
+  STORAGE_KEY,
+  type LaunchOptions,
+} from './storedState';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+/** Long enough for the first fix and the first heading. */
+const STARTUP_TIME_MS = 400;
+const SHEET_ANIMATION_MS = 400;
+const TIME_STEP_MS = 100;
+
+export const PhoneFrame = ({ children }: { children: ReactNode }) => (
+  <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>
+);
+
+/** Runs the fake timers in steps, so that effects which follow one timer can schedule the next. */
+export async function advanceTime(durationMs: number, stepMs = TIME_STEP_MS) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
+    await act(() =>
+      jest.advanceTimersByTimeAsync(Math.min(stepMs, durationMs - elapsedMs)),
+    );
+  }
+}
+
+/** A simulated phone on fake timers. Its services can be changed before `startApp`. */
+export function createTestPhone(options: LaunchOptions = {}) {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+
+  const storedTexts = new Map([[STORAGE_KEY, serializeStoredState(options)]]);
+  const sharedFiles: SharedFile[] = [];
+  const filesToPick: Uint8Array[] = [];
+
+  const phone = createSimulatedPhone(
+    createSimulator({ time: START_TIME, ...options.simulator }),
+    {
+      textStore: {
+        getItem: key => storedTexts.get(key) ?? null,
+        setItem: (key, text) => storedTexts.set(key, text),
+        removeItem: key => storedTexts.delete(key),
+      },
+      imaging: { ...nodeImaging },
+      chooseFile: async () => filesToPick.shift() ?? null,
+      receiveSharedFile: file => sharedFiles.push(file),
+    },
+  );
+
+  return {
+    ...phone,
+    storedTexts,
+    sharedFiles,
+    filesToPick,
+    setSimulator: (changes: Partial<SimulatorState>) =>
+      act(() => phone.simulator.setState(changes)),
+  };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+export async function startApp(services: Services) {
+  await render(<Root services={services} />, { wrapper: PhoneFrame });
+  await advanceTime(STARTUP_TIME_MS);
+}
+
+/** Starts the real root component on a simulated phone. */
+export async function launchApp(options: LaunchOptions = {}) {
+  const phone = createTestPhone(options);
+  await startApp(phone.services);
+  return phone;
+}
+
+export async function restartApp({ services }: TestPhone) {
+  await advanceTime(TIME_STEP_MS);
+  await screen.unmount();
+  await startApp(services);
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(TIME_STEP_MS);
+}
+
+export const pressButton = (name: string | RegExp) =>
+  pressControl('button', name);
+
+export const openTab = (name: string) => pressControl('tab', name);
+
+/** Presses a row of the action sheet, which follows the rest of the app in the tree. */
+export async function chooseMenuAction(name: string) {
+  await advanceTime(SHEET_ANIMATION_MS);
+  const [row] = screen.getAllByRole('button', { name }).slice(-1);
+  if (row) await fireEvent.press(row);
+  await advanceTime(SHEET_ANIMATION_MS);
+}
