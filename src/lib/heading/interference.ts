@@ -7,7 +7,7 @@ const MAX_STRENGTH_UT = 70;
 const MAX_MODEL_DISTANCE_UT = 10;
 /** A warning clears only this far inside the limits: twice a magnetometer's noise. */
 const HYSTERESIS_UT = 1;
-/** A shorter change, such as passing a lamp post, neither raises nor clears the warning. */
+/** The delay of every change of the warning, except that a strength out of range raises it at once. */
 const DEBOUNCE_S = 1;
 /** The World Magnetic Model's "blackout zone" around each magnetic pole. */
 const MIN_RELIABLE_HORIZONTAL_UT = 2;
@@ -24,24 +24,30 @@ export function getFieldDistanceUt(
   return Math.hypot(a.horizontalUt - b.horizontalUt, a.downUt - b.downUt);
 }
 
-/** A flag that follows its input once the input has differed from it for DEBOUNCE_S. */
-function createDebouncedFlag(initialValue: boolean) {
-  let value = initialValue;
-  let differingDurationS = 0;
+/** Whether `field` is further from the model than a calibration error explains. */
+export function differsFromModel(
+  field: LevelledMagneticField,
+  expectedField: LevelledMagneticField | null,
+  marginUt = 0,
+): boolean {
+  return (
+    expectedField !== null &&
+    getFieldDistanceUt(field, expectedField) > MAX_MODEL_DISTANCE_UT - marginUt
+  );
+}
 
-  return function updateFlag(input: boolean, intervalS: number): boolean {
-    differingDurationS = input === value ? 0 : differingDurationS + intervalS;
-    if (differingDurationS >= DEBOUNCE_S) {
-      value = input;
-      differingDurationS = 0;
-    }
-    return value;
-  };
+function isOutOfRange(field: LevelledMagneticField, marginUt = 0): boolean {
+  const strengthUt = Math.hypot(field.horizontalUt, field.downUt);
+  return (
+    strengthUt < MIN_STRENGTH_UT + marginUt ||
+    strengthUt > MAX_STRENGTH_UT - marginUt
+  );
 }
 
 export function createInterferenceDetector() {
-  const updateFlag = createDebouncedFlag(false);
   let hasInterference = false;
+  /** How long the field has contradicted hasInterference. */
+  let contradictionS = 0;
 
   return {
     /** Returns whether to warn of interference. */
@@ -51,16 +57,16 @@ export function createInterferenceDetector() {
       expectedField: LevelledMagneticField | null,
     ): boolean {
       const marginUt = hasInterference ? HYSTERESIS_UT : 0;
-      const strengthUt = Math.hypot(field.horizontalUt, field.downUt);
-      const isOutOfRange =
-        strengthUt < MIN_STRENGTH_UT + marginUt ||
-        strengthUt > MAX_STRENGTH_UT - marginUt;
-      const differsFromModel =
-        expectedField !== null &&
-        getFieldDistanceUt(field, expectedField) >
-          MAX_MODEL_DISTANCE_UT - marginUt;
+      const isDisturbed =
+        isOutOfRange(field, marginUt) ||
+        differsFromModel(field, expectedField, marginUt);
 
-      hasInterference = updateFlag(isOutOfRange || differsFromModel, intervalS);
+      contradictionS =
+        isDisturbed === hasInterference ? 0 : contradictionS + intervalS;
+      if (contradictionS >= DEBOUNCE_S || isOutOfRange(field)) {
+        hasInterference = isDisturbed;
+        contradictionS = 0;
+      }
       return hasInterference;
     },
   };

@@ -1,3 +1,5 @@
+export const STANDARD_GRAVITY_MPS2 = 9.80665;
+
 /** x points right, y to the top edge, z out of the screen. */
 export type Vector3 = readonly [x: number, y: number, z: number];
 

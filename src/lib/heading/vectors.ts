@@ -27,9 +27,14 @@ export function normalizeVector(vector: Vector3): Vector3 {
   return result;
 }
 
-export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
+/** Returns `a + b × scale`. */
+export function addScaledVector(
+  a: Vector3,
+  b: Vector3,
+  scale: number,
+): Vector3 {
   const result = createVector();
-  vec3.subtract(result, a, b);
+  vec3.scaleAndAdd(result, a, b, scale);
   return result;
 }
 
@@ -72,13 +77,10 @@ export function combineRotations(
   return result;
 }
 
-export function integrateRotationRate(
-  rateRadS: Vector3,
-  intervalS: number,
-): Quaternion {
+/** Returns the rotation about `axis` by its length times `scale`, in radians. */
+export function createRotation(axis: Vector3, scale: number): Quaternion {
   const result = createQuaternion();
-  const angleRad = vec3.length(rateRadS) * intervalS;
-  quat.setAxisAngle(result, normalizeVector(rateRadS), angleRad);
+  quat.setAxisAngle(result, normalizeVector(axis), vec3.length(axis) * scale);
   return result;
 }
 
