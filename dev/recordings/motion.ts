@@ -60,7 +60,8 @@ function parseRow(record: CsvRecord, rowNumber: number): MotionRecordingRow {
 
 /** Parses the CSV format of docs/heading.md. Throws an Error that names the faulty column or row. */
 export function parseMotionRecording(csvText: string): MotionRecordingRow[] {
-  const { data, meta } = Papa.parse<CsvRecord>(csvText, {
+  const unixText = csvText.replace(/\r\n?/g, '\n');
+  const { data, errors, meta } = Papa.parse<CsvRecord>(unixText, {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: header => header.trim().toLowerCase(),
@@ -77,6 +78,12 @@ export function parseMotionRecording(csvText: string): MotionRecordingRow[] {
   }
   if (data.length === 0) {
     throw new Error('The motion recording has a header but no data rows');
+  }
+  const [error] = errors;
+  if (error) {
+    throw new Error(
+      `Data row ${(error.row ?? 0) + 1} is malformed: ${error.message}`,
+    );
   }
 
   return data.map((record, index) => parseRow(record, index + 1));
