@@ -11,6 +11,7 @@ import {
   createRotation,
   getCrossProduct,
   getRotationBetween,
+  integrateRotationRate,
   interpolateVectors,
   invertRotation,
   normalizeVector,
@@ -78,7 +79,7 @@ export function createAttitudeTracker(firstAccelerationMps2: Vector3) {
     ): Levelling | null {
       const rateRadS = addScaledVector(rotationRateRadS, biasRadS, -1);
       attitude = combineRotations(
-        createRotation(rateRadS, intervalS),
+        integrateRotationRate(rateRadS, intervalS),
         attitude,
       );
       const levelledMps2 = rotateVector(accelerationMps2, attitude);

@@ -84,6 +84,13 @@ export function createRotation(axis: Vector3, scale: number): Quaternion {
   return result;
 }
 
+export function integrateRotationRate(
+  rateRadS: Vector3,
+  intervalS: number,
+): Quaternion {
+  return createRotation(rateRadS, intervalS);
+}
+
 /** Returns the shortest rotation from the direction of `from` to that of `to`. */
 export function getRotationBetween(from: Vector3, to: Vector3): Quaternion {
   const result = createQuaternion();
