@@ -1,10 +1,16 @@
-import { Platform } from 'react-native';
-
-import type { FakeSensor } from '~test/support/fakeSensor';
 import { createSample, type Scenario } from '~test/support/motion';
+import {
+  emitAcceleration,
+  emitAllSensors,
+  emitMagneticField,
+  emitRotationRate,
+  IS_IOS,
+  rotationRateSensor,
+  sensors,
+} from '~test/support/sensorEvents';
 import { motionService } from '~/device/motion';
 import { createHeadingEstimator } from '~/lib/heading/estimator';
-import type { MotionSample, Vector3 } from '~/lib/heading/types';
+import type { MotionSample } from '~/lib/heading/types';
 
 jest.mock('expo-sensors', () => {
   const { createFakeSensor } = require('~test/support/fakeSensor');
@@ -16,56 +22,7 @@ jest.mock('expo-sensors', () => {
   };
 });
 
-const sensors =
-  jest.requireMock<
-    Record<
-      'Accelerometer' | 'DeviceMotion' | 'Gyroscope' | 'Magnetometer',
-      FakeSensor
-    >
-  >('expo-sensors');
-const { Accelerometer, DeviceMotion, Gyroscope, Magnetometer } = sensors;
-
-const IS_IOS = Platform.OS === 'ios';
-const rotationRateSensor = IS_IOS ? DeviceMotion : Gyroscope;
-const EAST_FIELD: Vector3 = [-20, 0, -45];
-
-// The three functions below emit events as expo-sensors' Swift and Kotlin modules build them.
-
-function emitAcceleration(
-  timestamp: number,
-  [x, y, z]: Vector3 = [0, 0, 9.81],
-) {
-  const oneG = IS_IOS ? -9.81 : 9.81;
-  Accelerometer.emitEvent({ x: x / oneG, y: y / oneG, z: z / oneG, timestamp });
-}
-
-function emitMagneticField(timestamp: number, [x, y, z]: Vector3 = EAST_FIELD) {
-  Magnetometer.emitEvent({ x, y, z, timestamp });
-}
-
-function emitRotationRate(timestamp: number, rateRadS: Vector3 = [0, 0, 0]) {
-  const [x, y, z] = rateRadS;
-  const rawBiasRadS = IS_IOS ? 0.1 : 0;
-  Gyroscope.emitEvent({
-    x: x + rawBiasRadS,
-    y: y + rawBiasRadS,
-    z: z + rawBiasRadS,
-    timestamp,
-  });
-
-  const [xDegS, yDegS, zDegS] = rateRadS.map(rate => (rate * 180) / Math.PI);
-  DeviceMotion.emitEvent({
-    rotationRate: IS_IOS
-      ? { alpha: zDegS, beta: yDegS, gamma: xDegS, timestamp }
-      : { alpha: xDegS, beta: yDegS, gamma: zDegS, timestamp },
-  });
-}
-
-function emitAllSensors(timestamp: number) {
-  emitAcceleration(timestamp);
-  emitRotationRate(timestamp);
-  emitMagneticField(timestamp);
-}
+const { Accelerometer, Magnetometer } = sensors;
 
 function watchSamples(isGyroscopeEnabled = true) {
   const samples: MotionSample[] = [];

@@ -1,6 +1,5 @@
-import { quat } from 'gl-matrix';
-
-import { getShortestTurnDeg } from '~/lib/geo/angles';
+import { getAttitude, getRotationRate } from '~dev/simulator/physics';
+import { getShortestTurnDeg, toRadians } from '~/lib/geo/angles';
 import { createHeadingEstimator } from '~/lib/heading/estimator';
 import type {
   HeadingEstimate,
@@ -10,17 +9,12 @@ import type {
 } from '~/lib/heading/types';
 import {
   addScaledVector,
-  combineRotations,
-  createRotation,
   invertRotation,
   rotateVector,
-  type Quaternion,
 } from '~/lib/heading/vectors';
 
-export const NORTHERN_FIELD = { horizontalUt: 20, downUt: 45 };
+const NORTHERN_FIELD = { horizontalUt: 20, downUt: 45 };
 export const SOUTHERN_FIELD = { horizontalUt: 24, downUt: -51 };
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The phone and its surroundings at one instant. */
 export interface MotionState {
@@ -35,19 +29,8 @@ export interface MotionState {
   linearAccelerationMps2?: Vector3;
 }
 
-function getAttitude({ headingDeg, pitchDeg = 0, rollDeg = 0 }: MotionState) {
-  return [
-    createRotation([0, rollDeg, 0], RADIANS_PER_DEGREE),
-    createRotation([pitchDeg, 0, 0], RADIANS_PER_DEGREE),
-    createRotation([0, 0, -headingDeg], RADIANS_PER_DEGREE),
-  ].reduce(combineRotations);
-}
-
-function getRotationRate(from: Quaternion, to: Quaternion, intervalS: number) {
-  const axis: [number, number, number] = [0, 0, 0];
-  const step = combineRotations(to, invertRotation(from));
-  const angleRad = quat.getAxisAngle(axis, step);
-  return addScaledVector([0, 0, 0], axis, angleRad / intervalS);
+function getStateAttitude(state: MotionState) {
+  return getAttitude({ pitchDeg: 0, rollDeg: 0, ...state });
 }
 
 export interface Scenario {
@@ -67,7 +50,7 @@ export function createSample(
   timeS: number,
 ): MotionSample {
   const state = getState(timeS);
-  const attitude = getAttitude(state);
+  const attitude = getStateAttitude(state);
   const toDeviceVector = (base: Vector3, addend: Vector3 = [0, 0, 0]) =>
     rotateVector(addScaledVector(base, addend, 1), invertRotation(attitude));
 
@@ -78,7 +61,7 @@ export function createSample(
       state.linearAccelerationMps2,
     ),
     rotationRateRadS: getRotationRate(
-      getAttitude(getState(timeS - 1 / rateHz)),
+      getStateAttitude(getState(timeS - 1 / rateHz)),
       attitude,
       1 / rateHz,
     ),
@@ -89,7 +72,7 @@ export function createSample(
   };
 }
 
-export interface ScenarioStep extends HeadingEstimate {
+interface ScenarioStep extends HeadingEstimate {
   timeS: number;
   errorDeg: number;
 }
@@ -141,7 +124,7 @@ export function createBiasTransform(biasDegS: Vector3) {
     rotationRateRadS: addScaledVector(
       sample.rotationRateRadS ?? [0, 0, 0],
       biasDegS,
-      RADIANS_PER_DEGREE,
+      toRadians(1),
     ),
   });
 }
