@@ -6,16 +6,22 @@ import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 import { selectDrawnBearingDeg } from '~/store/targetSelectors';
 
+import { useCourse } from './useCourse';
+
 export const useDrawnBearingDeg = () => useAppSelector(selectDrawnBearingDeg);
 
 const useDeviationSelector = () => {
   const bearingDeg = useDrawnBearingDeg();
   const north = useAppSelector(selectDisplayNorth);
+  const course = useCourse();
 
-  return ({ estimate }: HeadingState) => {
-    if (estimate === null || bearingDeg === null) return null;
-    const heading = convertFromMagnetic(estimate.headingDeg, north);
-    const deviationDeg = getDeviationDeg(heading.angleDeg, bearingDeg);
+  return ({ estimate, isSensorMissing }: HeadingState) => {
+    const heading = estimate && convertFromMagnetic(estimate.headingDeg, north);
+    // A phone without a compass sensor can still steer by its course.
+    const direction = isSensorMissing ? course : heading;
+    if (direction === null || bearingDeg === null) return null;
+
+    const deviationDeg = getDeviationDeg(direction.angleDeg, bearingDeg);
     return isOnBearing(deviationDeg) ? 0 : Math.round(deviationDeg);
   };
 };

@@ -2,19 +2,281 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  chooseMenuAction,
+  createTestPhone,
   launchApp,
+  openTab,
   pressButton,
+  pressControl,
+  startApp,
 } from '~test/support/app';
+import {
+  getRotationDeg,
+  getSkyMarkerDeg,
+  queryDialPart,
+  SEATTLE,
+  turnPhone,
+} from '~test/support/compass';
+import { createBearingTarget } from '~test/support/storedState';
 
-it('shows a heading', async () => {
-  await launchApp();
-  expect(screen.getByTestId('heading')).toHaveTextContent('90°');
+const getHeading = () => screen.getByTestId('heading');
+
+describe('heading', () => {
+  it('shows degrees, the compass point and the reference', async () => {
+    await launchApp({ simulator: { headingDeg: 247 } });
+
+    expect(
+      screen.getByRole('button', { name: 'Compass dial' }),
+    ).toHaveTextContent('247°WSW · M');
+  });
+
+  it.each([
+    ['tilted', { pitchDeg: 25, rollDeg: 30 }],
+    ['upright', { pitchDeg: 90 }],
+    ['in landscape', { headingDeg: 180, rollDeg: 90 }],
+  ])('reads east on a phone held %s', async (_pose, simulator) => {
+    await launchApp({ simulator });
+
+    expect(getHeading()).toHaveTextContent('90°');
+  });
+
+  it('shows 359.6° as 0°', async () => {
+    await launchApp({ simulator: { headingDeg: 359.6 } });
+
+    expect(getHeading()).toHaveTextContent('0°');
+  });
+
+  it('turns the dial by 2° from 359° to 1°', async () => {
+    const phone = await launchApp({ simulator: { headingDeg: 359 } });
+    const startDeg = getRotationDeg('dial-rose');
+
+    await turnPhone(phone, 1);
+
+    expect(getRotationDeg('dial-rose') - startDeg).toBeCloseTo(-2, 1);
+  });
+
+  it('keeps the items on the dial upright', async () => {
+    await launchApp({ simulator: { headingDeg: 40 } });
+
+    expect(getRotationDeg('sun-marker') + getRotationDeg('dial-rose')).toBe(0);
+  });
+
+  it('follows a turn at once with gyroscope assist', async () => {
+    const phone = await launchApp();
+
+    await turnPhone(phone, 150);
+
+    expect(getHeading()).toHaveTextContent('150°');
+  });
+
+  it('trails a turn with gyroscope assist off', async () => {
+    const phone = await launchApp({ settings: { gyroscopeAssist: false } });
+
+    await turnPhone(phone, 150);
+
+    expect(getHeading()).toHaveTextContent(/^1[23]\d°$/);
+  });
+
+  it('withdraws the heading when the sensor falls silent', async () => {
+    const { services } = createTestPhone();
+    const { watchSamples } = services.motion;
+    let stopSamples = () => {};
+    services.motion.watchSamples = subscriber =>
+      (stopSamples = watchSamples(subscriber));
+    await startApp(services);
+
+    stopSamples();
+    await advanceTime(2500);
+
+    expect(getHeading()).toHaveTextContent('—');
+  });
 });
-it('shares', async () => {
-  const p = await launchApp();
-  await advanceTime(5000);
-  await pressButton('Share position');
-  await chooseMenuAction('Copy');
-  expect(p.eventLog.getDetails('copy')).toEqual(['51.500000, -0.120000']);
+
+describe('north reference', () => {
+  it('adds the declination and changes the suffix when switched to true', async () => {
+    await launchApp({ simulator: { ...SEATTLE, headingDeg: 355 } });
+
+    await pressButton('North: Magnetic');
+
+    expect(
+      screen.getByRole('button', { name: 'Compass dial' }),
+    ).toHaveTextContent('10°N · T');
+  });
+
+  it('stays magnetic, with a note, when location is denied', async () => {
+    await launchApp({ simulator: { locationPermission: 'blocked' } });
+
+    await pressButton('North: Magnetic');
+
+    expect(screen.getByText('True north needs location')).toBeOnTheScreen();
+    expect(screen.getByText('E · M')).toBeOnTheScreen();
+  });
+
+  it('shows a stored "true" as magnetic until the first fix', async () => {
+    const phone = await launchApp({
+      settings: { north: 'true' },
+      simulator: { hasGpsSignal: false },
+    });
+    expect(screen.getByText('True north needs location')).toBeOnTheScreen();
+    expect(screen.getByText('E · M')).toBeOnTheScreen();
+
+    await phone.setSimulator({ hasGpsSignal: true });
+    await advanceTime(1000);
+
+    expect(screen.getByText('E · T')).toBeOnTheScreen();
+  });
+
+  it('converts the bearing when switched to magnetic', async () => {
+    await launchApp({
+      simulator: SEATTLE,
+      settings: { north: 'true' },
+      target: createBearingTarget(120, 'true'),
+    });
+
+    await pressButton('North: True');
+
+    expect(screen.getByText('Bearing 105° M')).toBeOnTheScreen();
+  });
+
+  it('converts the course when switched to magnetic', async () => {
+    await launchApp({
+      simulator: { ...SEATTLE, speedMs: 2, courseDeg: 120 },
+      settings: { north: 'true' },
+    });
+
+    await pressButton('North: True');
+
+    expect(screen.getByLabelText('Course: 105° M')).toBeOnTheScreen();
+  });
+
+  it('shifts the sun marker by the declination when switched to magnetic', async () => {
+    await launchApp({ simulator: SEATTLE, settings: { north: 'true' } });
+    const trueAzimuthDeg = getSkyMarkerDeg('sun');
+
+    await pressButton('North: True');
+
+    expect(trueAzimuthDeg - getSkyMarkerDeg('sun')).toBeCloseTo(14.8, 1);
+  });
+
+  it('shows a true heading with the clock in 2031', async () => {
+    await launchApp({
+      simulator: { ...SEATTLE, time: '2031-06-01T12:00:00Z' },
+      settings: { north: 'true' },
+    });
+
+    expect(getHeading()).toHaveTextContent('104°');
+  });
+});
+
+describe('sun and moon', () => {
+  it('draws the sun filled by day', async () => {
+    await launchApp();
+
+    expect(queryDialPart('sun-filled')).toBeOnTheScreen();
+  });
+
+  it('draws the sun hollow below the horizon', async () => {
+    await launchApp({ simulator: { time: '2027-06-12T23:30:00Z' } });
+
+    expect(queryDialPart('sun-hollow')).toBeOnTheScreen();
+  });
+
+  it('hides both markers when switched off', async () => {
+    await launchApp();
+
+    await pressControl('switch', 'Sun/Moon');
+
+    expect([queryDialPart('sun-marker'), queryDialPart('moon-marker')]).toEqual(
+      [null, null],
+    );
+  });
+});
+
+describe('warnings', () => {
+  it('asks for calibration when the sensor reports low accuracy', async () => {
+    await launchApp({ simulator: { needsCalibration: true } });
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('Compass needs calibration')).toBeOnTheScreen();
+  });
+
+  it('ignores a brief report of low accuracy', async () => {
+    const phone = await launchApp({ simulator: { needsCalibration: true } });
+
+    await phone.setSimulator({ needsCalibration: false });
+    await advanceTime(800);
+
+    expect(screen.queryByText('Compass needs calibration')).toBeNull();
+  });
+
+  it('warns of a field above 70 µT without a fix', async () => {
+    await launchApp({ simulator: { interferenceUt: 70, hasGpsSignal: false } });
+
+    await advanceTime(1500);
+
+    expect(screen.getByText('Magnetic interference nearby')).toBeOnTheScreen();
+  });
+
+  it('warns of a field within 20–70 µT that departs from the model', async () => {
+    await launchApp({ simulator: { interferenceUt: 35 } });
+
+    await advanceTime(1500);
+
+    expect(screen.getByText('Magnetic interference nearby')).toBeOnTheScreen();
+  });
+
+  it('says that a compass is unreliable near the magnetic pole', async () => {
+    await launchApp({ simulator: { lat: 86, lon: 140 } });
+
+    expect(screen.getByText('A compass is unreliable here')).toBeOnTheScreen();
+  });
+
+  it('shows the course on a device without a compass sensor', async () => {
+    await launchApp({
+      simulator: { hasMagnetometer: false, speedMs: 2 },
+      settings: { north: 'true' },
+    });
+
+    expect(
+      screen.getByText('This device has no compass sensor'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('92° T · E')).toBeOnTheScreen();
+  });
+});
+
+describe('power', () => {
+  it('keeps the screen awake only while Compass is in front', async () => {
+    const { services } = await launchApp();
+    expect(services.display.isKeptAwake).toBe(true);
+
+    await openTab('Settings');
+
+    expect(services.display.isKeptAwake).toBe(false);
+  });
+
+  it('stops the motion sensors on another tab', async () => {
+    const { services } = await launchApp();
+
+    await openTab('Settings');
+
+    expect(services.motion.getSubscriberCount()).toBe(0);
+  });
+
+  it('stops the motion sensors in the background', async () => {
+    const phone = await launchApp();
+
+    await phone.setSimulator({ isForeground: false });
+
+    expect(phone.services.motion.getSubscriberCount()).toBe(0);
+  });
+
+  it('shows the new heading after a turn in the background', async () => {
+    const phone = await launchApp();
+    await phone.setSimulator({ isForeground: false });
+
+    await phone.setSimulator({ isForeground: true, headingDeg: 200 });
+    await advanceTime(100);
+
+    expect(getHeading()).toHaveTextContent('200°');
+  });
 });

@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  createTestPhone,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  startApp,
+} from '~test/support/app';
+import { STORAGE_KEY } from '~test/support/storedState';
+
+const STORAGE_FAILURE = 'Your saved data could not be opened';
+
+describe('start-up', () => {
+  it('keeps the splash until storage has opened', async () => {
+    const { services } = createTestPhone();
+    services.openDatabase = () => new Promise(() => {});
+
+    await startApp(services);
+
+    expect(services.display.isSplashVisible).toBe(true);
+  });
+
+  it('hides the splash with the first screen', async () => {
+    const { services } = await launchApp();
+
+    expect(services.display.isSplashVisible).toBe(false);
+  });
+
+  it('sends no request before the first heading', async () => {
+    const { services, eventLog } = createTestPhone();
+    services.motion.watchSamples = () => () => {};
+    await startApp(services);
+
+    await advanceTime(2000);
+
+    expect(eventLog.getDetails('request')).toEqual([]);
+  });
+
+  it('starts with defaults when the stored state is corrupt', async () => {
+    const { services, storedTexts } = createTestPhone();
+    storedTexts.set(STORAGE_KEY, '{"settings":"{\\"the');
+
+    await startApp(services);
+
+    expect(screen.getByTestId('heading')).toHaveTextContent('90°');
+  });
+});
+
+describe('storage that cannot be opened', () => {
+  it('shows the failure when the database hangs', async () => {
+    const { services } = createTestPhone();
+    services.openDatabase = () => new Promise(() => {});
+    await startApp(services);
+
+    await advanceTime(10_000, 1000);
+
+    expect(screen.getByText(STORAGE_FAILURE)).toBeOnTheScreen();
+  });
+
+  it('opens with the stored settings after a successful retry', async () => {
+    const phone = await launchApp({
+      simulator: { isStorageReadable: false },
+      settings: { coordFormat: 'UTM' },
+    });
+    await phone.setSimulator({ isStorageReadable: true });
+
+    await pressButton('Try again');
+    await advanceTime(400);
+
+    expect(screen.getByText('30U 699889 5709362')).toBeOnTheScreen();
+  });
+
+  it('still offers the compass', async () => {
+    await launchApp({ simulator: { isStorageReadable: false } });
+
+    await pressButton('Use the compass without saving');
+
+    expect(screen.getByTestId('heading')).toHaveTextContent('90°');
+  });
+
+  it('does not overwrite settings that it could not read', async () => {
+    const { storedTexts, services } = createTestPhone({
+      simulator: { isStorageReadable: false },
+      settings: { units: 'nautical' },
+    });
+    const storedText = storedTexts.get(STORAGE_KEY);
+    await startApp(services);
+
+    await pressButton('Use the compass without saving');
+    await advanceTime(1500);
+
+    expect(storedTexts.get(STORAGE_KEY)).toBe(storedText);
+  });
+
+  it('asks for an update when the database is from a newer version', async () => {
+    const { services } = createTestPhone();
+    await (await services.openDatabase()).execute('PRAGMA user_version = 99');
+
+    await startApp(services);
+
+    expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  });
+});
+
+describe('a failed save', () => {
+  async function changeUnitsOnFullDisk() {
+    const phone = await launchApp();
+    await openTab('Settings');
+    await phone.setSimulator({ isDiskFull: true });
+    await pressControl('radio', 'Nautical');
+    return phone;
+  }
+
+  it('is reported', async () => {
+    await changeUnitsOnFullDisk();
+
+    expect(
+      screen.getByText(/Settings and statistics could not be saved/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is made good once there is space', async () => {
+    const phone = await changeUnitsOnFullDisk();
+
+    await phone.setSimulator({ isDiskFull: false });
+    await advanceTime(1500);
+
+    expect(phone.storedTexts.get(STORAGE_KEY)).toContain('nautical');
+  });
+});
+
+it('recovers from a rendering error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { services } = createTestPhone();
+  const getOffset = jest
+    .spyOn(services.clock, 'getUtcOffsetMinutes')
+    .mockImplementation(() => {
+      throw new Error('injected fault');
+    });
+  await startApp(services);
+  getOffset.mockRestore();
+  consoleError.mockRestore();
+
+  await pressButton('Back to the compass');
+
+  expect(screen.getByTestId('heading')).toHaveTextContent('90°');
+});

@@ -1,0 +1,83 @@
+import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Router } from '~/lib/navigation/router';
+import { openAppStorage } from '~/lib/startup';
+import { Root } from '~/root';
+import { AppProviders } from '~/views/app/AppProviders';
+import { ToastProvider } from '~/views/components/ToastProvider';
+import { advanceTime, createTestPhone, PhoneFrame } from '~test/support/app';
+import { createBearingTarget } from '~test/support/storedState';
+
+const SAMPLE_INTERVAL_MS = 20;
+
+async function launchTurningPhone() {
+  const { services } = createTestPhone({
+    simulator: { turnRateDegS: 30, hasSensorNoise: true, hasGpsSignal: false },
+    target: createBearingTarget(300),
+  });
+  const onRender = jest.fn();
+  await render(
+    <Profiler id="app" onRender={onRender}>
+      <Root services={services} />
+    </Profiler>,
+    { wrapper: PhoneFrame },
+  );
+  await advanceTime(500);
+  onRender.mockClear();
+  return onRender;
+}
+
+it('commits at most 10 times a second for the heading, and once for the clock', async () => {
+  const onRender = await launchTurningPhone();
+
+  await advanceTime(1000, SAMPLE_INTERVAL_MS);
+
+  expect(onRender.mock.calls.length).toBeGreaterThanOrEqual(10);
+  expect(onRender.mock.calls.length).toBeLessThanOrEqual(11);
+});
+
+it('does not re-render the rest of the screen while the phone turns', async () => {
+  await launchTurningPhone();
+  // A component that renders again gives its host element a new props object.
+  const getProps = () =>
+    [
+      screen.getByTestId('dial'),
+      screen.getByTestId('guidance'),
+      screen.getByLabelText(/^Position/),
+      screen.getByLabelText(/^Altitude/),
+      screen.getByLabelText(/^Pressure/),
+      screen.getByText('Reset stats'),
+    ].map(element => element.props);
+  const propsBefore = getProps();
+
+  await advanceTime(2000, SAMPLE_INTERVAL_MS);
+
+  expect(getProps().filter(props => !propsBefore.includes(props))).toEqual([]);
+});
+
+it('dispatches no action for a motion sample', async () => {
+  const { services } = createTestPhone({
+    simulator: { turnRateDegS: 30, hasGpsSignal: false },
+  });
+  const storage = await openAppStorage(services);
+  await render(
+    <AppProviders services={services} storage={storage}>
+      <GestureHandlerRootView>
+        <ToastProvider>
+          <Router />
+        </ToastProvider>
+      </GestureHandlerRootView>
+    </AppProviders>,
+    { wrapper: PhoneFrame },
+  );
+  await advanceTime(500);
+  const onAction = jest.fn();
+  storage.store.subscribe(onAction);
+
+  await advanceTime(1000, SAMPLE_INTERVAL_MS);
+
+  expect(screen.getByTestId('heading')).toHaveTextContent(/^13\d°$/);
+  expect(onAction).not.toHaveBeenCalled();
+});
