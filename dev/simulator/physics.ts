@@ -6,7 +6,7 @@ import type {
 } from '~/lib/heading/types';
 import {
   combineRotations,
-  integrateRotationRate,
+  createRotation,
   invertRotation,
   rotateVector,
   type Quaternion,
@@ -26,9 +26,9 @@ export function getAttitude({
   pitchDeg,
   rollDeg,
 }: Pose): Quaternion {
-  const roll = integrateRotationRate([0, 1, 0], toRadians(rollDeg));
-  const pitch = integrateRotationRate([1, 0, 0], toRadians(pitchDeg));
-  const yaw = integrateRotationRate([0, 0, 1], toRadians(-headingDeg));
+  const roll = createRotation([0, 1, 0], toRadians(rollDeg));
+  const pitch = createRotation([1, 0, 0], toRadians(pitchDeg));
+  const yaw = createRotation([0, 0, 1], toRadians(-headingDeg));
   return combineRotations(combineRotations(roll, pitch), yaw);
 }
 

@@ -3,9 +3,9 @@ import type { ThemeName } from '~/lib/settings/schema';
 const CLASSIC_COLORS = {
   primary: '#0B4F6C',
   /** The far end of the gradient that continues the header. */
-  primaryGradientEnd: '#0B6A92',
+  primaryGradientEnd: '#0B5C7F',
   onPrimary: '#FFFFFF',
-  onPrimaryMuted: '#CBE2EC',
+  onPrimaryMuted: '#B5D3E0',
   background: '#F1F4F6',
   surface: '#FFFFFF',
   border: '#DDE4E9',

@@ -108,13 +108,11 @@ test.describe('the simulator panel', () => {
     ].join('\n');
     await openApp(page);
 
-    await page
-      .getByLabel('Motion CSV')
-      .setInputFiles({
-        name: 'walk.csv',
-        mimeType: 'text/csv',
-        buffer: Buffer.from(csvText),
-      });
+    await page.getByLabel('Motion CSV').setInputFiles({
+      name: 'walk.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(csvText),
+    });
 
     await expect(page.getByTestId('heading')).toHaveText('312°');
   });

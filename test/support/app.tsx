@@ -41,7 +41,7 @@ export async function advanceTime(durationMs: number, stepMs = TIME_STEP_MS) {
 
 /** A simulated phone on fake timers. Its services can be changed before `startApp`. */
 export function createTestPhone(options: LaunchOptions = {}) {
-  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
   const storedTexts = new Map([[STORAGE_KEY, serializeStoredState(options)]]);
   const sharedFiles: SharedFile[] = [];

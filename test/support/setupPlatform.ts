@@ -1,8 +1,17 @@
+import { cleanup } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { createSimulatedDatabase } from '~dev/services/database';
 
 setUpTests();
+
+// Reanimated waits for a frame that it has requested, so the next test's timers must not drop that request.
+afterEach(async () => {
+  await cleanup();
+  if ('clock' in setTimeout) {
+    await jest.advanceTimersByTimeAsync(100);
+  }
+});
 
 // SQLite's WebAssembly compiles in real time, which a test on fake timers cannot wait for.
 beforeAll(async () => {

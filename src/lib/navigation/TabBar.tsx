@@ -29,6 +29,7 @@ export const TabBar = ({
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
+        const title = descriptors[route.key]?.options.title;
         const icon = TAB_ICONS[route.name as keyof TabRoutes];
         const color = isSelected ? 'onPrimary' : 'onPrimaryMuted';
 
@@ -36,6 +37,7 @@ export const TabBar = ({
           <Touchable
             key={route.key}
             role="tab"
+            aria-label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
@@ -48,7 +50,7 @@ export const TabBar = ({
               numberOfLines={1}
               maxFontScale={1}
             >
-              {descriptors[route.key]?.options.title}
+              {title}
             </Text>
           </Touchable>
         );

@@ -31,6 +31,7 @@ export const Button = ({
 
   return (
     <Touchable
+      aria-label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
       style={[styles.button, styles[variant], style]}

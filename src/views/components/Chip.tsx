@@ -36,6 +36,7 @@ export const Chip = ({
 
   return (
     <Touchable
+      aria-label={label}
       onPress={() => onPress()}
       style={[styles.touchArea, style]}
       {...accessibilityProps}

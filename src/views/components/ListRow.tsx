@@ -49,7 +49,12 @@ export const ListRow = ({
   );
 
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable
+      aria-label={[label, value, description].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+      {...accessibilityProps}
+    >
       {content}
     </Touchable>
   ) : (

@@ -33,6 +33,7 @@ export const ThemeSection = () => {
             <Touchable
               key={name}
               role="radio"
+              aria-label={labels[name]}
               aria-checked={isSelected}
               onPress={() => changeSettings({ theme: name })}
               style={styles.option}

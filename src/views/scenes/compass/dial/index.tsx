@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useHeadingValue } from '~/hooks/useHeading';
 import type { HeadingFeed } from '~/lib/heading/feed';
@@ -13,6 +12,7 @@ import { DialTicks } from './DialTicks';
 import { getDialGeometry } from './geometry';
 import { HeadingLine } from './HeadingLine';
 import { HeadingReadout } from './HeadingReadout';
+import { RotatingLayer } from './RotatingLayer';
 import { SkyMarkers } from './SkyMarkers';
 import { useDialGesture } from './useDialGesture';
 import { useDialHeading } from './useDialHeading';
@@ -23,10 +23,6 @@ export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
   const gesture = useDialGesture(feed, geometry);
   const hasHeading = useHeadingValue(feed, state => state.estimate !== null);
 
-  const rotation = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-headingDeg.get()}deg` }],
-  }));
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
@@ -34,11 +30,7 @@ export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
         collapsable={false}
         style={[styles.dial, { width: size, height: size }]}
       >
-        <Animated.View
-          testID="dial-rose"
-          aria-hidden
-          style={[styles.layer, rotation]}
-        >
+        <RotatingLayer testID="dial-rose" headingDeg={headingDeg}>
           <DialTicks geometry={geometry} hasNorth={hasHeading} />
           {hasHeading && (
             <>
@@ -46,12 +38,12 @@ export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
               <SkyMarkers geometry={geometry} headingDeg={headingDeg} />
             </>
           )}
-        </Animated.View>
+        </RotatingLayer>
         <DeviationArc feed={feed} geometry={geometry} headingDeg={headingDeg} />
         <HeadingLine geometry={geometry} />
-        <Animated.View aria-hidden style={[styles.layer, rotation]}>
+        <RotatingLayer headingDeg={headingDeg}>
           <BearingMarker feed={feed} geometry={geometry} />
-        </Animated.View>
+        </RotatingLayer>
         <HeadingReadout feed={feed} />
       </View>
     </GestureDetector>
@@ -65,5 +57,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
