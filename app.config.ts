@@ -1,18 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './assets/permissionPrompts.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.northmark';
 const SPLASH_COLOR = '#070C10';
 
-const USAGE_TEXTS = {
-  location:
-    'Northmark uses your location for coordinates, true north, weather and photo stamps.',
-  camera:
-    'Northmark uses the camera to take photos stamped with your location.',
-  motion: 'Northmark uses the barometer to show the air pressure.',
-  photoLibrary: 'Northmark saves a copy of each stamped photo to your library.',
-};
+const ENGLISH_PROMPTS = permissionPrompts.en;
 
 function readMapKey(variableName: string): string | undefined {
   const key = process.env[variableName]?.trim() || undefined;
@@ -38,10 +32,19 @@ export default function createConfig(): ExpoConfig {
     // The app draws its own themes. This keeps the system's parts, such as the share sheet, from dazzling at night.
     userInterfaceStyle: 'dark',
     backgroundColor: SPLASH_COLOR,
+    // Android words its own permission prompts.
+    locales: Object.fromEntries(
+      Object.entries(permissionPrompts).map(([language, ios]) => [
+        language,
+        { ios },
+      ]),
+    ),
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSCameraUsageDescription: USAGE_TEXTS.camera },
+      infoPlist: {
+        NSCameraUsageDescription: ENGLISH_PROMPTS.NSCameraUsageDescription,
+      },
     },
     android: {
       package: APP_ID,
@@ -57,12 +60,21 @@ export default function createConfig(): ExpoConfig {
         'android.permission.HIGH_SAMPLING_RATE_SENSORS',
       ],
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.ACTIVITY_RECOGNITION',
+        'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
     plugins: [
+      [
+        'expo-localization',
+        {
+          supportedLocales: Object.keys(permissionPrompts),
+          supportsRTL: false,
+        },
+      ],
       [
         'expo-splash-screen',
         {
@@ -74,18 +86,23 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: USAGE_TEXTS.location,
+          locationWhenInUsePermission:
+            ENGLISH_PROMPTS.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: USAGE_TEXTS.motion,
+          motionUsagePermission: ENGLISH_PROMPTS.NSMotionUsageDescription,
         },
       ],
-      ['expo-sensors', { motionPermission: USAGE_TEXTS.motion }],
+      [
+        'expo-sensors',
+        { motionPermission: ENGLISH_PROMPTS.NSMotionUsageDescription },
+      ],
       [
         'expo-media-library',
         {
           photosPermission: false,
-          savePhotosPermission: USAGE_TEXTS.photoLibrary,
+          savePhotosPermission:
+            ENGLISH_PROMPTS.NSPhotoLibraryAddUsageDescription,
           granularPermissions: [],
         },
       ],

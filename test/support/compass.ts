@@ -60,7 +60,9 @@ function getDialAngleDeg(x: number, y: number): number {
 
 /** The reading on the dial at which the sun or the moon sits. */
 export function getSkyMarkerDeg(body: 'sun' | 'moon'): number {
-  const { left, top } = getAnimatedStyle(queryDialPart(`${body}-marker`)) as {
+  const { left, top } = getAnimatedStyle(
+    screen.getByTestId(`${body}-marker`, { includeHiddenElements: true }),
+  ) as {
     left: number;
     top: number;
   };

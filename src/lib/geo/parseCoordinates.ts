@@ -3,7 +3,7 @@ import { parseMgrs, parseUtm } from './parsing/gridReference';
 import { extractLinkCoordinates } from './parsing/mapLink';
 import type { ParseResult } from './parsing/result';
 
-export type { CoordinateField, ParseResult } from './parsing/result';
+export type { ParseResult } from './parsing/result';
 
 /** Allows for a long map link. */
 const MAX_TEXT_LENGTH = 2000;

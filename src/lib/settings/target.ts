@@ -21,4 +21,3 @@ export const targetSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Target = z.infer<typeof targetSchema>;
-export type WaypointTarget = Extract<Target, { kind: 'waypoint' }>;
