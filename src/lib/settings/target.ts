@@ -21,3 +21,4 @@ export const targetSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Target = z.infer<typeof targetSchema>;
+export type WaypointTarget = Extract<Target, { kind: 'waypoint' }>;
