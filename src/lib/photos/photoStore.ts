@@ -13,6 +13,7 @@ import { recoverPhotos, type RecoveryResult } from './recovery';
 import { loadPhotoRenderer, type PhotoRenderer } from './renderer';
 import { createPhotoRepository } from './repository';
 import { type CaptureOptions, savePhoto } from './savePhoto';
+import { addFileTimeouts, awaitStep } from './stepTimeout';
 import type { Photo } from './types';
 
 interface PhotoStoreServices {
@@ -33,12 +34,13 @@ export interface SavedCapture {
 /** Keeps photo files and rows consistent by running every change through one queue. Create one per app. */
 export function createPhotoStore({
   database,
-  files,
+  files: fileService,
   imaging,
   mediaLibrary,
   clock,
   createUuid,
 }: PhotoStoreServices) {
+  const files = addFileTimeouts(fileService);
   const enqueueTask = createSerialQueue();
   const copyToLibrary = createLibraryCopier(mediaLibrary);
   const repository = createPhotoRepository(database);
@@ -48,7 +50,11 @@ export function createPhotoStore({
     files,
     clock,
     repository,
-    loadRenderer: async () => (renderer ??= await loadPhotoRenderer(imaging)),
+    loadRenderer: async () =>
+      (renderer ??= await awaitStep(
+        loadPhotoRenderer(imaging),
+        'loadPhotoRenderer',
+      )),
   };
 
   // Runs once, and before the first capture enters the directory. A failure only leaves files for the next start.
@@ -91,7 +97,7 @@ export function createPhotoStore({
           await files.deleteFile(capturePath).catch(() => undefined);
         }
       });
-      const fileUri = files.getUri(getPhotoPath(photo.fileName));
+      const fileUri = fileService.getUri(getPhotoPath(photo.fileName));
       return { photo, libraryCopy: copyToLibrary(fileUri) };
     },
 

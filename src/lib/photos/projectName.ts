@@ -5,3 +5,16 @@ export const MAX_PROJECT_NAME_LENGTH = 60;
 export function normalizeProjectName(text: string): string | null {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim() || null;
 }
+
+/** Returns the earlier project's spelling of a name that differs from it only in case, as keyboards capitalise unasked. */
+export function matchProjectName(
+  name: string,
+  earlierNames: readonly string[],
+): string {
+  if (earlierNames.includes(name)) return name;
+  const lowerCaseName = name.toLowerCase();
+  return (
+    earlierNames.find(earlier => earlier.toLowerCase() === lowerCaseName) ??
+    name
+  );
+}

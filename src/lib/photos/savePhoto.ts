@@ -11,21 +11,23 @@ import {
 import { buildStampLines, type StampFormat } from './stampLines';
 import type { CaptureRecord, CaptureSnapshot, Photo } from './types';
 
-/** Everything that is fixed at the shutter press. */
 export interface CaptureOptions {
   snapshot: CaptureSnapshot;
   stampFormat: StampFormat;
   zoom: number;
   cropFactor: number;
   nightMode: boolean;
+  /** Resolves when stamping may block the JavaScript thread. */
+  waitUntilIdle?: () => Promise<void>;
 }
 
 /** Writes the file, the thumbnail and then the row. A failure removes what was written. */
 export async function savePhoto(
   { files, repository, loadRenderer }: PhotoContext,
   { id, capturePath }: { id: string; capturePath: FilePath },
-  { snapshot, stampFormat, zoom, cropFactor, nightMode }: CaptureOptions,
+  options: CaptureOptions,
 ): Promise<Photo> {
+  const { snapshot, stampFormat, zoom, cropFactor, nightMode } = options;
   const renderer = await loadRenderer();
   const captureBytes = await files.readBytes(capturePath);
 
@@ -35,6 +37,7 @@ export async function savePhoto(
       : await repository.reserveProjectNumber(snapshot.projectName);
   const record: CaptureRecord = { ...snapshot, projectNumber, zoom, nightMode };
 
+  await options.waitUntilIdle?.();
   const { jpegBytes, thumbnailBytes, width, height } = renderer.renderPhoto(
     captureBytes,
     { cropFactor, nightMode, stampLines: buildStampLines(record, stampFormat) },

@@ -11,6 +11,7 @@ const MAX_CAMERA_ELEVATION_DEG = 60;
 
 export interface LiveState {
   time: ZonedTime;
+  /** Its `time` must be on the device clock, which can differ from the satellites'. */
   fix: Fix | null;
   heading: Pick<
     HeadingEstimate,

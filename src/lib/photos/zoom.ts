@@ -32,6 +32,21 @@ export function splitZoom(
   return { deviceZoom, cropFactor: (zoom * baseZoom) / deviceZoom };
 }
 
+/** Returns the nearest factor in range that the screen can show exactly: tenths below 10x, whole numbers above. */
+export function snapZoom(zoom: number): number {
+  const clampedZoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+  return Number(clampedZoom.toFixed(clampedZoom < 10 ? 1 : 0));
+}
+
+/** The slider is logarithmic, so equal travel multiplies the zoom by an equal factor. Its positions are 0 to 1. */
+export function getSliderPosition(zoom: number): number {
+  return Math.log(zoom) / Math.log(MAX_ZOOM);
+}
+
+export function getSliderZoom(position: number): number {
+  return snapZoom(MAX_ZOOM ** position);
+}
+
 export function scaleSize(size: ImageSize, factor: number): ImageSize {
   return {
     width: Math.round(size.width * factor),

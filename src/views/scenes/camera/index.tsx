@@ -1,1 +1,96 @@
-export const CameraScene = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useHeadingFeed } from '~/hooks/useHeading';
+import { useIsSceneActive } from '~/hooks/useIsSceneActive';
+import { createThemedStyles } from '~/hooks/useTheme';
+
+import { CameraUnavailable } from './CameraUnavailable';
+import { ControlBar } from './ControlBar';
+import { Notices } from './Notices';
+import { ProjectButton } from './ProjectButton';
+import { StampOverlay } from './StampOverlay';
+import { useCameraControls } from './useCameraControls';
+import { useCameraPermission } from './useCameraPermission';
+import { useCameraSession } from './useCameraSession';
+import { useNamedAreas } from './useNamedAreas';
+import { useShutter } from './useShutter';
+import { Viewfinder } from './Viewfinder';
+import { ZoomSlider } from './ZoomSlider';
+
+export const CameraScene = () => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isActive = useIsSceneActive();
+  const permission = useCameraPermission();
+  const session = useCameraSession();
+  const controls = useCameraControls(session);
+  const feed = useHeadingFeed();
+  const areas = useNamedAreas(isActive && session.status === 'running');
+  const shutter = useShutter({ controls, feed, areas });
+
+  useEffect(() => {
+    navigation.setOptions({ headerRight: () => <ProjectButton /> });
+  }, [navigation]);
+
+  if (permission.status !== null && permission.status !== 'granted') {
+    return (
+      <CameraUnavailable
+        reason={permission.status}
+        action={{ label: t('Grant'), onPress: permission.grantAccess }}
+      />
+    );
+  }
+  if (session.status === 'missing') {
+    return <CameraUnavailable reason="missing" />;
+  }
+  if (session.status === 'failed') {
+    return (
+      <CameraUnavailable
+        reason="failed"
+        action={{ label: t('Try again'), onPress: session.restart }}
+      />
+    );
+  }
+
+  // The camera outlives the scene's focus until it has delivered every accepted capture.
+  const isCameraOn =
+    permission.status === 'granted' && (isActive || shutter.isCapturing);
+
+  return (
+    <View style={styles.scene}>
+      <Viewfinder
+        session={session}
+        controls={controls}
+        isCameraOn={isCameraOn}
+        pressCount={shutter.pressCount}
+        renderStamp={frameWidth =>
+          isActive && (
+            <StampOverlay
+              feed={feed}
+              areas={areas}
+              unsavedProjectNames={shutter.unsavedProjectNames}
+              shortEdge={frameWidth}
+            />
+          )
+        }
+      />
+      {isActive && (
+        <Notices feed={feed} areas={areas} captureNotice={shutter.notice} />
+      )}
+      <ZoomSlider zoom={controls.zoom} onChange={controls.setZoom} />
+      <ControlBar
+        controls={controls}
+        unsavedCount={shutter.unsavedProjectNames.length}
+        onShutterPress={shutter.takePhoto}
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  scene: { flex: 1, backgroundColor: colors.mediaBackground },
+}));

@@ -1,3 +1,0 @@
-import type { CameraService } from '~/services/camera';
-
-export const cameraService: CameraService = {};

@@ -1,0 +1,150 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '~/hooks/useTheme';
+import { snapZoom } from '~/lib/photos/zoom';
+import { FRAME_ASPECT_RATIO } from '~/services/camera';
+import { useServices } from '~/services/context';
+import { Icon } from '~/views/components/Icon';
+import { NightTint } from '~/views/components/NightTint';
+import { Text } from '~/views/components/Text';
+
+import { ShutterBlink } from './ShutterBlink';
+import type { CameraControls } from './useCameraControls';
+import type { CameraSession } from './useCameraSession';
+
+interface PreviewProps {
+  session: CameraSession;
+  onRotationChange: (rotationDeg: number) => void;
+}
+
+const SessionPreview = ({ session, onRotationChange }: PreviewProps) => {
+  const { Preview } = useServices().camera;
+  const { reportState, reportUnmount } = session;
+
+  useEffect(() => reportUnmount, [reportUnmount]);
+
+  return (
+    <Preview onStateChange={reportState} onRotationChange={onRotationChange} />
+  );
+};
+
+const PreviewPlaceholder = ({ isInterrupted }: { isInterrupted: boolean }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.placeholder}>
+      <Icon name="camera-outline" size={32} color="onMedia" />
+      <Text variant="secondary" color="onMedia" align="center">
+        {isInterrupted
+          ? t('The camera is paused. Another app may be using it.')
+          : t('Starting the camera…')}
+      </Text>
+    </View>
+  );
+};
+
+const usePinchZoom = ({ zoom, setZoom }: CameraControls) => {
+  const [startZoom, setStartZoom] = useState(zoom);
+
+  return Gesture.Pinch()
+    .withTestId('viewfinder-pinch')
+    .runOnJS(true)
+    .onBegin(() => setStartZoom(zoom))
+    .onUpdate(({ scale }) => setZoom(snapZoom(startZoom * scale)));
+};
+
+interface Props {
+  session: CameraSession;
+  controls: CameraControls;
+  isCameraOn: boolean;
+  pressCount: number;
+  renderStamp: (frameWidth: number) => ReactNode;
+}
+
+/** The whole frame that will be saved, as large as fits. */
+export const Viewfinder = ({
+  session,
+  controls,
+  isCameraOn,
+  pressCount,
+  renderStamp,
+}: Props) => {
+  const styles = useStyles();
+  const pinch = usePinchZoom(controls);
+  const [width, setWidth] = useState(useSafeAreaFrame().width);
+  const [rotationDeg, setRotationDeg] = useState(0);
+  const height = width / FRAME_ASPECT_RATIO;
+
+  // The photo is saved upright, so the stamp follows whichever edge is at the bottom.
+  const uprightFrame = {
+    ...(Math.abs(rotationDeg) === 90
+      ? { width: height, height: width }
+      : { width, height }),
+    transform: [{ rotate: `${rotationDeg}deg` }],
+  };
+
+  return (
+    <GestureDetector gesture={pinch}>
+      <View
+        style={styles.viewfinder}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A hidden tab measures as empty.
+          if (layout.height === 0) return;
+          setWidth(Math.min(layout.width, layout.height * FRAME_ASPECT_RATIO));
+        }}
+      >
+        <View style={[styles.frame, { width, height }]}>
+          <View
+            testID="preview-crop"
+            style={[
+              StyleSheet.absoluteFill,
+              { transform: [{ scale: controls.cropFactor }] },
+            ]}
+          >
+            {isCameraOn && (
+              <SessionPreview
+                session={session}
+                onRotationChange={setRotationDeg}
+              />
+            )}
+          </View>
+          <NightTint />
+          {session.status !== 'running' && (
+            <PreviewPlaceholder
+              isInterrupted={session.status === 'interrupted'}
+            />
+          )}
+          <View testID="upright-frame" style={[styles.stampArea, uprightFrame]}>
+            {renderStamp(width)}
+          </View>
+          <ShutterBlink pressCount={pressCount} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  viewfinder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  stampArea: { justifyContent: 'flex-end' },
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 24,
+    backgroundColor: colors.mediaSurface,
+  },
+}));

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { foldText } from '~/lib/geocoding/foldText';
+import { ListRow } from '~/views/components/ListRow';
+import { ListSection } from '~/views/components/ListSection';
+
+/** Older projects are found by typing. */
+const MAX_ROW_COUNT = 20;
+
+interface Props {
+  projects: { projectName: string; photoCount: number }[];
+  currentName: string | null;
+  filterText: string | null;
+  onSelect: (projectName: string) => void;
+}
+
+export const EarlierProjects = ({
+  projects,
+  currentName,
+  filterText,
+  onSelect,
+}: Props) => {
+  const { t } = useTranslation();
+  const query = foldText(filterText ?? '');
+  const matches = projects
+    .filter(({ projectName }) => foldText(projectName).includes(query))
+    .slice(0, MAX_ROW_COUNT);
+  if (matches.length === 0) return null;
+
+  return (
+    <View style={styles.fullWidth}>
+      <ListSection title={t('Earlier projects')}>
+        {matches.map(({ projectName, photoCount }) => (
+          <ListRow
+            key={projectName}
+            role="radio"
+            aria-checked={projectName === currentName}
+            label={projectName}
+            description={t('{{count}} photos', {
+              count: photoCount,
+              defaultValue_one: '{{count}} photo',
+            })}
+            icon={projectName === currentName ? 'checkmark' : undefined}
+            onPress={() => onSelect(projectName)}
+          />
+        ))}
+      </ListSection>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Cancels the form's padding, so that the rows span the screen as they do in Settings.
+  fullWidth: { marginHorizontal: -16, marginTop: -12 },
+});
