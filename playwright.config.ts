@@ -16,7 +16,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-lcd-text'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

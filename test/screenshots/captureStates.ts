@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { THEME_NAMES, type ThemeName } from '~/lib/settings/schema';
-import { openApp, test } from '~test/e2e/support/preview';
+import {
+  countPixelsThatSpoilNightVision,
+  findControlFaults,
+} from '~test/e2e/support/audit';
+import { expect, openApp, test } from '~test/e2e/support/preview';
 import type { LaunchOptions } from '~test/support/storedState';
 
 const SETTLE_TIME_MS = 600;
@@ -30,7 +34,7 @@ const SIZE_VARIANTS: Variant[] = [
   { name: 'largeText', theme: 'classic', fontScale: 2 },
 ];
 
-/** Saves build/screenshots/SCENE/STATE.VARIANT.png for every state. */
+/** Saves build/screenshots/SCENE/STATE.VARIANT.png for every state, and audits it. */
 export function captureStates(
   sceneName: string,
   states: Record<string, ScreenState>,
@@ -54,6 +58,15 @@ export function captureStates(
         await page.screenshot({
           path: `build/screenshots/${sceneName}/${stateName}.${name}.png`,
         });
+
+        expect(await findControlFaults(page)).toEqual([]);
+        // With unreadable storage the app cannot know the theme.
+        if (
+          theme === 'nightRed' &&
+          state.simulator?.isStorageReadable !== false
+        ) {
+          expect(await countPixelsThatSpoilNightVision(page)).toBe(0);
+        }
       });
     }
   }
