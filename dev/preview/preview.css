@@ -85,3 +85,8 @@ textarea:focus {
   padding-left: 24px;
   overflow-wrap: anywhere;
 }
+
+/* Phones take the highlight from the input's selectionColor, which browsers ignore. */
+.phone ::selection {
+  background: color-mix(in srgb, currentColor 25%, transparent);
+}

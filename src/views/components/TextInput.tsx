@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -23,7 +24,12 @@ export const TextInput = ({ variant, style, ...props }: TextInputProps) => {
     <NativeTextInput
       allowFontScaling={false}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      // Android draws the highlight as opaque as the colour is, and iOS also takes the cursor's colour from it.
+      selectionColor={
+        Platform.OS === 'android' ? `${colors.accent}55` : colors.accent
+      }
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={themeName === 'classic' ? 'light' : 'dark'}
       style={[{ color, fontFamily, fontSize }, style]}
       {...props}

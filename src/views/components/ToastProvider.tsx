@@ -45,14 +45,14 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
           <Text
             variant="secondary"
             weight="medium"
-            color="background"
+            color="onPrimary"
             style={styles.message}
           >
             {toast.message}
           </Text>
           {toast.action && (
             <Touchable onPress={runAction} style={styles.action}>
-              <Text weight="semibold" color="background">
+              <Text weight="semibold" color="onPrimary">
                 {toast.action.label}
               </Text>
             </Touchable>
@@ -72,7 +72,10 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: CARD_RADIUS,
-    backgroundColor: colors.text,
+    borderWidth: 1,
+    borderColor: colors.onPrimaryMuted,
+    backgroundColor: colors.primary,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
     pointerEvents: 'box-none',
   },
   message: {

@@ -66,7 +66,7 @@ export const GuidanceCard = ({ feed }: { feed: HeadingFeed }) => {
       <Card style={styles.card}>
         {target ? (
           <>
-            <SteeringCue feed={feed} />
+            <SteeringCue feed={feed} isStacked={target.kind === 'waypoint'} />
             <TargetSummary target={target} />
           </>
         ) : (

@@ -7,6 +7,7 @@ import { useGrantLocationAccess } from '~/hooks/useLocationAccess';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
 import { useLocationSharing } from '~/hooks/useLocationSharing';
 import { useSetting } from '~/hooks/useSettings';
+import { useTheme } from '~/hooks/useTheme';
 import { useTimeMs } from '~/hooks/useTimeMs';
 import { formatCoordinates } from '~/lib/geo/formatCoordinates';
 import type { Fix } from '~/lib/geo/types';
@@ -110,37 +111,39 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
   );
 };
 
-export const PositionCard = () => {
+const MissingFixNotice = () => {
   const { t } = useTranslation();
-  const fix = useAppSelector(selectFix);
+  const { hasLargeText } = useTheme();
   const notice = useLocationNotice();
+  if (notice === null) return null;
+
+  return (
+    <>
+      <Reading label={t('Position')} value={MISSING_VALUE} />
+      <View
+        style={[
+          styles.notice,
+          hasLargeText ? styles.noticeBelow : styles.noticeBeside,
+        ]}
+      >
+        <Icon name={notice.icon} size={16} color="textMuted" />
+        <Text variant="secondary" color="textMuted" style={styles.noticeText}>
+          {notice.title}
+        </Text>
+        {notice.action && (
+          <Button variant="text" size="small" {...notice.action} />
+        )}
+      </View>
+    </>
+  );
+};
+
+export const PositionCard = () => {
+  const fix = useAppSelector(selectFix);
 
   return (
     <Card style={styles.card}>
-      {fix && <FixDetails fix={fix} />}
-      {notice && (
-        <>
-          <Reading label={t('Position')} value={MISSING_VALUE} />
-          <View style={styles.notice}>
-            <Icon name={notice.icon} size={16} color="textMuted" />
-            <Text
-              variant="secondary"
-              color="textMuted"
-              style={styles.noticeText}
-            >
-              {notice.title}
-            </Text>
-          </View>
-          {notice.action && (
-            <Button
-              variant="text"
-              size="small"
-              {...notice.action}
-              style={styles.action}
-            />
-          )}
-        </>
-      )}
+      {fix ? <FixDetails fix={fix} /> : <MissingFixNotice />}
     </Card>
   );
 };
@@ -149,20 +152,21 @@ const styles = StyleSheet.create({
   card: {
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingVertical: 4,
     paddingRight: 4,
   },
   text: { flex: 1 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   notice: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 4,
-    paddingHorizontal: 8,
+    gap: 6,
+    paddingRight: 8,
   },
+  noticeBeside: { flex: 1, justifyContent: 'flex-end', paddingLeft: 12 },
+  noticeBelow: { width: '100%' },
   noticeText: { flexShrink: 1 },
-  action: { marginRight: 4 },
 });

@@ -65,7 +65,13 @@ const useCue = (deviationDeg: number | null): Cue => {
       };
 };
 
-export const SteeringCue = ({ feed }: { feed: HeadingFeed }) => {
+interface Props {
+  feed: HeadingFeed;
+  /** Puts the instruction under the deviation, to leave room for a waypoint's details. */
+  isStacked: boolean;
+}
+
+export const SteeringCue = ({ feed, isStacked }: Props) => {
   const { fontScale } = useTheme();
   const deviationDeg = useDeviationDeg(feed);
   const { icon, color, title, instruction } = useCue(deviationDeg);
@@ -73,26 +79,32 @@ export const SteeringCue = ({ feed }: { feed: HeadingFeed }) => {
 
   // The dial already speaks the deviation, at a pace that a screen reader can follow.
   return (
-    <View aria-hidden={instruction !== undefined} style={styles.cue}>
+    <View aria-hidden={instruction !== undefined} style={styles.row}>
       <Icon name={icon} size={20} color={color} />
-      <Text
-        variant="title"
-        color={color}
-        isTabular
-        style={{ minWidth: DEVIATION_WIDTH * fontScale }}
-      >
-        {title}
-      </Text>
-      {instruction && (
-        <Text variant="secondary" color="textMuted" style={styles.instruction}>
-          {instruction}
+      <View style={!isStacked && styles.row}>
+        <Text
+          variant="title"
+          color={color}
+          isTabular
+          style={{ minWidth: DEVIATION_WIDTH * fontScale }}
+        >
+          {title}
         </Text>
-      )}
+        {instruction && (
+          <Text
+            variant={isStacked ? 'caption' : 'secondary'}
+            color="textMuted"
+            style={styles.instruction}
+          >
+            {instruction}
+          </Text>
+        )}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  cue: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   instruction: { flexShrink: 1 },
 });
