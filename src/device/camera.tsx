@@ -123,8 +123,11 @@ const CameraSession = ({
       isActive
       device={device}
       outputs={[photoOutput]}
-      // Otherwise the preview's preferred resolution chooses the format.
-      constraints={[{ resolutionBias: photoOutput }]}
+      // The preview must show the photo's frame: its own resolution can be 16:9, and stabilisation crops it.
+      constraints={[
+        { resolutionBias: photoOutput },
+        { previewStabilizationMode: 'off' },
+      ]}
       // The interface stays in portrait, so the photo's orientation must come from the accelerometer.
       orientationSource="device"
       // Android's default surface can be neither scaled, clipped nor tinted.

@@ -1,6 +1,6 @@
 import { createSerialQueue } from '~/lib/async/serialQueue';
 import type { ClockService } from '~/services/clock';
-import type { FilePath, FileService } from '~/services/files';
+import type { FileService } from '~/services/files';
 import type { ImagingService } from '~/services/imaging';
 import type { MediaLibraryService } from '~/services/mediaLibrary';
 import type { SqlDatabase } from '~/services/storage';
@@ -9,10 +9,16 @@ import type { PhotoContext } from './context';
 import { deletePhoto } from './deletePhoto';
 import { createLibraryCopier, type LibraryCopyResult } from './libraryCopy';
 import { getPhotoPath } from './paths';
+import {
+  deletePendingCapture,
+  writePendingCapture,
+  type PendingCapture,
+} from './pendingCapture';
 import { recoverPhotos, type RecoveryResult } from './recovery';
 import { loadPhotoRenderer, type PhotoRenderer } from './renderer';
 import { createPhotoRepository } from './repository';
 import { type CaptureOptions, savePhoto } from './savePhoto';
+import { buildStampLines } from './stampLines';
 import { addFileTimeouts, awaitStep } from './stepTimeout';
 import type { Photo } from './types';
 
@@ -57,12 +63,8 @@ export function createPhotoStore({
       )),
   };
 
-  // Runs once, and before the first capture enters the directory. A failure only leaves files for the next start.
-  let temporaryCleanUp: Promise<void> | undefined;
-  const clearTemporaryFiles = () =>
-    (temporaryCleanUp ??= files
-      .deleteDirectory('temporary')
-      .catch(() => undefined));
+  // Recovery must leave the files of these captures to their own tasks.
+  const queuedCaptureIds = new Set<string>();
 
   return {
     repository,
@@ -70,31 +72,43 @@ export function createPhotoStore({
     /** Call at start-up, before anything else uses the temporary directory. Captures need not wait for it. */
     recoverPhotos: (): Promise<RecoveryResult> =>
       enqueueTask(async () => {
-        await clearTemporaryFiles();
-        return recoverPhotos(context);
+        // A failure only leaves the files for the next start.
+        await files.deleteDirectory('temporary').catch(() => undefined);
+        return recoverPhotos(context, queuedCaptureIds);
       }),
 
     /** Takes over the camera's unstamped file. Captures are saved in call order, and one failure affects no other. */
     async saveCapture(
-      captureUri: string,
-      options: CaptureOptions,
+      imageUri: string,
+      {
+        snapshot,
+        stampFormat,
+        zoom,
+        cropFactor,
+        nightMode,
+        waitUntilIdle,
+      }: CaptureOptions,
     ): Promise<SavedCapture> {
       const id = createUuid();
-      const capturePath: FilePath = `temporary/capture-${id}.jpg`;
+      const capture: PendingCapture = {
+        record: { ...snapshot, zoom, nightMode },
+        stampLines: buildStampLines(snapshot, stampFormat),
+        cropFactor,
+      };
+      queuedCaptureIds.add(id);
 
-      // The move does not wait in the queue, so that clean-up finds the unstamped file after a kill.
-      const move = clearTemporaryFiles().then(() =>
-        files.moveExternalFile(captureUri, capturePath),
-      );
+      // The write does not wait in the queue, so that the whole queue survives a kill.
+      const write = writePendingCapture(files, { id, imageUri }, capture);
       // The queued task reports a rejection; this keeps it from counting as unhandled until then.
-      move.catch(() => undefined);
+      write.catch(() => undefined);
 
       const photo = await enqueueTask(async () => {
         try {
-          await move;
-          return await savePhoto(context, { id, capturePath }, options);
+          await write;
+          return await savePhoto(context, id, capture, waitUntilIdle);
         } finally {
-          await files.deleteFile(capturePath).catch(() => undefined);
+          await deletePendingCapture(files, id);
+          queuedCaptureIds.delete(id);
         }
       });
       const fileUri = fileService.getUri(getPhotoPath(photo.fileName));

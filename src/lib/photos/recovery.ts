@@ -8,6 +8,13 @@ import {
   PARTIAL_SUFFIX,
   PHOTO_EXTENSION,
 } from './paths';
+import {
+  deleteCaptureData,
+  deletePendingCapture,
+  getPendingCaptureId,
+  readPendingCapture,
+} from './pendingCapture';
+import { savePhoto } from './savePhoto';
 import type { CaptureRecord } from './types';
 
 const EMPTY_RECORD: Omit<CaptureRecord, 'takenAt' | 'utcOffsetMinutes'> = {
@@ -28,7 +35,7 @@ const EMPTY_RECORD: Omit<CaptureRecord, 'takenAt' | 'utcOffsetMinutes'> = {
 
 export interface RecoveryResult {
   restoredCount: number;
-  /** Files that could not be handled. They stay as they are until the next start. */
+  /** Files that could not be handled. A stamped one stays as it is until the next start. */
   failedCount: number;
 }
 
@@ -57,19 +64,59 @@ async function restorePhoto(
   });
 }
 
+/** Stamps the captures that were still queued, oldest first, and removes their unstamped files. */
+async function savePendingCaptures(
+  context: PhotoContext,
+  ids: ReadonlySet<string>,
+  result: RecoveryResult,
+): Promise<void> {
+  const { files } = context;
+  const captures = [];
+  for (const id of ids) {
+    const isStamped = await files.getInfo(getPhotoPath(id + PHOTO_EXTENSION));
+    const capture = isStamped
+      ? null
+      : await readPendingCapture(files, id).catch(() => null);
+    if (capture) captures.push({ id, capture });
+    else await deletePendingCapture(files, id);
+  }
+  captures.sort(
+    (a, b) =>
+      Date.parse(a.capture.record.takenAt) -
+      Date.parse(b.capture.record.takenAt),
+  );
+
+  for (const { id, capture } of captures) {
+    try {
+      // A capture whose stamping kills the app must not do so at every start.
+      await deleteCaptureData(files, id);
+      await savePhoto(context, id, capture);
+      result.restoredCount++;
+    } catch {
+      result.failedCount++;
+    }
+    await deletePendingCapture(files, id);
+  }
+}
+
 /** Settles what a kill interrupted. When nothing was, it costs one directory listing and one query. */
 export async function recoverPhotos(
   context: PhotoContext,
+  queuedCaptureIds: ReadonlySet<string>,
 ): Promise<RecoveryResult> {
   const { files, repository } = context;
   const namesWithRow = new Set(await repository.listFileNames());
   const result = { restoredCount: 0, failedCount: 0 };
+  const pendingIds = new Set<string>();
 
   for (const name of await files.listNames('photos')) {
     if (namesWithRow.has(name)) continue;
 
+    const pendingId = getPendingCaptureId(name);
     try {
-      if (name.endsWith(PARTIAL_SUFFIX)) {
+      if (pendingId !== null) {
+        if (!queuedCaptureIds.has(pendingId)) pendingIds.add(pendingId);
+      } else if (name.endsWith(PARTIAL_SUFFIX)) {
         await files.deleteFile(getPhotoPath(name));
       } else if (name.endsWith(DELETED_SUFFIX)) {
         await finishDeletion(context, name.slice(0, -DELETED_SUFFIX.length));
@@ -81,5 +128,6 @@ export async function recoverPhotos(
       result.failedCount++;
     }
   }
+  await savePendingCaptures(context, pendingIds, result);
   return result;
 }

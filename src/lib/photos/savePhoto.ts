@@ -1,5 +1,3 @@
-import type { FilePath } from '~/services/files';
-
 import type { PhotoContext } from './context';
 import { addExifTags } from './exif';
 import {
@@ -8,7 +6,8 @@ import {
   PARTIAL_SUFFIX,
   PHOTO_EXTENSION,
 } from './paths';
-import { buildStampLines, type StampFormat } from './stampLines';
+import { getCaptureImagePath, type PendingCapture } from './pendingCapture';
+import { addProjectNumber, type StampFormat } from './stampLines';
 import type { CaptureRecord, CaptureSnapshot, Photo } from './types';
 
 export interface CaptureOptions {
@@ -24,23 +23,28 @@ export interface CaptureOptions {
 /** Writes the file, the thumbnail and then the row. A failure removes what was written. */
 export async function savePhoto(
   { files, repository, loadRenderer }: PhotoContext,
-  { id, capturePath }: { id: string; capturePath: FilePath },
-  options: CaptureOptions,
+  id: string,
+  capture: PendingCapture,
+  waitUntilIdle?: CaptureOptions['waitUntilIdle'],
 ): Promise<Photo> {
-  const { snapshot, stampFormat, zoom, cropFactor, nightMode } = options;
   const renderer = await loadRenderer();
-  const captureBytes = await files.readBytes(capturePath);
+  const captureBytes = await files.readBytes(getCaptureImagePath(id));
 
+  const { projectName, nightMode } = capture.record;
   const projectNumber =
-    snapshot.projectName === null
+    projectName === null
       ? null
-      : await repository.reserveProjectNumber(snapshot.projectName);
-  const record: CaptureRecord = { ...snapshot, projectNumber, zoom, nightMode };
+      : await repository.reserveProjectNumber(projectName);
+  const record: CaptureRecord = { ...capture.record, projectNumber };
 
-  await options.waitUntilIdle?.();
+  await waitUntilIdle?.();
   const { jpegBytes, thumbnailBytes, width, height } = renderer.renderPhoto(
     captureBytes,
-    { cropFactor, nightMode, stampLines: buildStampLines(record, stampFormat) },
+    {
+      cropFactor: capture.cropFactor,
+      nightMode,
+      stampLines: addProjectNumber(capture.stampLines, record),
+    },
   );
 
   const fileName = id + PHOTO_EXTENSION;

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { z } from 'zod';
 
 import { roundDirectionDeg } from '~/lib/geo/angles';
 import { formatCoordinates } from '~/lib/geo/formatCoordinates';
@@ -18,12 +19,20 @@ export interface StampFormat {
   t: TFunction;
 }
 
-export interface StampLine {
+export const stampLineSchema = z.object({
   /** Unique within a stamp. */
-  kind: 'placeName' | 'project' | 'position' | 'altitudeAndHeading' | 'time';
-  text: string;
-  isTitle: boolean;
-}
+  kind: z.enum([
+    'placeName',
+    'project',
+    'position',
+    'altitudeAndHeading',
+    'time',
+  ]),
+  text: z.string(),
+  isTitle: z.boolean(),
+});
+
+export type StampLine = z.infer<typeof stampLineSchema>;
 
 function joinParts(parts: (string | null)[], separator = ' · '): string {
   return parts.filter(part => part !== null).join(separator);
@@ -107,4 +116,14 @@ export function buildStampLines(
   return lines
     .filter(line => line.text !== '')
     .map(line => ({ ...line, isTitle: line.kind === 'placeName' }));
+}
+
+/** Updates lines that were built before `snapshot` had its project number. */
+export function addProjectNumber(
+  lines: readonly StampLine[],
+  snapshot: CaptureSnapshot,
+): StampLine[] {
+  return lines.map(line =>
+    line.kind === 'project' ? { ...line, text: formatProject(snapshot) } : line,
+  );
 }

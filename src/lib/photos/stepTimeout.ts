@@ -26,6 +26,7 @@ export function addFileTimeouts(files: FileService) {
     getInfo: path => awaitStep(files.getInfo(path), 'getInfo'),
     listNames: path => awaitStep(files.listNames(path), 'listNames'),
     readBytes: path => awaitStep(files.readBytes(path), 'readBytes'),
+    readText: path => awaitStep(files.readText(path), 'readText'),
     writeFile: (path, content) =>
       awaitStep(files.writeFile(path, content), 'writeFile'),
     moveFile: (source, destination) =>

@@ -72,6 +72,21 @@ describe('saving', () => {
     ]);
   });
 
+  it('saves the captures queued behind a file call that hangs', async () => {
+    const { takePhoto, files } = await setUpPhotoStore();
+    await takePhoto();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    jest.spyOn(files, 'readBytes').mockReturnValueOnce(new Promise(() => {}));
+
+    const results = Promise.allSettled([takePhoto(), takePhoto()]);
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(await results).toMatchObject([
+      { status: 'rejected', reason: { name: 'TimeoutError' } },
+      { status: 'fulfilled' },
+    ]);
+  });
+
   it('loads the fonts again after a failed attempt', async () => {
     const { takePhoto, imaging, listPhotos } = await setUpPhotoStore();
     jest

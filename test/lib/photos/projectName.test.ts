@@ -1,4 +1,7 @@
-import { normalizeProjectName } from '~/lib/photos/projectName';
+import {
+  matchProjectName,
+  normalizeProjectName,
+} from '~/lib/photos/projectName';
 
 it.each([
   ['  North\u00A0 pier\n', 'North pier'],
@@ -6,4 +9,12 @@ it.each([
   ['  ', null],
 ])('normalizes %j to %j', (text, expected) => {
   expect(normalizeProjectName(text)).toBe(expected);
+});
+
+it.each([
+  ['north PIER', 'North pier'],
+  ['dam', 'dam'],
+  ['North', 'North'],
+])('matches %j to the project %j', (name, expected) => {
+  expect(matchProjectName(name, ['North pier', 'Dam', 'dam'])).toBe(expected);
 });

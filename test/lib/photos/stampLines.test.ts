@@ -1,4 +1,8 @@
-import { buildStampLines, type StampFormat } from '~/lib/photos/stampLines';
+import {
+  addProjectNumber,
+  buildStampLines,
+  type StampFormat,
+} from '~/lib/photos/stampLines';
 import type { CaptureSnapshot } from '~/lib/photos/types';
 import { createUnitFormatter } from '~/util/units';
 import { buildSnapshot } from '~test/support/photos';
@@ -60,4 +64,16 @@ it('dates GMT when the local time is off', () => {
   expect(getTexts({ isLocalTimeStamped: false })).toContain(
     '12 Jun 2027 13:32:08 GMT',
   );
+});
+
+it('adds the project number to lines that were built without it', () => {
+  const snapshot = buildSnapshot({ projectName: 'Pier' });
+  const lines = buildStampLines(snapshot, STAMP_FORMAT);
+
+  const [, projectLine] = addProjectNumber(lines, {
+    ...snapshot,
+    projectNumber: 7,
+  });
+
+  expect(projectLine?.text).toBe('Pier · #7');
 });

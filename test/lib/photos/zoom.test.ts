@@ -1,4 +1,10 @@
-import { getCropLayout, splitZoom } from '~/lib/photos/zoom';
+import {
+  getCropLayout,
+  getSliderPosition,
+  getSliderZoom,
+  snapZoom,
+  splitZoom,
+} from '~/lib/photos/zoom';
 
 it.each([
   { zoom: 5, baseZoom: 1, maxZoom: 100, deviceZoom: 5, cropFactor: 1 },
@@ -23,4 +29,18 @@ it('saves a moderate centre crop pixel for pixel', () => {
     cropRect: { x: 1008, y: 756, width: 2016, height: 1512 },
     outputSize: { width: 2016, height: 1512 },
   });
+});
+
+it.each([
+  [0.2, 1],
+  [4.96, 5],
+  [9.94, 9.9],
+  [12.4, 12],
+  [80, 30],
+])('snaps the zoom %d to %d', (zoom, expected) => {
+  expect(snapZoom(zoom)).toBe(expected);
+});
+
+it.each([1, 5, 30])('reads %dx back from its slider position', zoom => {
+  expect(getSliderZoom(getSliderPosition(zoom))).toBe(zoom);
 });

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import type { PermissionStatus } from '~/services/types';
+import { Banner, type BannerProps } from '~/views/components/Banner';
 import { Button } from '~/views/components/Button';
 import { EmptyState } from '~/views/components/EmptyState';
 import type { Action } from '~/views/components/types';
@@ -9,10 +11,11 @@ import type { Action } from '~/views/components/types';
 interface Props {
   reason: Exclude<PermissionStatus, 'granted'> | 'missing' | 'failed';
   action?: Action;
+  captureNotice: BannerProps | null;
 }
 
 /** Replaces the camera, and keeps the gallery within reach. */
-export const CameraUnavailable = ({ reason, action }: Props) => {
+export const CameraUnavailable = ({ reason, action, captureNotice }: Props) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -56,6 +59,11 @@ export const CameraUnavailable = ({ reason, action }: Props) => {
         label={t('Open gallery')}
         onPress={() => navigation.navigate('Gallery')}
       />
+      {captureNotice && <Banner {...captureNotice} style={styles.notice} />}
     </EmptyState>
   );
 };
+
+const styles = StyleSheet.create({
+  notice: { alignSelf: 'stretch' },
+});

@@ -13,7 +13,7 @@ import type { NamedArea } from '~/lib/photos/placeName';
 import { getStampableFix } from '~/lib/photos/snapshot';
 import type { StampField } from '~/lib/settings/schema';
 import { Banner, type BannerProps } from '~/views/components/Banner';
-import { Icon } from '~/views/components/Icon';
+import { Icon, type IconName } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 
 import { useLiveSnapshot } from './useLiveSnapshot';
@@ -23,35 +23,48 @@ const MAX_FONT_SCALE = 1.3;
 
 const FIX_FIELDS: StampField[] = ['placeName', 'coordinates', 'altitude'];
 
-const FixQuality = ({ fix, timeMs }: { fix: Fix; timeMs: number }) => {
-  const { t } = useTranslation();
+interface PillProps {
+  icon: IconName;
+  text: string;
+  isHighlighted?: boolean;
+}
+
+const Pill = ({ icon, text, isHighlighted = false }: PillProps) => {
   const styles = useStyles();
-  const accuracy = useUnitFormatter().formatAccuracy(fix.accuracyM);
-  const ageMs = getFixAgeMs(fix.time, timeMs);
-  const isStale = ageMs > STALE_FIX_AGE_MS;
-  const color = isStale ? 'mediaAccent' : 'onMedia';
+  const color = isHighlighted ? 'mediaAccent' : 'onMedia';
 
   return (
     <View style={styles.pill}>
-      <Icon
-        name={isStale ? 'time-outline' : 'locate'}
-        size={14}
-        color={color}
-      />
+      <Icon name={icon} size={14} color={color} />
       <Text
         variant="caption"
         color={color}
         isTabular
         maxFontScale={MAX_FONT_SCALE}
+        style={styles.pillText}
       >
-        {isStale
-          ? t('GPS {{accuracy}} · {{seconds}} s old', {
-              accuracy,
-              seconds: Math.floor(ageMs / 1000),
-            })
-          : t('GPS {{accuracy}}', { accuracy })}
+        {text}
       </Text>
     </View>
+  );
+};
+
+const FixQuality = ({ fix, timeMs }: { fix: Fix; timeMs: number }) => {
+  const { t } = useTranslation();
+  const accuracy = useUnitFormatter().formatAccuracy(fix.accuracyM);
+  const ageMs = getFixAgeMs(fix.time, timeMs);
+
+  return ageMs > STALE_FIX_AGE_MS ? (
+    <Pill
+      icon="time-outline"
+      text={t('GPS {{accuracy}} · {{seconds}} s old', {
+        accuracy,
+        seconds: Math.floor(ageMs / 1000),
+      })}
+      isHighlighted
+    />
+  ) : (
+    <Pill icon="locate" text={t('GPS {{accuracy}}', { accuracy })} />
   );
 };
 
@@ -79,12 +92,16 @@ interface Props {
 
 /** Says before the shot what the stamp will lack or may have wrong, and afterwards what failed. */
 export const Notices = ({ feed, areas, captureNotice }: Props) => {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { state, snapshot } = useLiveSnapshot(feed, areas);
   const compassWarning = useCompassWarning(feed);
-  const isFixStamped = useSetting('stampFields').some(field =>
-    FIX_FIELDS.includes(field),
-  );
+  const stampFields = useSetting('stampFields');
+  const isFixStamped = stampFields.some(field => FIX_FIELDS.includes(field));
+  const isTooSteep =
+    stampFields.includes('heading') &&
+    state.heading !== null &&
+    snapshot.headingDeg === null;
   const fix = getStampableFix(state.fix, state.time.timeMs);
 
   return (
@@ -94,13 +111,24 @@ export const Notices = ({ feed, areas, captureNotice }: Props) => {
         <View style={styles.pills}>
           <FixQuality fix={fix} timeMs={state.time.timeMs} />
           {snapshot.placeName !== null && (
-            <View style={styles.pill}>
-              <Text variant="caption" color="onMedia" maxFontScale={1}>
+            <View style={styles.credit}>
+              <Text
+                variant="caption"
+                weight="regular"
+                color="onMedia"
+                maxFontScale={1}
+              >
                 © OpenStreetMap
               </Text>
             </View>
           )}
         </View>
+      )}
+      {isTooSteep && (
+        <Pill
+          icon="compass-outline"
+          text={t('Aim nearer the horizon to stamp a heading')}
+        />
       )}
       {compassWarning && snapshot.headingDeg !== null && (
         <Banner {...compassWarning} maxFontScale={MAX_FONT_SCALE} />
@@ -129,13 +157,22 @@ const useStyles = createThemedStyles(colors => ({
     gap: 8,
     pointerEvents: 'none',
   },
+  credit: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 4,
+    backgroundColor: colors.mediaScrim,
+  },
+  pillText: { flexShrink: 1 },
   pill: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: 6,
-    borderRadius: 999,
+    borderRadius: 16,
+    pointerEvents: 'none',
     backgroundColor: colors.mediaScrim,
   },
 }));

@@ -41,17 +41,17 @@ export const CameraScene = () => {
       <CameraUnavailable
         reason={permission.status}
         action={{ label: t('Grant'), onPress: permission.grantAccess }}
+        captureNotice={shutter.notice}
       />
     );
   }
-  if (session.status === 'missing') {
-    return <CameraUnavailable reason="missing" />;
-  }
-  if (session.status === 'failed') {
+  if (session.status === 'missing' || session.status === 'failed') {
+    const retry = { label: t('Try again'), onPress: session.restart };
     return (
       <CameraUnavailable
-        reason="failed"
-        action={{ label: t('Try again'), onPress: session.restart }}
+        reason={session.status}
+        action={session.status === 'failed' ? retry : undefined}
+        captureNotice={shutter.notice}
       />
     );
   }

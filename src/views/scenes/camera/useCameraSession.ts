@@ -14,6 +14,13 @@ export const useCameraSession = () => {
   const restart = useCallback(() => setState(STARTING), []);
   const reportFailure = useCallback(() => setState({ status: 'failed' }), []);
 
+  // A session that fails also reports that it stopped, which must not hide the failure.
+  const reportState = useCallback(
+    (next: CameraState) =>
+      setState(current => (current.status === 'failed' ? current : next)),
+    [],
+  );
+
   /** Called when the preview unmounts. The state that unmounted it stays on screen. */
   const reportUnmount = useCallback(
     () =>
@@ -37,7 +44,7 @@ export const useCameraSession = () => {
   return {
     status,
     camera: state.status === 'running' ? state.camera : null,
-    reportState: setState,
+    reportState,
     reportFailure,
     reportUnmount,
     restart,
