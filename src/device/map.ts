@@ -1,3 +1,10 @@
 import type { MapService } from '~/services/map';
 
-export const mapService: MapService = {};
+import { getMapProvider } from './mapProvider';
+
+export const mapService: MapService = {
+  getProvider: getMapProvider,
+
+  loadMapView: () =>
+    (require('./mapView') as typeof import('./mapView')).NativeMapView,
+};

@@ -1,0 +1,106 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, type Camera, type Region } from 'react-native-maps';
+
+import { wrapLongitude } from '~/lib/geo/position';
+import type { Position } from '~/lib/geo/types';
+import { estimateViewport } from '~/lib/map/viewport';
+import type { MapCamera, MapViewProps } from '~/services/map';
+
+import { GOOGLE_DARK_STYLE } from './mapDarkStyle';
+import { getMapProvider } from './mapProvider';
+
+// A degree of latitude is 111 km, and MapKit's camera sees about 30° vertically.
+const ALTITUDE_M_PER_SPAN_DEG = 207_000;
+
+function toLatLng({ lat, lon }: Position) {
+  return { latitude: lat, longitude: lon };
+}
+
+/** Google Maps reads `zoom` and Apple Maps reads `altitude`. */
+function toNativeCamera({ center, zoom }: MapCamera): Camera {
+  const camera = { center: toLatLng(center), heading: 0, pitch: 0 };
+  if (zoom === null) return camera;
+
+  const { latSpanDeg } = estimateViewport(center, zoom);
+  return { ...camera, zoom, altitude: latSpanDeg * ALTITUDE_M_PER_SPAN_DEG };
+}
+
+export const NativeMapView = ({
+  camera,
+  mapType,
+  isDark,
+  showsUserLocation,
+  markers,
+  onMarkerPress,
+  onViewportChange,
+}: MapViewProps) => {
+  const mapRef = useRef<MapView>(null);
+  const [initialCamera] = useState(() => toNativeCamera(camera));
+  // Until it is ready, the map drops commands and can report a default region.
+  const [isReady, setIsReady] = useState(false);
+  const isGoogle = getMapProvider() === 'google';
+
+  // An animation would put other positions under the cross than the one that the card shows.
+  useEffect(() => {
+    if (isReady) mapRef.current?.setCamera(toNativeCamera(camera));
+  }, [camera, isReady]);
+
+  // The region's centre is the mean of its edges, which on a Mercator map is not the middle of the view.
+  const reportViewport = ({ latitudeDelta, longitudeDelta }: Region) => {
+    if (!isReady) return;
+    mapRef.current?.getCamera().then(
+      ({ center }) =>
+        onViewportChange({
+          center: {
+            lat: center.latitude,
+            lon: wrapLongitude(center.longitude),
+          },
+          latSpanDeg: latitudeDelta,
+          // Android reports a negative span across the antimeridian.
+          lonSpanDeg:
+            longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
+        }),
+      // It rejects when the native view no longer exists.
+      () => undefined,
+    );
+  };
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      provider={isGoogle ? 'google' : undefined}
+      initialCamera={initialCamera}
+      mapType={mapType}
+      // Android reads userInterfaceStyle only at creation, so Google Maps is darkened by a style.
+      // Only an empty style removes that one again.
+      userInterfaceStyle={isDark && !isGoogle ? 'dark' : 'light'}
+      customMapStyle={isDark ? GOOGLE_DARK_STYLE : []}
+      showsUserLocation={showsUserLocation}
+      showsMyLocationButton={false}
+      showsCompass={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      // Padding would move the camera's centre away from the cross.
+      paddingAdjustmentBehavior="never"
+      onMapReady={() => setIsReady(true)}
+      onRegionChange={reportViewport}
+      onRegionChangeComplete={reportViewport}
+    >
+      {markers.map(marker => (
+        <Marker
+          key={marker.id}
+          coordinate={toLatLng(marker)}
+          title={marker.name}
+          pinColor={marker.color}
+          tracksViewChanges={false}
+          onPress={() => onMarkerPress(marker)}
+        />
+      ))}
+    </MapView>
+  );
+};

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { useTheme } from '~/hooks/useTheme';
+
+// Four arms around a gap that fits the location dot, and a point in the middle.
+const ARMS_PATH = 'M28 3v14M28 39v14M3 28h14M39 28h14M28 28h0';
+
+/** Marks the middle of its parent. The outline keeps it visible on every map type. */
+export const Cross = () => {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Svg width={56} height={56}>
+        <G strokeLinecap="round">
+          <Path d={ARMS_PATH} stroke={colors.surface} strokeWidth={5} />
+          <Path d={ARMS_PATH} stroke={colors.text} strokeWidth={2} />
+        </G>
+      </Svg>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,179 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type TextInput as NativeTextInput,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '~/hooks/useTheme';
+import { ZOOM_LEVELS } from '~/lib/map/viewport';
+import type { Viewport } from '~/services/geocoder';
+import { CARD_RADIUS, HEADER_HEIGHT, MIN_TOUCH_SIZE } from '~/util/theme';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
+import { Icon } from '~/views/components/Icon';
+import { IconButton } from '~/views/components/IconButton';
+import { useTextStyle } from '~/views/components/Text';
+import { TextInput } from '~/views/components/TextInput';
+
+import { getFloatingStyle, MARGIN, SEARCH_BAR_HEIGHT } from '../layout';
+import type { SelectPoint } from '../useMapState';
+import { SearchContent } from './SearchContent';
+import { usePlaceSearch } from './usePlaceSearch';
+
+interface Props {
+  viewport: Viewport;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+  onSelect: SelectPoint;
+}
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the tab. */
+const useBackButton = (isEnabled: boolean, onBack: () => void) => {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [isEnabled, onBack]),
+  );
+};
+
+/** The search bar over the map. While open, its results cover the scene. */
+export const PlaceSearch = memo(function PlaceSearch({
+  viewport,
+  isOpen,
+  onOpenChange,
+  onSelect,
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontSize } = useTextStyle({ maxFontScale: MAX_BAR_FONT_SCALE });
+  const insets = useSafeAreaInsets();
+  const inputRef = useRef<NativeTextInput>(null);
+  const search = usePlaceSearch(viewport, isOpen);
+
+  const closeSearch = useCallback(() => {
+    Keyboard.dismiss();
+    onOpenChange(false);
+  }, [onOpenChange]);
+  useBackButton(isOpen, closeSearch);
+  // Leaving the tab closes the search, so that "Show on map" finds the map uncovered.
+  useFocusEffect(useCallback(() => closeSearch, [closeSearch]));
+
+  const selectPoint: SelectPoint = (point, zoom) => {
+    search.changeText('');
+    closeSearch();
+    onSelect(point, zoom);
+  };
+
+  const searchAllPlaces = () => {
+    Keyboard.dismiss();
+    search.searchAllPlaces();
+  };
+
+  const submitText = () => {
+    const { coordinates, isSearchable } = search;
+    if (coordinates.status === 'valid') {
+      selectPoint(coordinates.position, ZOOM_LEVELS.street);
+    } else if (coordinates.status === 'unrecognized' && isSearchable) {
+      searchAllPlaces();
+    }
+  };
+
+  const clearText = () => {
+    search.changeText('');
+    if (isOpen) inputRef.current?.focus();
+  };
+
+  return (
+    // Flattening this view while it is closed would reparent the input on opening, which takes its focus.
+    <View
+      collapsable={false}
+      style={[styles.layer, isOpen && styles.openLayer]}
+    >
+      <View style={styles.bar}>
+        {isOpen ? (
+          <IconButton
+            icon="arrow-back"
+            label={t('Close search')}
+            onPress={closeSearch}
+          />
+        ) : (
+          <View style={styles.icon}>
+            <Icon name="search" size={20} color="textMuted" />
+          </View>
+        )}
+        <TextInput
+          ref={inputRef}
+          role="searchbox"
+          aria-label={t('Search places or coordinates')}
+          placeholder={t('Search places or coordinates')}
+          value={search.text}
+          onChangeText={search.changeText}
+          onFocus={() => onOpenChange(true)}
+          onSubmitEditing={submitText}
+          enterKeyHint="search"
+          submitBehavior="submit"
+          autoCorrect={false}
+          autoCapitalize="none"
+          autoComplete="off"
+          style={[styles.input, { fontSize }]}
+        />
+        {search.text !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={t('Clear search')}
+            color="textMuted"
+            onPress={clearText}
+          />
+        )}
+      </View>
+      {isOpen && (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={insets.top + HEADER_HEIGHT}
+          style={styles.list}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.listContent}
+          >
+            <SearchContent
+              search={search}
+              onSearchAllPlaces={searchAllPlaces}
+              onSelect={selectPoint}
+            />
+          </ScrollView>
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  openLayer: { backgroundColor: colors.background, pointerEvents: 'auto' },
+  bar: {
+    ...getFloatingStyle(colors),
+    height: SEARCH_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: MARGIN,
+    borderRadius: CARD_RADIUS,
+  },
+  list: { flex: 1 },
+  listContent: { gap: MARGIN, padding: MARGIN, paddingTop: 0 },
+  icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0 },
+}));

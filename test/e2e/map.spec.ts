@@ -1,0 +1,44 @@
+import { panMap, typeSearchText } from './support/map';
+import {
+  expect,
+  getEventDetails,
+  openApp,
+  openTab,
+  tapButton,
+  test,
+} from './support/preview';
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Map');
+  await expect(page.getByTestId('cross-card')).toContainText('St Thomas’');
+});
+
+test('shares the name and the coordinates under the dragged cross', async ({
+  page,
+}) => {
+  await panMap(page, -200, -50);
+  await expect(page.getByTestId('cross-card')).toContainText('Big Ben');
+  const coordinates = await page.getByTestId('cross-coordinates').innerText();
+
+  await tapButton(page, 'Share');
+
+  expect(await getEventDetails(page, 'share')).toEqual([
+    expect.stringContaining(`My location: Big Ben, ${coordinates} – `),
+  ]);
+});
+
+test('finds a city and guides to it', async ({ page }) => {
+  await typeSearchText(page, 'ca');
+  await tapButton(page, /^Cambridge/);
+
+  await tapButton(page, 'Go to');
+
+  await expect(page.getByRole('tab', { name: 'Compass' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect(
+    page.getByText('Cambridge', { exact: true }).first(),
+  ).toBeVisible();
+});

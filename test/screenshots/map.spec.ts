@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+
+import {
+  panMap,
+  seedWaypoints,
+  submitSearchText,
+  typeSearchText,
+} from '~test/e2e/support/map';
+import { openTab, tapButton } from '~test/e2e/support/preview';
+import { createWaypointTarget } from '~test/support/storedState';
+import { createWaypoint } from '~test/support/waypoints';
+
+import { captureStates, waitForText } from './captureStates';
+
+const WAYPOINTS = [
+  createWaypoint({ id: 'target', name: 'Car', lat: 51.5012, lon: -0.1225 }),
+  createWaypoint({ id: 'mooring', name: 'Mooring', lat: 51.5006, lon: -0.118 }),
+];
+
+/** Opens the tab, runs `step`, and waits for `text`. */
+function prepareMap(
+  text: string | RegExp,
+  step?: (page: Page) => Promise<unknown>,
+) {
+  return async (page: Page) => {
+    await openTab(page, 'Map');
+    await step?.(page);
+    await waitForText(page, text);
+  };
+}
+
+const submitText = (text: string) => (page: Page) =>
+  submitSearchText(page, text);
+const typeText = (text: string) => (page: Page) => typeSearchText(page, text);
+const openTypeMenu = (page: Page) => tapButton(page, /^Map type/);
+
+async function showCoast(page: Page) {
+  await submitSearchText(page, '50.7, -1.3');
+  await page.mouse.move(160, 250);
+  await page.mouse.wheel(0, 3600);
+}
+
+captureStates('map', {
+  named: {
+    settings: { coordFormat: 'DMS', north: 'true' },
+    prepare: prepareMap('Big Ben', async page => {
+      await waitForText(page, 'St Thomas’ Hospital');
+      await panMap(page, -120, -110);
+    }),
+    isMain: true,
+  },
+  lookingUp: {
+    simulator: { geocoderServer: 'timeout' },
+    prepare: prepareMap(/Your position/),
+  },
+  unnamed: {
+    prepare: prepareMap('Nothing here has a name', submitText('45, -30')),
+  },
+  lookupFailed: {
+    simulator: { geocoderServer: 'error' },
+    prepare: prepareMap('Its name could not be looked up'),
+  },
+  searchOpen: { prepare: prepareMap('Find a place', typeText('')) },
+  suggestions: {
+    prepare: prepareMap('Cambridge', typeText('ca')),
+    isMain: true,
+  },
+  searching: {
+    simulator: { geocoderServer: 'timeout' },
+    async prepare(page) {
+      await openTab(page, 'Map');
+      await submitSearchText(page, 'london');
+    },
+  },
+  results: { prepare: prepareMap('Tower Bridge', submitText('london')) },
+  noResults: { prepare: prepareMap('No places found', submitText('xyzzy')) },
+  searchUnavailable: {
+    simulator: { geocoderServer: 'rateLimited' },
+    prepare: prepareMap('Search unavailable', submitText('paris')),
+    isMain: true,
+  },
+  coordinates: {
+    prepare: prepareMap('Show on map', typeText('30UXC9988909362')),
+  },
+  outOfRange: { prepare: prepareMap(/Latitude must/, typeText('91, 10')) },
+  typeSwitcher: { prepare: prepareMap('Satellite', openTypeMenu) },
+  typeSwitcherApple: {
+    simulator: { mapProvider: 'apple' },
+    prepare: prepareMap('Satellite', openTypeMenu),
+  },
+  satellite: {
+    settings: { mapType: 'satellite' },
+    prepare: prepareMap(/from you/, showCoast),
+  },
+  hybrid: {
+    settings: { mapType: 'hybrid' },
+    prepare: prepareMap(/from you/, showCoast),
+  },
+  terrain: {
+    settings: { mapType: 'terrain' },
+    prepare: prepareMap(/from you/, showCoast),
+  },
+  markers: {
+    target: createWaypointTarget('Car', 51.5012, -0.1225),
+    async prepare(page) {
+      await seedWaypoints(page, WAYPOINTS);
+      await openTab(page, 'Map');
+      await tapButton(page, 'Mooring');
+      await waitForText(page, 'Saved in Places');
+    },
+  },
+  offline: {
+    simulator: { isOnline: false },
+    prepare: prepareMap('Offline'),
+    isMain: true,
+  },
+  worldView: {
+    simulator: { locationPermission: 'blocked' },
+    prepare: prepareMap('Nothing here has a name'),
+    isMain: true,
+  },
+  noMapKey: {
+    simulator: { mapProvider: 'none' },
+    prepare: prepareMap('St Thomas’ Hospital'),
+    isMain: true,
+  },
+  smsUnavailable: {
+    simulator: { hasSms: false },
+    prepare: prepareMap('This device cannot send SMS.', page =>
+      tapButton(page, 'SMS'),
+    ),
+  },
+});

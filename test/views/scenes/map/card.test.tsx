@@ -1,0 +1,217 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, openTab, pressButton } from '~test/support/app';
+import { FakeGeocoder } from '~test/support/FakeGeocoder';
+import {
+  getCard,
+  getCardCoordinates,
+  launchMap,
+  LOOKUP_TIME_MS,
+  panMap,
+  submitSearchText,
+} from '~test/support/map';
+
+const queryNameSkeleton = () =>
+  screen.queryByRole('progressbar', { name: 'Looking up the name' });
+
+describe('the cross', () => {
+  it('names a new area and shares it (acceptance check 9)', async () => {
+    const { eventLog } = await launchMap();
+
+    await panMap(-200, 0);
+    await advanceTime(LOOKUP_TIME_MS);
+    await pressButton('Share');
+
+    expect(getCard()).toHaveTextContent(/Big Ben.*51\.500000, -0\.124292/);
+    expect(eventLog.getDetails('share')).toEqual([
+      'My location: Big Ben, 51.500000, -0.124292 – https://www.openstreetmap.org/?mlat=51.500000&mlon=-0.124292#map=17/51.500000/-0.124292',
+    ]);
+  });
+
+  it('shows new coordinates at once, in the chosen format', async () => {
+    await launchMap({ settings: { coordFormat: 'DMS' } });
+
+    await panMap(-200, 0);
+
+    expect(getCardCoordinates()).toHaveTextContent('51°30′00.0″N 0°07′27.4″W');
+  });
+
+  it('drops the previous name as soon as it moves', async () => {
+    await launchMap();
+    await advanceTime(LOOKUP_TIME_MS);
+    expect(getCard()).toHaveTextContent(/St Thomas’ Hospital/);
+
+    await panMap(-200, 0);
+
+    expect(getCard()).not.toHaveTextContent(/St Thomas’ Hospital/);
+    expect(queryNameSkeleton()).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['true', '298 m · 270° T from you'],
+    ['magnetic', '298 m · 269° M from you'],
+  ] as const)('gives the distance and the %s bearing', async (north, text) => {
+    await launchMap({ settings: { north } });
+
+    await panMap(-200, 0);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('gives no bearing within the accuracy of the fix', async () => {
+    await launchMap();
+
+    expect(screen.getByText('Your position · ±4 m')).toBeOnTheScreen();
+  });
+
+  it('says when the distance is from a stale fix', async () => {
+    const { setSimulator } = await launchMap();
+    await panMap(-200, 0);
+
+    await setSimulator({ hasGpsSignal: false });
+    await advanceTime(16_000, 1000);
+
+    expect(getCard()).toHaveTextContent(/from your last known position/);
+  });
+});
+
+describe('the name lookup', () => {
+  it('never shows a late answer for an earlier position', async () => {
+    const geocoder = Object.assign(new FakeGeocoder(), { delayMs: 3000 });
+    await launchMap({ geocoder });
+
+    geocoder.delayMs = 0;
+    await submitSearchText('48.8583, 2.2945');
+    await advanceTime(4000);
+
+    expect(geocoder.reversedPositions).toHaveLength(2);
+    expect(getCard()).toHaveTextContent(/Eiffel Tower/);
+  });
+
+  it('spaces the requests of 50 rapid pans by a second and names the last position', async () => {
+    const { eventLog } = await launchMap();
+    await advanceTime(LOOKUP_TIME_MS);
+    const requestTimesMs: number[] = [];
+    eventLog.subscribe(() => requestTimesMs.push(performance.now()));
+
+    for (let panIndex = 0; panIndex < 50; panIndex++) {
+      await panMap(-20, 0);
+      await advanceTime(500, 250);
+    }
+    await advanceTime(LOOKUP_TIME_MS);
+
+    const intervalsMs = requestTimesMs
+      .slice(1)
+      .map((timeMs, index) => timeMs - (requestTimesMs[index] ?? NaN));
+    expect(intervalsMs.length).toBeGreaterThan(10);
+    expect(Math.min(...intervalsMs)).toBeGreaterThanOrEqual(1000);
+    expect(getCard()).toHaveTextContent(/Buckingham Palace/);
+  });
+
+  it('is not repeated as the user walks', async () => {
+    const geocoder = new FakeGeocoder();
+    await launchMap({ geocoder, simulator: { speedMs: 30 } });
+
+    await advanceTime(5000, 500);
+
+    expect(geocoder.reversedPositions).toHaveLength(1);
+  });
+
+  it('is not sent after the user leaves the tab', async () => {
+    const geocoder = new FakeGeocoder();
+    await launchMap({ geocoder });
+
+    await panMap(-200, 0);
+    await openTab('Settings');
+    await advanceTime(LOOKUP_TIME_MS);
+
+    expect(geocoder.reversedPositions).toEqual([{ lat: 51.5, lon: -0.12 }]);
+  });
+
+  it('is not sent in the background', async () => {
+    const geocoder = new FakeGeocoder();
+    const { setSimulator } = await launchMap({ geocoder });
+
+    await panMap(-200, 0);
+    await setSimulator({ isForeground: false });
+    await advanceTime(LOOKUP_TIME_MS);
+
+    expect(geocoder.reversedPositions).toEqual([{ lat: 51.5, lon: -0.12 }]);
+  });
+
+  it('says so where nothing has a name', async () => {
+    await launchMap({ simulator: { lat: 45, lon: -30 } });
+
+    await advanceTime(LOOKUP_TIME_MS);
+
+    expect(getCard()).toHaveTextContent(/Nothing here has a name/);
+  });
+
+  it.each(['error', 'rateLimited', 'timeout', 'captivePortal'] as const)(
+    'leaves the coordinates when the server answers with %s',
+    async geocoderServer => {
+      await launchMap({ simulator: { geocoderServer } });
+
+      await advanceTime(11_000, 1000);
+
+      expect(getCard()).toHaveTextContent(
+        /could not be looked up.*51\.500000, -0\.120000/,
+      );
+    },
+  );
+
+  it('leaves the coordinates and shows a banner offline', async () => {
+    const { eventLog } = await launchMap({ simulator: { isOnline: false } });
+
+    expect(
+      screen.getByText('Offline – the map may not load'),
+    ).toBeOnTheScreen();
+    expect(getCard()).toHaveTextContent(/connection.*51\.500000, -0\.120000/);
+    expect(eventLog.getDetails('request').join()).not.toContain('/reverse');
+  });
+
+  it('runs when the connection returns', async () => {
+    const { setSimulator } = await launchMap({
+      simulator: { isOnline: false },
+    });
+
+    await setSimulator({ isOnline: true });
+    await advanceTime(LOOKUP_TIME_MS);
+
+    expect(getCard()).toHaveTextContent(/St Thomas’ Hospital/);
+  });
+});
+
+describe('sharing', () => {
+  it('sends decimal degrees without a name by SMS offline', async () => {
+    const { eventLog } = await launchMap({
+      simulator: { isOnline: false },
+      settings: { coordFormat: 'UTM' },
+    });
+
+    await pressButton('SMS');
+
+    expect(eventLog.getDetails('sms')).toEqual([
+      'My location: 51.500000, -0.120000 – https://www.openstreetmap.org/?mlat=51.500000&mlon=-0.120000#map=17/51.500000/-0.120000',
+    ]);
+  });
+
+  it('shares exactly the typed coordinates', async () => {
+    const { eventLog } = await launchMap({ simulator: { isOnline: false } });
+
+    await submitSearchText('47,7; 9,05');
+    await pressButton('Share');
+
+    expect(eventLog.getDetails('share')).toEqual([
+      'My location: 47.700000, 9.050000 – https://www.openstreetmap.org/?mlat=47.700000&mlon=9.050000#map=17/47.700000/9.050000',
+    ]);
+  });
+
+  it('says when the device cannot send an SMS', async () => {
+    await launchMap({ simulator: { hasSms: false } });
+
+    await pressButton('SMS');
+
+    expect(screen.getByText('This device cannot send SMS.')).toBeOnTheScreen();
+  });
+});
