@@ -1,5 +1,64 @@
-import type { ArchiveService } from '~/services/archive';
+import { Zip, ZipPassThrough } from 'fflate';
 
-export function createSimulatedArchive(_dependencies: object): ArchiveService {
-  return {};
+import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
+import type { ArchiveService } from '~/services/archive';
+import type { FilePath } from '~/services/files';
+import type { Simulator } from '~dev/simulator/state';
+
+import type { SimulatedFiles } from './files';
+
+interface Dependencies {
+  simulator: Simulator;
+  files: SimulatedFiles;
+}
+
+function parseUriPath(uri: string): FilePath {
+  return decodeURIComponent(uri.replace(/.*;path=([^;]+).*/, '$1')) as FilePath;
+}
+
+/** Writes a real ZIP into the simulated file system, one entry per timer task. */
+export function createSimulatedArchive({
+  simulator,
+  files,
+}: Dependencies): ArchiveService {
+  return {
+    async createZip({ directoryUri, archiveUri, signal, onProgress }) {
+      const directory = parseUriPath(directoryUri);
+      const archivePath = parseUriPath(archiveUri);
+      const names = await files.listNames(directory);
+      const chunks: Uint8Array[] = [];
+      const archive = new Zip((error, chunk) => {
+        if (error) throw error;
+        chunks.push(chunk);
+      });
+
+      // As on a phone, a partial archive exists from the start.
+      await files.writeFile(archivePath, '');
+      for (const [index, name] of names.entries()) {
+        await yieldToEventLoop();
+        if (signal.aborted) throw new Error('Operation cancelled');
+        // iOS gives no cause.
+        if (simulator.getState().isDiskFull) throw new Error('unable to zip');
+
+        const entry = new ZipPassThrough(name);
+        archive.add(entry);
+        entry.push(await files.readBytes(`${directory}/${name}`), true);
+        onProgress((index + 1) / names.length);
+      }
+      archive.end();
+      await files.writeFile(archivePath, joinChunks(chunks));
+    },
+  };
+}
+
+function joinChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(
+    chunks.reduce((total, chunk) => total + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }

@@ -33,6 +33,17 @@ interface PageRequest extends PhotoFilter {
   pageSize?: number;
 }
 
+/** A photo and the day under which the gallery lists it. */
+export interface PhotoKey {
+  id: string;
+  localDate: string;
+}
+
+export interface DayCount {
+  localDate: string;
+  photoCount: number;
+}
+
 export interface PhotoPage {
   photos: Photo[];
   /** null on the last page. */
@@ -127,18 +138,28 @@ export function createPhotoRepository(database: SqlDatabase) {
       };
     },
 
-    async listPhotoIds(filter: PhotoFilter = {}): Promise<string[]> {
+    listPhotoKeys(filter: PhotoFilter = {}) {
       const { where, parameters } = buildWhereClause(filter);
-      const rows = await database.query<{ id: string }>(
-        `SELECT id FROM photo ${where} ${NEWEST_FIRST}`,
+      return database.query<PhotoKey>(
+        `SELECT id, localDate FROM photo ${where} ${NEWEST_FIRST}`,
         parameters,
       );
-      return rows.map(row => row.id);
+    },
+
+    /** Lists the photos oldest first. An unknown id is ignored. */
+    async listPhotosById(ids: readonly string[]): Promise<Photo[]> {
+      // One JSON parameter avoids SQLite's limit on the parameter count.
+      const rows = await database.query<PhotoRow>(
+        `SELECT * FROM photo WHERE id IN (SELECT value FROM json_each(?))
+          ORDER BY takenAt, sequence`,
+        [JSON.stringify(ids)],
+      );
+      return rows.map(toPhoto);
     },
 
     countPhotosByDay(filter: PhotoFilter = {}) {
       const { where, parameters } = buildWhereClause(filter);
-      return database.query<{ localDate: string; photoCount: number }>(
+      return database.query<DayCount>(
         `SELECT localDate, COUNT(*) AS photoCount FROM photo ${where}
           GROUP BY localDate ORDER BY localDate DESC`,
         parameters,

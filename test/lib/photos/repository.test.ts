@@ -72,12 +72,24 @@ it("counts photos by each photo's own local date", async () => {
   ]);
 });
 
-it('lists the ids of one day', async () => {
+it('lists the keys of one day', async () => {
   const repository = await createRepository(FRIDAY, SATURDAY);
 
-  expect(await repository.listPhotoIds({ localDate: '2027-06-11' })).toEqual([
+  expect(await repository.listPhotoKeys({ localDate: '2027-06-11' })).toEqual([
+    { id: 'friday', localDate: '2027-06-11' },
+  ]);
+});
+
+it('lists photos by id oldest first, without the unknown ids', async () => {
+  const repository = await createRepository(SATURDAY, FRIDAY);
+
+  const photos = await repository.listPhotosById([
+    'saturday',
+    'unknown',
     'friday',
   ]);
+
+  expect(photos).toEqual([FRIDAY, SATURDAY]);
 });
 
 it('returns the photo saved last after the clock went back', async () => {
