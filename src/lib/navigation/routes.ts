@@ -24,7 +24,7 @@ export type StackRoutes = {
   /** Without a `waypointId` it adds a waypoint from typed coordinates. */
   WaypointEditor: { waypointId: string } | undefined;
   ProjectEditor: undefined;
-  PhotoNoteEditor: { photoId: string };
+  PhotoNoteEditor: { photoId: string; note: string };
   PhotoExport: { photoIds: string[] };
   GeocoderServerEditor: undefined;
 };

@@ -1,0 +1,194 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { ZipRequest } from '~/services/archive';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  type TestPhone,
+} from '~test/support/app';
+import { readCsv, readZip } from '~test/support/exportReaders';
+import {
+  launchGallery,
+  MILL_2,
+  neverSettle,
+  PROJECT_PHOTOS,
+} from '~test/support/gallery';
+
+async function openExport() {
+  await pressButton('Export day: Today');
+  await advanceTime(200);
+}
+
+async function runExport() {
+  await openExport();
+  await pressButton('Export and share');
+  await advanceTime(200);
+}
+
+function readSharedCsv({ sharedFiles }: TestPhone) {
+  return sharedFiles.flatMap(file =>
+    readCsv(readZip(file.bytes).get('photos.csv')),
+  );
+}
+
+const listTemporaryPaths = ({ services }: TestPhone) =>
+  services.files.listPaths().filter(path => path.startsWith('temporary/'));
+
+/** Starts an export whose archiver runs until it is aborted. */
+async function startUnfinishedExport() {
+  const phone = await launchGallery(PROJECT_PHOTOS);
+  const requests: ZipRequest[] = [];
+  phone.services.archive.createZip = request =>
+    new Promise((_, reject) => {
+      requests.push(request);
+      request.signal.addEventListener('abort', () =>
+        reject(new Error('Operation cancelled')),
+      );
+    });
+  await runExport();
+  return { ...phone, requests };
+}
+
+it('says that the export includes positions', async () => {
+  await launchGallery(PROJECT_PHOTOS);
+
+  await openExport();
+
+  expect(screen.getByText('The export includes positions')).toBeOnTheScreen();
+});
+
+it('shares a day’s photos as one ZIP', async () => {
+  const phone = await launchGallery(PROJECT_PHOTOS);
+
+  await runExport();
+
+  expect(phone.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
+  expect(readSharedCsv(phone).map(row => row.project)).toEqual([
+    'Quay',
+    'Mill Lane',
+  ]);
+});
+
+it('exports only the filtered project’s photos of a day', async () => {
+  const phone = await launchGallery(PROJECT_PHOTOS);
+  await pressControl('radio', 'Quay');
+  await advanceTime(200);
+
+  await runExport();
+
+  expect(readSharedCsv(phone).map(row => row.project)).toEqual(['Quay']);
+});
+
+it('writes the coordinates in the chosen format', async () => {
+  const phone = await launchGallery([MILL_2], {
+    settings: { coordFormat: 'DDM' },
+  });
+
+  await runExport();
+
+  expect(readSharedCsv(phone)[0]?.coordinates).toBe('54°34.103′N 3°10.250′W');
+});
+
+it('shares the finished archive again', async () => {
+  const phone = await launchGallery([MILL_2]);
+  await runExport();
+
+  await pressButton('Share again');
+
+  expect(phone.sharedFiles).toHaveLength(2);
+});
+
+it('names a photo whose file is missing and exports the rest', async () => {
+  const phone = await launchGallery(PROJECT_PHOTOS);
+  await phone.files.deleteFile('photos/quay-1.jpg');
+
+  await runExport();
+
+  expect(
+    screen.getByText('1 photo is left out because its file is missing'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('12 Jun 2027 10:00:00, Quay #1')).toBeOnTheScreen();
+  expect(readSharedCsv(phone).map(row => row.project)).toEqual(['Mill Lane']);
+});
+
+it('offers no export when every file is missing', async () => {
+  const { files } = await launchGallery([MILL_2]);
+  await files.deleteFile('photos/mill-2.jpg');
+
+  await openExport();
+
+  expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+});
+
+it('shows the progress', async () => {
+  const { requests } = await startUnfinishedExport();
+
+  await act(() => requests[0]?.onProgress(0.5));
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 70 });
+});
+
+it('keeps the screen on while it runs', async () => {
+  const { services } = await startUnfinishedExport();
+
+  expect(services.display.isKeptAwake).toBe(true);
+});
+
+it.each(['Cancel', 'Close'])(
+  'leaves no file and reports no failure after %s',
+  async name => {
+    const phone = await startUnfinishedExport();
+
+    await pressButton(name);
+
+    expect(listTemporaryPaths(phone)).toEqual([]);
+    expect(screen.queryByText(/The export failed/)).toBeNull();
+  },
+);
+
+it('stops an archiver that makes no progress for a minute', async () => {
+  const phone = await startUnfinishedExport();
+
+  await advanceTime(60_000, 20_000);
+
+  expect(
+    screen.getByText('The phone’s storage is not responding.'),
+  ).toBeOnTheScreen();
+  expect(listTemporaryPaths(phone)).toEqual([]);
+});
+
+it('names the space that it needs on a full disk', async () => {
+  const phone = await launchGallery([MILL_2]);
+  await phone.setSimulator({ isDiskFull: true });
+
+  await runExport();
+
+  expect(
+    screen.getByText(/storage is too full. This export needs 0.1 MB free/),
+  ).toBeOnTheScreen();
+});
+
+it('succeeds on a retry after the archiver failed', async () => {
+  const phone = await launchGallery([MILL_2]);
+  jest
+    .spyOn(phone.services.archive, 'createZip')
+    .mockRejectedValueOnce(new Error('unable to zip'));
+  await runExport();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('The ZIP file is ready')).toBeOnTheScreen();
+});
+
+it('names the cause when the files cannot be inspected', async () => {
+  const { files } = await launchGallery([MILL_2]);
+  files.getInfo = neverSettle;
+
+  await openExport();
+  await advanceTime(30_000, 10_000);
+
+  expect(
+    screen.getByText('The phone’s storage is not responding.'),
+  ).toBeOnTheScreen();
+});
