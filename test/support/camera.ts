@@ -23,6 +23,9 @@ import type { LaunchOptions } from './storedState';
 /** Covers the simulated shutter lag and the pause before stamping. */
 export const SAVE_TIME_MS = 400;
 
+/** Long waits are cheap without motion samples. */
+export const WITHOUT_COMPASS = { simulator: { hasMagnetometer: false } };
+
 /** Covers the camera's start, the first heading and the first place name. */
 const OPEN_TIME_MS = 200;
 

@@ -142,10 +142,7 @@ export const Notices = ({ feed, areas, captureNotice }: Props) => {
 
 const useStyles = createThemedStyles(colors => ({
   notices: {
-    position: 'absolute',
-    top: 10,
-    left: 10,
-    right: 10,
+    padding: 10,
     gap: 8,
     pointerEvents: 'box-none',
   },

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '~/hooks/useTheme';
+import type { ImageSize } from '~/lib/photos/types';
 import { snapZoom } from '~/lib/photos/zoom';
 import { FRAME_ASPECT_RATIO } from '~/services/camera';
 import { useServices } from '~/services/context';
@@ -58,12 +59,23 @@ const usePinchZoom = ({ zoom, setZoom }: CameraControls) => {
     .onUpdate(({ scale }) => setZoom(snapZoom(startZoom * scale)));
 };
 
+/** The style of a centred view that covers `size` and reads upright as the phone is held. */
+function getUprightStyle({ width, height }: ImageSize, rotationDeg: number) {
+  return {
+    ...(Math.abs(rotationDeg) === 90
+      ? { width: height, height: width }
+      : { width, height }),
+    transform: [{ rotate: `${rotationDeg}deg` }],
+  };
+}
+
 interface Props {
   session: CameraSession;
   controls: CameraControls;
   isCameraOn: boolean;
   pressCount: number;
   renderStamp: (frameWidth: number) => ReactNode;
+  notices: ReactNode;
 }
 
 /** The whole frame that will be saved, as large as fits. */
@@ -73,20 +85,14 @@ export const Viewfinder = ({
   isCameraOn,
   pressCount,
   renderStamp,
+  notices,
 }: Props) => {
   const styles = useStyles();
   const pinch = usePinchZoom(controls);
-  const [width, setWidth] = useState(useSafeAreaFrame().width);
+  const [bounds, setBounds] = useState<ImageSize>(useSafeAreaFrame());
   const [rotationDeg, setRotationDeg] = useState(0);
-  const height = width / FRAME_ASPECT_RATIO;
-
-  // The photo is saved upright, so the stamp follows whichever edge is at the bottom.
-  const uprightFrame = {
-    ...(Math.abs(rotationDeg) === 90
-      ? { width: height, height: width }
-      : { width, height }),
-    transform: [{ rotate: `${rotationDeg}deg` }],
-  };
+  const width = Math.min(bounds.width, bounds.height * FRAME_ASPECT_RATIO);
+  const frame = { width, height: width / FRAME_ASPECT_RATIO };
 
   return (
     <GestureDetector gesture={pinch}>
@@ -94,11 +100,10 @@ export const Viewfinder = ({
         style={styles.viewfinder}
         onLayout={({ nativeEvent: { layout } }) => {
           // A hidden tab measures as empty.
-          if (layout.height === 0) return;
-          setWidth(Math.min(layout.width, layout.height * FRAME_ASPECT_RATIO));
+          if (layout.height > 0) setBounds(layout);
         }}
       >
-        <View style={[styles.frame, { width, height }]}>
+        <View style={[styles.frame, frame]}>
           <View
             testID="preview-crop"
             style={[
@@ -119,10 +124,16 @@ export const Viewfinder = ({
               isInterrupted={session.status === 'interrupted'}
             />
           )}
-          <View testID="upright-frame" style={[styles.stampArea, uprightFrame]}>
+          <View
+            testID="upright-frame"
+            style={[styles.stampArea, getUprightStyle(frame, rotationDeg)]}
+          >
             {renderStamp(width)}
           </View>
           <ShutterBlink pressCount={pressCount} />
+        </View>
+        <View style={[styles.noticeArea, getUprightStyle(bounds, rotationDeg)]}>
+          {notices}
         </View>
       </View>
     </GestureDetector>
@@ -138,6 +149,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   stampArea: { justifyContent: 'flex-end' },
+  noticeArea: { position: 'absolute', pointerEvents: 'box-none' },
   placeholder: {
     position: 'absolute',
     inset: 0,

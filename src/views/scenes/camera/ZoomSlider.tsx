@@ -95,11 +95,10 @@ export const ZoomSlider = ({ zoom, onChange }: Props) => {
           }
           style={styles.slider}
         >
-          <View style={styles.track}>
-            <View
-              style={[styles.fill, { width: thumbOffset + THUMB_WIDTH / 2 }]}
-            />
-          </View>
+          <View style={styles.track} />
+          <View
+            style={[styles.fill, { width: thumbOffset + THUMB_WIDTH / 2 }]}
+          />
           <View style={[styles.thumb, { left: thumbOffset }]}>
             <Text
               variant="secondary"
@@ -129,11 +128,16 @@ const useStyles = createThemedStyles(colors => ({
   slider: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: {
     height: 4,
-    marginHorizontal: 2,
     borderRadius: 2,
-    backgroundColor: colors.mediaSurface,
+    backgroundColor: colors.onMedia,
+    opacity: 0.35,
   },
-  fill: { height: 4, borderRadius: 2, backgroundColor: colors.mediaAccent },
+  fill: {
+    position: 'absolute',
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.mediaAccent,
+  },
   thumb: {
     position: 'absolute',
     width: THUMB_WIDTH,

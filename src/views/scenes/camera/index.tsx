@@ -77,10 +77,12 @@ export const CameraScene = () => {
             />
           )
         }
+        notices={
+          isActive && (
+            <Notices feed={feed} areas={areas} captureNotice={shutter.notice} />
+          )
+        }
       />
-      {isActive && (
-        <Notices feed={feed} areas={areas} captureNotice={shutter.notice} />
-      )}
       <ZoomSlider zoom={controls.zoom} onChange={controls.setZoom} />
       <ControlBar
         controls={controls}

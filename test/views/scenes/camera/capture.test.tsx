@@ -17,11 +17,10 @@ import {
   readLatestPhoto,
   SAVE_TIME_MS,
   takePhoto,
+  WITHOUT_COMPASS,
 } from '~test/support/camera';
 import { decodeJpeg } from '~test/support/jpeg';
 
-/** Long waits are cheap without motion samples. */
-const WITHOUT_COMPASS = { simulator: { hasMagnetometer: false } };
 
 describe('a saved photo', () => {
   it('records zoom 5, the place name and the coordinates', async () => {

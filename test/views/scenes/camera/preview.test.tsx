@@ -17,10 +17,9 @@ import {
   launchCamera,
   pinchViewfinder,
   takePhoto,
+  WITHOUT_COMPASS,
 } from '~test/support/camera';
 
-/** Long waits are cheap without motion samples. */
-const WITHOUT_COMPASS = { simulator: { hasMagnetometer: false } };
 const PLACE_NAME = 'Westminster Bridge Road, London';
 const NO_POSITION_WARNING = 'Photos taken now will have no position.';
 
