@@ -21,7 +21,6 @@ import {
 } from '~test/support/camera';
 import { decodeJpeg } from '~test/support/jpeg';
 
-
 describe('a saved photo', () => {
   it('records zoom 5, the place name and the coordinates', async () => {
     const phone = await launchCamera();
