@@ -9,8 +9,8 @@ import {
   createWalk,
   createWalkingFix,
   LONDON,
-  WALK_STATS,
 } from './tracks';
+import { WALK_STATS } from './walkStats';
 
 const NULL_ISLAND = { lat: 0, lon: 0 };
 

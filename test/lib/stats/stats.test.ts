@@ -5,14 +5,15 @@ import {
   getAverageSpeedMs,
 } from '~/lib/stats/stats';
 
+import { addPositionNoise } from './noise';
 import {
   applyFixes,
   createFix,
   createTrack,
   createWalk,
   createWalkingFix,
-  WALK_STATS,
 } from './tracks';
+import { WALK_STATS } from './walkStats';
 
 describe('before the first fix', () => {
   it('has no speed, course or altitude', () => {
@@ -149,6 +150,42 @@ describe('without a reported speed', () => {
     expect(applyFixes([...createWalk(), ...pause]).speedMs).toBe(0);
   });
 });
+
+describe.each([
+  { sigmaM: 3, correlationS: 0 },
+  { sigmaM: 10, correlationS: 20 },
+])(
+  'with $sigmaM m of noise correlated over $correlationS s, and no reported speed',
+  noise => {
+    const SEEDS = [1, 2, 3, 4, 5];
+
+    /** Over 10 minutes, of which the first `walkDurationS` are a walk at 1.4 m/s. */
+    function getMeanDistanceM(walkDurationS: number): number {
+      const fixes = createTrack(600, timeS =>
+        createFix(timeS, Math.min(timeS, walkDurationS) * 1.4),
+      );
+      const distancesM = SEEDS.map(
+        seed =>
+          applyFixes(addPositionNoise(fixes, noise, seed)).stats.distanceM,
+      );
+      return (
+        distancesM.reduce((sum, distanceM) => sum + distanceM) / SEEDS.length
+      );
+    }
+
+    it('adds under 15 m in 10 minutes at rest', () => {
+      expect(getMeanDistanceM(0)).toBeLessThan(15);
+    });
+
+    it('stops adding distance after a walk of 84 m', () => {
+      expect(getMeanDistanceM(60)).toBeLessThan(100);
+    });
+
+    it('measures a walk of 840 m to within 5%', () => {
+      expect(Math.abs(getMeanDistanceM(600) - 840)).toBeLessThan(42);
+    });
+  },
+);
 
 describe('altitude', () => {
   it('keeps the lowest and highest value, and skips fixes without one', () => {

@@ -56,12 +56,3 @@ export function createWalk(
 export function applyFixes(fixes: Fix[]): StatsState {
   return fixes.reduce(applyFix, createStatsState(STARTED_AT));
 }
-
-export const WALK_STATS = {
-  startedAt: '2027-01-10T12:00:00.000Z',
-  distanceM: expect.closeTo(30, 2),
-  movingSeconds: 20,
-  maxSpeedMs: 1.5,
-  minAltM: 20,
-  maxAltM: 20,
-};
