@@ -1,18 +1,18 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Position } from '~/lib/geo/types';
 import { normalizeWaypointName } from '~/lib/waypoints/name';
 import { insertWaypoints } from '~/lib/waypoints/repository';
 import type { Waypoint } from '~/lib/waypoints/types';
-import { useDatabase, useServices } from '~/services/context';
+import { useServices } from '~/services/context';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useTimeFormatter } from './useFormatters';
 import { useStorageErrorToast } from './useStorageErrorToast';
 import { useTargetActions } from './useTargetActions';
 import { useToast } from './useToast';
-import { WAYPOINTS_QUERY_KEY } from './useWaypoints';
+import { useWaypoints, useWriteWaypoints } from './useWaypoints';
 
 export interface WaypointDraft extends Position {
   /** Without one, the waypoint is named after the time. */
@@ -23,8 +23,8 @@ export interface WaypointDraft extends Position {
 export const useSaveWaypoint = () => {
   const { t } = useTranslation();
   const { clock, system } = useServices();
-  const database = useDatabase();
-  const queryClient = useQueryClient();
+  const { data: waypoints } = useWaypoints();
+  const writeWaypoints = useWriteWaypoints();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const showStorageError = useStorageErrorToast();
@@ -51,12 +51,11 @@ export const useSaveWaypoint = () => {
 
   const storeWaypoint = async (waypoint: Waypoint): Promise<boolean> => {
     try {
-      await insertWaypoints(database, [waypoint]);
+      await writeWaypoints(database => insertWaypoints(database, [waypoint]));
     } catch (error) {
       showStorageError(t('The place could not be saved.'), error);
       return false;
     }
-    void queryClient.invalidateQueries({ queryKey: WAYPOINTS_QUERY_KEY });
     return true;
   };
 
@@ -77,18 +76,26 @@ export const useSaveWaypoint = () => {
           message: t('Saved “{{name}}”', { name: waypoint.name }),
           action: {
             label: t('Rename'),
+            // `navigate` would reuse an open editor and discard its text.
             onPress: () =>
-              navigation.navigate('WaypointEditor', {
-                waypointId: waypoint.id,
-              }),
+              navigation.dispatch(
+                StackActions.push('WaypointEditor', {
+                  waypointId: waypoint.id,
+                }),
+              ),
           },
         });
       }
       return isSaved;
     },
 
-    /** Guidance starts even if the waypoint cannot be saved. */
+    /** Saves the position unless a waypoint already has it. Guidance starts even if the save fails. */
     goToPosition(draft: WaypointDraft) {
+      const saved = waypoints?.find(
+        ({ lat, lon }) => lat === draft.lat && lon === draft.lon,
+      );
+      if (saved) return goToWaypoint(saved);
+
       const waypoint = createWaypoint(draft);
       goToWaypoint(waypoint);
       void storeWaypoint(waypoint);

@@ -1,11 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
 import { useDatabase } from '~/services/context';
+import type { SqlDatabase } from '~/services/storage';
 
-export const WAYPOINTS_QUERY_KEY = ['waypoints'];
+const WAYPOINTS_QUERY_KEY = ['waypoints'];
 
-/** Every waypoint, newest first. Whoever changes one invalidates WAYPOINTS_QUERY_KEY. */
+/** Every waypoint, newest first. Changes go through `useWriteWaypoints`. */
 export const useWaypoints = () => {
   const database = useDatabase();
 
@@ -16,4 +17,21 @@ export const useWaypoints = () => {
     // Comparing 10,000 rows with the previous result costs more than it saves.
     structuralSharing: false,
   });
+};
+
+/** Returns `writeWaypoints`, which runs a database write and then refreshes `useWaypoints`. */
+export const useWriteWaypoints = () => {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+
+  return async <Result>(
+    runWrite: (database: SqlDatabase) => Promise<Result>,
+  ): Promise<Result> => {
+    try {
+      return await runWrite(database);
+    } finally {
+      // A write that timed out can still be applied, so a failure refreshes too.
+      void queryClient.invalidateQueries({ queryKey: WAYPOINTS_QUERY_KEY });
+    }
+  };
 };

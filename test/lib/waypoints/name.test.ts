@@ -11,3 +11,7 @@ it('removes control characters', () => {
 it('keeps the joiners inside an emoji', () => {
   expect(normalizeWaypointName('👨‍👩‍👧 camp')).toBe('👨‍👩‍👧 camp');
 });
+
+it('shortens a name over 250 characters without splitting an emoji', () => {
+  expect(normalizeWaypointName('😀'.repeat(200))).toBe(`${'😀'.repeat(124)}…`);
+});

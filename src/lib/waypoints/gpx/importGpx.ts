@@ -140,9 +140,7 @@ export async function importGpx(
       { cause: 'malformed', lineNumber: null },
       () => parseGpx(text),
     );
-    const counts = await runImportStep({ cause: 'saveFailed' }, () =>
-      saveNewWaypoints(content.waypoints, dependencies),
-    );
+    const counts = await saveNewWaypoints(content.waypoints, dependencies);
 
     return {
       status: 'imported',
@@ -151,8 +149,8 @@ export async function importGpx(
       skippedRouteCount: content.routeCount,
     };
   } catch (error) {
-    if (error instanceof GpxError)
-      return { status: 'failed', ...error.failure };
-    throw error;
+    return error instanceof GpxError
+      ? { status: 'failed', ...error.failure }
+      : { status: 'failed', cause: 'saveFailed', error };
   }
 }

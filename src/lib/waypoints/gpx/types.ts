@@ -9,7 +9,7 @@ export type GpxFailure =
   | { cause: 'malformed'; lineNumber: number | null }
   /** `notUtf8` covers text in another encoding and binary files. */
   | { cause: 'unreadable' | 'empty' | 'notUtf8' | 'notGpx' | 'truncated' }
-  | { cause: 'saveFailed' };
+  | { cause: 'saveFailed'; error: unknown };
 
 export class GpxError extends Error {
   constructor(readonly failure: GpxFailure) {

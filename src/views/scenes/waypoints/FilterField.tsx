@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '~/util/theme';
+import { Card } from '~/views/components/Card';
+import { Icon } from '~/views/components/Icon';
+import { IconButton } from '~/views/components/IconButton';
+import { TextInput } from '~/views/components/TextInput';
+
+interface Props {
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export const FilterField = ({ value, onChange }: Props) => {
+  const { t } = useTranslation();
+
+  return (
+    <Card style={styles.field}>
+      <Icon name="search" size={18} color="textMuted" />
+      <TextInput
+        aria-label={t('Filter by name')}
+        placeholder={t('Filter by name')}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={t('Clear filter')}
+          color="textMuted"
+          onPress={() => onChange('')}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 0,
+    paddingRight: 0,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 8,
+  },
+});

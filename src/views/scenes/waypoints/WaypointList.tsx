@@ -1,0 +1,94 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { filterByName, sortByDistance } from '~/lib/waypoints/ordering';
+import type { Waypoint } from '~/lib/waypoints/types';
+import { Button } from '~/views/components/Button';
+import { Icon } from '~/views/components/Icon';
+import { Text } from '~/views/components/Text';
+import { Touchable } from '~/views/components/Touchable';
+
+import { ADD_BUTTONS_CLEARANCE } from './AddButtons';
+import { FilterField } from './FilterField';
+import { ListStatus } from './ListStatus';
+import { useSortOrigin } from './useSortOrigin';
+import { useWaypointMenu } from './useWaypointMenu';
+import { WaypointCard } from './WaypointCard';
+
+const getRowKey = ({ id }: Waypoint) => id;
+
+/** At the top of the list, where the keyboard does not cover it. */
+const NoMatches = ({ onShowAll }: { onShowAll: () => void }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.noMatches}>
+      <Icon name="search-outline" size={40} color="textMuted" />
+      <Text variant="title" align="center" role="heading">
+        {t('No matching places')}
+      </Text>
+      <Button variant="text" label={t('Show all places')} onPress={onShowAll} />
+    </View>
+  );
+};
+
+export const WaypointList = ({ waypoints }: { waypoints: Waypoint[] }) => {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Waypoint>>(null);
+  const { origin, listHandlers } = useSortOrigin();
+  const openMenu = useWaypointMenu();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const sorted = useMemo(
+    () => sortByDistance(waypoints, origin),
+    [waypoints, origin],
+  );
+  const matches = useMemo(
+    () => filterByName(sorted, deferredQuery),
+    [sorted, deferredQuery],
+  );
+
+  const changeQuery = (text: string) => {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <FilterField value={query} onChange={changeQuery} />
+        <ListStatus count={matches.length} />
+      </View>
+      <FlashList
+        ref={listRef}
+        testID="waypointList"
+        data={matches}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => openMenu(item)} style={styles.row}>
+            <WaypointCard waypoint={item} />
+          </Touchable>
+        )}
+        keyExtractor={getRowKey}
+        ListEmptyComponent={<NoMatches onShowAll={() => changeQuery('')} />}
+        // By default the list follows its first visible row, which would hide a nearer one above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingBottom: insets.bottom + ADD_BUTTONS_CLEARANCE,
+        }}
+        {...listHandlers}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: 12, paddingTop: 12 },
+  noMatches: { alignItems: 'center', gap: 8, padding: 32 },
+  row: { marginHorizontal: 12, marginBottom: 8 },
+});

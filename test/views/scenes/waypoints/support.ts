@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import type { TestInstance } from 'test-renderer';
+
+import { migrateDatabase } from '~/lib/database/migrate';
+import { insertWaypoints } from '~/lib/waypoints/repository';
+import type { Waypoint } from '~/lib/waypoints/types';
+import {
+  advanceTime,
+  chooseMenuAction,
+  createTestPhone,
+  pressButton,
+  startApp,
+} from '~test/support/app';
+import type { LaunchOptions } from '~test/support/storedState';
+import { createWaypoint } from '~test/support/waypoints';
+
+export const CAR = createWaypoint();
+export const CAMP = createWaypoint({
+  id: 'camp',
+  name: 'Camp',
+  lat: 47.65,
+  lon: -122.32,
+});
+
+/** Opens Places on an offline phone that is 1.34 km from CAR and 4.45 km from CAMP. */
+export async function openPlaces(
+  waypoints: Waypoint[],
+  options: LaunchOptions = {},
+) {
+  const phone = createTestPhone({
+    ...options,
+    simulator: {
+      lat: 47.61,
+      lon: -122.32,
+      time: '2027-01-10T09:00:00Z',
+      isOnline: false,
+      hasMagnetometer: false,
+      ...options.simulator,
+    },
+  });
+  const database = await phone.services.openDatabase();
+  await migrateDatabase(database);
+  await insertWaypoints(database, waypoints);
+
+  await startApp(phone.services);
+  await pressButton('Places');
+  await advanceTime(100);
+  return { ...phone, database };
+}
+
+function getCellIndex(element: TestInstance | null): number {
+  return element ? (element.props.index ?? getCellIndex(element.parent)) : NaN;
+}
+
+/** From top to bottom. The list recycles its cells, so their order in the tree is arbitrary. */
+export function getListedNames(): string[] {
+  return screen
+    .queryAllByTestId('waypointName')
+    .sort((a, b) => getCellIndex(a) - getCellIndex(b))
+    .map(name => name.props.children);
+}
+
+export async function chooseRowAction(
+  waypointName: string,
+  actionName: string,
+) {
+  await pressButton(new RegExp(`${waypointName} \\d`));
+  await chooseMenuAction(actionName);
+}
