@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useUnitFormatter } from '~/hooks/useFormatters';
 import { useTheme } from '~/hooks/useTheme';
@@ -8,7 +9,7 @@ import type { Position } from '~/lib/geo/types';
 import { toUsableFix } from '~/lib/stats/plausibility';
 import { getGuidance } from '~/lib/waypoints/guidance';
 import { useAppSelector } from '~/store/hooks';
-import { selectDisplayNorth, selectFix } from '~/store/selectors';
+import { selectDisplayNorth } from '~/store/selectors';
 import { formatCompassPoint, formatDirection } from '~/util/direction';
 import { joinMeasurement, MISSING_VALUE } from '~/util/units';
 import { Text } from '~/views/components/Text';
@@ -16,26 +17,40 @@ import { Text } from '~/views/components/Text';
 /** The width of "WNW 288° M". A column that changed width would rewrap the name and move the rows below. */
 const COLUMN_WIDTH = 88;
 
-/** The only part of a card that renders at each fix, so only mounted rows compute a geodesic. */
-export const DistanceAndBearing = ({ position }: { position: Position }) => {
+/** Selects the texts and not the fix, so that a fix renders only the rows whose texts change. */
+const useReading = (position: Position) => {
   const { t } = useTranslation();
-  const { fontScale, hasLargeText } = useTheme();
   const { formatDistance } = useUnitFormatter();
-  const fix = useAppSelector(selectFix);
-  const isStale = useAppSelector(state => state.location.isFixStale);
-  const north = useAppSelector(selectDisplayNorth);
 
-  const guidance = fix && getGuidance(fix, null, position);
-  const isReliable = fix !== null && !isStale && toUsableFix(fix) !== null;
-  const isHere = isReliable && guidance?.status === 'arrived';
+  return useAppSelector(state => {
+    const { fix, isFixStale } = state.location;
+    const guidance = fix && getGuidance(fix, null, position);
+    const isReliable = fix !== null && !isFixStale && toUsableFix(fix) !== null;
+    const isHere = isReliable && guidance?.status === 'arrived';
 
-  const formatBearing = () => {
-    if (isHere) return t('Here');
-    if (guidance?.status !== 'enRoute') return MISSING_VALUE;
+    const formatBearing = () => {
+      if (isHere) return t('Here');
+      if (guidance?.status !== 'enRoute') return MISSING_VALUE;
 
-    const bearing = convertFromTrue(guidance.bearingDeg, north);
-    return `${formatCompassPoint(bearing.angleDeg, t)} ${formatDirection(bearing)}`;
-  };
+      const bearing = convertFromTrue(
+        guidance.bearingDeg,
+        selectDisplayNorth(state),
+      );
+      return `${formatCompassPoint(bearing.angleDeg, t)} ${formatDirection(bearing)}`;
+    };
+
+    return {
+      distance: joinMeasurement(formatDistance(guidance?.distanceM ?? null)),
+      bearing: formatBearing(),
+      isReliable,
+      isHere,
+    };
+  }, shallowEqual);
+};
+
+export const DistanceAndBearing = ({ position }: { position: Position }) => {
+  const { fontScale, hasLargeText } = useTheme();
+  const { distance, bearing, isReliable, isHere } = useReading(position);
 
   return (
     <View
@@ -49,7 +64,7 @@ export const DistanceAndBearing = ({ position }: { position: Position }) => {
         isTabular
         numberOfLines={1}
       >
-        {joinMeasurement(formatDistance(guidance?.distanceM ?? null))}
+        {distance}
       </Text>
       <Text
         variant="secondary"
@@ -58,7 +73,7 @@ export const DistanceAndBearing = ({ position }: { position: Position }) => {
         isTabular
         numberOfLines={1}
       >
-        {formatBearing()}
+        {bearing}
       </Text>
     </View>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +16,7 @@ interface Props {
   waypoint: Pick<Waypoint, 'id' | 'name' | 'lat' | 'lon'>;
 }
 
-export const WaypointCard = memo(function WaypointCard({ waypoint }: Props) {
+export const WaypointCard = ({ waypoint }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasLargeText } = useTheme();
@@ -58,7 +57,7 @@ export const WaypointCard = memo(function WaypointCard({ waypoint }: Props) {
       <DistanceAndBearing position={waypoint} />
     </Card>
   );
-});
+};
 
 const useStyles = createThemedStyles(colors => ({
   card: { gap: 8, paddingVertical: 12 },

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +15,25 @@ import { ADD_BUTTONS_CLEARANCE } from './AddButtons';
 import { FilterField } from './FilterField';
 import { ListStatus } from './ListStatus';
 import { useSortOrigin } from './useSortOrigin';
-import { useWaypointMenu } from './useWaypointMenu';
 import { WaypointCard } from './WaypointCard';
 
+/** Each mounted row costs time at every fix, and the default mounts more rows off the screen than on it. */
+const DRAW_DISTANCE = 100;
+
 const getRowKey = ({ id }: Waypoint) => id;
+
+interface RowProps {
+  waypoint: Waypoint;
+  onPress: (waypoint: Waypoint) => void;
+}
+
+const Row = memo(function Row({ waypoint, onPress }: RowProps) {
+  return (
+    <Touchable onPress={() => onPress(waypoint)} style={styles.row}>
+      <WaypointCard waypoint={waypoint} />
+    </Touchable>
+  );
+});
 
 /** At the top of the list, where the keyboard does not cover it. */
 const NoMatches = ({ onShowAll }: { onShowAll: () => void }) => {
@@ -35,11 +50,15 @@ const NoMatches = ({ onShowAll }: { onShowAll: () => void }) => {
   );
 };
 
-export const WaypointList = ({ waypoints }: { waypoints: Waypoint[] }) => {
+interface Props {
+  waypoints: Waypoint[];
+  onPressWaypoint: RowProps['onPress'];
+}
+
+export const WaypointList = ({ waypoints, onPressWaypoint }: Props) => {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Waypoint>>(null);
   const { origin, listHandlers } = useSortOrigin();
-  const openMenu = useWaypointMenu();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
@@ -68,11 +87,10 @@ export const WaypointList = ({ waypoints }: { waypoints: Waypoint[] }) => {
         testID="waypointList"
         data={matches}
         renderItem={({ item }) => (
-          <Touchable onPress={() => openMenu(item)} style={styles.row}>
-            <WaypointCard waypoint={item} />
-          </Touchable>
+          <Row waypoint={item} onPress={onPressWaypoint} />
         )}
         keyExtractor={getRowKey}
+        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={<NoMatches onShowAll={() => changeQuery('')} />}
         // By default the list follows its first visible row, which would hide a nearer one above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -16,12 +16,14 @@ import { LoadFailure } from './LoadFailure';
 import { TransferButton } from './TransferButton';
 import { useGpxExport } from './useGpxExport';
 import { useGpxImport } from './useGpxImport';
+import { useWaypointMenu } from './useWaypointMenu';
 import { WaypointList } from './WaypointList';
 import { WaypointsSkeleton } from './WaypointsSkeleton';
 
 const SavedWaypoints = ({ onImport }: { onImport: () => void }) => {
   const { t } = useTranslation();
   const { data: waypoints, error, refetch } = useWaypoints();
+  const openMenu = useWaypointMenu();
   // A new key resets the filter and the scroll offset, either of which could hide a new waypoint.
   const [listKey, setListKey] = useState(0);
 
@@ -47,7 +49,11 @@ const SavedWaypoints = ({ onImport }: { onImport: () => void }) => {
         />
       )}
       {waypoints.length > 0 ? (
-        <WaypointList key={listKey} waypoints={waypoints} />
+        <WaypointList
+          key={listKey}
+          waypoints={waypoints}
+          onPressWaypoint={openMenu}
+        />
       ) : (
         <EmptyState
           icon="flag-outline"
