@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(colors => ({
   secondary: {
     width: BUTTON_SIZE,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
   primary: {

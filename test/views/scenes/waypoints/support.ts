@@ -67,3 +67,7 @@ export async function chooseRowAction(
   await pressButton(new RegExp(`${waypointName} \\d`));
   await chooseMenuAction(actionName);
 }
+
+export function rejectCall(): Promise<never> {
+  return Promise.reject(new Error('disk I/O error'));
+}
