@@ -36,6 +36,26 @@ test('saves a JPEG that holds the position and the heading', async ({
   );
 });
 
+test('puts a photo taken at 5x into the empty gallery', async ({ page }) => {
+  await tapButton(page, 'Open gallery');
+  await expect(page.getByText(/^No photos yet/)).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(page.getByTestId('stamp-overlay')).toContainText('Westminster');
+  await tapZoomSlider(page, 0.478);
+
+  await takePhoto(page);
+  await tapButton(page, 'Open gallery');
+  await tapButton(page, /^Photo, /);
+
+  for (const text of [
+    /^5(\.0)?[x×] zoom/,
+    /Westminster Bridge Road/,
+    /51\.500000/,
+  ]) {
+    await expect(page.getByText(text).last()).toBeVisible();
+  }
+});
+
 test('saves every photo of a burst after the tab is left', async ({ page }) => {
   for (let index = 0; index < 5; index++) await tapButton(page, 'Take photo');
   await openTab(page, 'Settings');
