@@ -32,6 +32,7 @@ export function createHeadingFeed(motion: MotionService) {
   function start(isGyroscopeEnabled: boolean): Unsubscribe {
     let timer: ReturnType<typeof setInterval> | undefined;
     let silentIntervalCount = 0;
+    let previousEstimate: HeadingEstimate | null = null;
 
     estimator = createHeadingEstimator();
     estimator.setExpectedMagneticField(expectedField);
@@ -47,8 +48,10 @@ export function createHeadingFeed(motion: MotionService) {
       onUnavailable: () => publishState(true),
       onSample(sample) {
         const estimate = estimator.addSample(sample);
-        if (estimate === null) return;
+        // An invalid sample returns the previous estimate, which does not confirm it.
+        if (estimate === null || estimate === previousEstimate) return;
 
+        previousEstimate = estimate;
         latestEstimate = estimate;
         silentIntervalCount = 0;
         estimateListeners.forEach(listener => listener(estimate));
