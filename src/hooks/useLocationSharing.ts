@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { Position } from '~/lib/geo/types';
 import { formatShareText } from '~/lib/geocoding/shareText';
 import { useServices } from '~/services/context';
@@ -16,14 +16,10 @@ export const useLocationSharing = () => {
   const showToast = useToast();
 
   const copyCoordinates = (position: Position) => {
-    const text = formatCoordinates(position, coordFormat);
-    // Grid references do not exist near the poles.
-    sharing
-      .copyText(text === 'n/a' ? formatCoordinates(position, 'DD') : text)
-      .then(
-        () => showToast({ message: t('Coordinates copied') }),
-        () => showToast({ message: t('The coordinates could not be copied.') }),
-      );
+    sharing.copyText(formatCoordinatesWithFallback(position, coordFormat)).then(
+      () => showToast({ message: t('Coordinates copied') }),
+      () => showToast({ message: t('The coordinates could not be copied.') }),
+    );
   };
 
   const shareLocation = (position: Position, placeName: string | null) => {

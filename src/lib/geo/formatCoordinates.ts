@@ -101,3 +101,12 @@ export function formatCoordinates(
       return formatMgrs(position);
   }
 }
+
+/** For text that must hold the position: near the poles, where the grids end, it is in decimal degrees. */
+export function formatCoordinatesWithFallback(
+  position: Position,
+  format: CoordinateFormat,
+): string {
+  const text = formatCoordinates(position, format);
+  return text === NOT_AVAILABLE ? formatCoordinates(position, 'DD') : text;
+}

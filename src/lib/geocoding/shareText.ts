@@ -9,7 +9,7 @@ import type { Position } from '~/lib/geo/types';
 
 const MAP_ZOOM_LEVEL = 17;
 
-function formatMapUrl(position: Position): string {
+export function formatMapUrl(position: Position): string {
   const lat = formatDecimalDegrees(position.lat);
   const lon = formatDecimalDegrees(wrapLongitude(position.lon));
   return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=${MAP_ZOOM_LEVEL}/${lat}/${lon}`;

@@ -7,7 +7,7 @@ const IDLE_DELAY_MS = 250;
 
 /**
  * Runs the camera's captures one at a time, and holds stamping back until the camera is idle. Stamping blocks the
- * JavaScript thread, which would delay a press, its feedback and the readings that are taken at its exposure.
+ * JavaScript thread, which would delay a press, its feedback and its readings.
  */
 export function createCaptureScheduler() {
   const enqueueTask = createSerialQueue();

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { roundDirectionDeg } from '~/lib/geo/angles';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { CoordinateFormat } from '~/lib/geo/types';
 import type { Language } from '~/lib/settings/schema';
 import { formatCompassPoint, formatNorthSuffix } from '~/util/direction';
@@ -51,13 +51,10 @@ function formatPosition(
 ): string {
   if (lat === null || lon === null) return '';
 
-  const coordinates = formatCoordinates({ lat, lon }, coordFormat);
+  const coordinates = formatCoordinatesWithFallback({ lat, lon }, coordFormat);
   return joinParts(
     [
-      // The grids end at 80°S and 84°N, and the photo still needs its position there.
-      coordinates === 'n/a'
-        ? formatCoordinates({ lat, lon }, 'DD')
-        : coordinates,
+      coordinates,
       accuracyM === null ? null : unitFormatter.formatAccuracy(accuracyM),
     ],
     ' ',

@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import type * as FastXmlParser from 'fast-xml-parser';
 
 /** Keys that start with `@_` are attributes. An array repeats its element, and `undefined` omits it. */
 export interface XmlElement {
@@ -17,6 +17,7 @@ export function removeInvalidXmlCharacters(text: string): string {
 
 /** Returns a well-formed document for any text values. `document` has one key, the root element. */
 export function buildXml(document: XmlElement): string {
+  const { XMLBuilder }: typeof FastXmlParser = require('fast-xml-parser');
   const builder = new XMLBuilder({
     format: true,
     ignoreAttributes: false,

@@ -4,6 +4,7 @@ import type { HeadingFeed } from '~/lib/heading/feed';
 import type { NamedArea } from '~/lib/photos/placeName';
 import type { CaptureOptions } from '~/lib/photos/savePhoto';
 import { createCaptureSnapshot } from '~/lib/photos/snapshot';
+import type { Settings } from '~/lib/settings/schema';
 import { useServices } from '~/services/context';
 import { useAppStore } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
@@ -12,8 +13,8 @@ import { buildLiveState, selectObservedFix } from './liveState';
 import type { CameraControls } from './useCameraControls';
 import { useStampFormat } from './useStampSettings';
 
-/** The heading at the press stands in for the one at the exposure only within this time. */
-const MAX_HEADING_AGE_MS = 500;
+/** Readings from the press describe the picture only if the exposure follows within this time. */
+const MAX_SHUTTER_LAG_MS = 500;
 
 export interface CaptureSources {
   controls: CameraControls;
@@ -22,9 +23,9 @@ export interface CaptureSources {
 }
 
 /**
- * Returns `beginCapture`, to call at the press. It fixes the settings, and returns the function that takes the
- * readings at the exposure. A press that waited behind stamping or behind another capture is exposed later than it
- * was made, and the stamp must describe the picture.
+ * Returns `beginCapture`, which takes the snapshot at the press, and returns the function that gives the capture's
+ * options at the exposure. A press that waited behind another capture gets a new snapshot, because the phone may have
+ * turned meanwhile.
  */
 export const useCaptureReader = ({ controls, feed, areas }: CaptureSources) => {
   const { clock } = useServices();
@@ -36,27 +37,27 @@ export const useCaptureReader = ({ controls, feed, areas }: CaptureSources) => {
     latestRef.current = { controls, areas };
   });
 
+  const takeSnapshot = (settings: Settings) => {
+    const state = store.getState();
+    const liveState = buildLiveState(clock, {
+      timeMs: clock.getTimeMs(),
+      fix: selectObservedFix(state),
+      north: selectDisplayNorth(state),
+      heading: feed.getLatestEstimate(),
+      areas: latestRef.current.areas,
+    });
+    return createCaptureSnapshot(liveState, settings);
+  };
+
   return () => {
     const { settings } = store.getState();
     const pressTimeMs = clock.getTimeMs();
-    const pressHeading = feed.getLatestEstimate();
+    const pressSnapshot = takeSnapshot(settings);
 
     return (): CaptureOptions => {
-      const state = store.getState();
-      const timeMs = clock.getTimeMs();
-      const isPressRecent = timeMs - pressTimeMs <= MAX_HEADING_AGE_MS;
-      const liveState = buildLiveState(clock, {
-        timeMs,
-        fix: selectObservedFix(state),
-        north: selectDisplayNorth(state),
-        // The sensors stop as soon as the user leaves the scene.
-        heading:
-          feed.getLatestEstimate() ?? (isPressRecent ? pressHeading : null),
-        areas: latestRef.current.areas,
-      });
-
+      const isLate = clock.getTimeMs() - pressTimeMs > MAX_SHUTTER_LAG_MS;
+      const snapshot = isLate ? takeSnapshot(settings) : pressSnapshot;
       const { zoom, cropFactor, nightMode } = latestRef.current.controls;
-      const snapshot = createCaptureSnapshot(liveState, settings);
       return { snapshot, stampFormat, zoom, cropFactor, nightMode };
     };
   };

@@ -52,7 +52,7 @@ export const useShutter = (sources: CaptureSources) => {
     camera: RunningCamera,
   ): Promise<Capture | null> => {
     const readOptions = beginCapture();
-    // The readings at the press serve a camera that does not report its exposure.
+    // These options serve a camera that does not report its exposure.
     let options = readOptions();
     try {
       const uri = await scheduler.runCapture(() =>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useSetting } from '~/hooks/useSettings';
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { Waypoint } from '~/lib/waypoints/types';
 import { useAppSelector } from '~/store/hooks';
 import { Card } from '~/views/components/Card';
@@ -24,7 +24,7 @@ export const WaypointCard = ({ waypoint }: Props) => {
   const isTarget = useAppSelector(
     ({ target }) => target?.kind === 'waypoint' && target.id === waypoint.id,
   );
-  const coordinates = formatCoordinates(waypoint, coordFormat);
+  const coordinates = formatCoordinatesWithFallback(waypoint, coordFormat);
 
   return (
     <Card
@@ -48,10 +48,7 @@ export const WaypointCard = ({ waypoint }: Props) => {
           {waypoint.name}
         </Text>
         <Text variant="secondary" color="textMuted">
-          {/* Grid references do not exist near the poles. */}
-          {coordinates === 'n/a'
-            ? formatCoordinates(waypoint, 'DD')
-            : coordinates}
+          {coordinates}
         </Text>
       </View>
       <DistanceAndBearing position={waypoint} />

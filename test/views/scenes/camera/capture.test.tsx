@@ -200,6 +200,18 @@ describe('the shutter', () => {
     expect(await listSavedPhotos(phone)).toHaveLength(1);
   });
 
+  it('stamps the heading at the press', async () => {
+    const phone = await launchCamera({ simulator: { headingDeg: 90 } });
+
+    await pressShutter();
+    await phone.setSimulator({ headingDeg: 150 });
+    await advanceTime(SAVE_TIME_MS);
+
+    expect(await listSavedPhotos(phone)).toMatchObject([
+      { headingDeg: expect.closeTo(90, 0) },
+    ]);
+  });
+
   it('stamps a delayed exposure with its own heading and time', async () => {
     const phone = await launchCamera({}, ({ services: { camera } }) => {
       const { capturePhoto } = camera.controls;
