@@ -1,15 +1,16 @@
 import type { MapStyleElement } from 'react-native-maps';
 
+// Night-red keeps only the red channel, so features must differ in that channel too.
 const COLOR_RULES = [
-  ['all', 'geometry', '#1B262E'],
-  ['all', 'labels.text.fill', '#B4C3CC'],
+  ['all', 'geometry', '#2E353A'],
+  ['all', 'labels.text.fill', '#EEF2F4'],
   ['all', 'labels.text.stroke', '#10181E'],
-  ['administrative', 'geometry.stroke', '#6B7F8B'],
-  ['landscape.man_made', 'geometry.stroke', '#3A4B57'],
-  ['poi.park', 'geometry', '#1A3329'],
-  ['road', 'geometry', '#3A4B57'],
-  ['road.highway', 'geometry', '#586C79'],
-  ['transit.line', 'geometry', '#46586A'],
+  ['administrative', 'geometry.stroke', '#9AA5AC'],
+  ['landscape.man_made', 'geometry.stroke', '#566068'],
+  ['poi.park', 'geometry', '#22392E'],
+  ['road', 'geometry', '#6A747B'],
+  ['road.highway', 'geometry', '#98A1A7'],
+  ['transit.line', 'geometry', '#5A6672'],
   ['water', 'geometry', '#08131D'],
 ] as const;
 

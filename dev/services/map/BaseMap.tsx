@@ -30,9 +30,9 @@ const PALETTES: Record<MapType, { light: Palette; dark: Palette }> = {
     },
     dark: {
       water: '#08131D',
-      land: '#26343E',
-      grid: '#4A5D6A',
-      label: '#B4C3CC',
+      land: '#363E44',
+      grid: '#6A747B',
+      label: '#EEF2F4',
     },
   },
   terrain: {
@@ -44,9 +44,9 @@ const PALETTES: Record<MapType, { light: Palette; dark: Palette }> = {
     },
     dark: {
       water: '#08131D',
-      land: '#2C3A26',
+      land: '#3D482F',
       grid: '#6B5F42',
-      label: '#CFC5A5',
+      label: '#F2EBD3',
     },
   },
   satellite: { light: IMAGERY, dark: IMAGERY },
@@ -55,6 +55,7 @@ const PALETTES: Record<MapType, { light: Palette; dark: Palette }> = {
 
 const WORLD_OFFSETS_DEG = [-360, 0, 360];
 const MIN_GRID_SPACING = 80;
+const LAT_LABEL_WIDTH = 56;
 const LON_LABEL_Y = 130;
 
 /** The smallest of 1, 2 or 5 times a power of ten that keeps the grid's lines apart. */
@@ -128,11 +129,13 @@ export const BaseMap = memo(function BaseMap({
               {formatLabel(lat)}
             </Text>
           ))}
-          {meridians.map(({ lon, x }) => (
-            <Text key={lon} x={x + 4} y={LON_LABEL_Y}>
-              {formatLabel(wrapLongitude(lon))}
-            </Text>
-          ))}
+          {meridians
+            .filter(({ x }) => x > LAT_LABEL_WIDTH)
+            .map(({ lon, x }) => (
+              <Text key={lon} x={x + 4} y={LON_LABEL_Y}>
+                {formatLabel(wrapLongitude(lon))}
+              </Text>
+            ))}
         </G>
       )}
     </Svg>

@@ -8,6 +8,7 @@ import { TYPICAL_MAP_SIZE, ZOOM_LEVELS } from '~/lib/map/viewport';
 import type { MapCamera, MapViewProps } from '~/services/map';
 import { useAppSelector } from '~/store/hooks';
 import { selectFix } from '~/store/selectors';
+import { MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { BaseMap } from './BaseMap';
 import {
@@ -140,8 +141,12 @@ const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
   pin: {
     position: 'absolute',
-    marginLeft: -PIN_SIZE / 2,
-    marginTop: -PIN_SIZE,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginLeft: -MIN_TOUCH_SIZE / 2,
+    marginTop: -MIN_TOUCH_SIZE,
   },
   dot: {
     position: 'absolute',

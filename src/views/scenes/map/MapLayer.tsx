@@ -9,10 +9,10 @@ import { useServices } from '~/services/context';
 import type { Viewport } from '~/services/geocoder';
 import type { MapCamera } from '~/services/map';
 import { useAppSelector } from '~/store/hooks';
-import { selectFix } from '~/store/selectors';
 import { NightTint } from '~/views/components/NightTint';
 
 import { Cross } from './Cross';
+import { useHasFix } from './useHasFix';
 import type { SelectPoint } from './useMapState';
 import { useMapType } from './useMapType';
 
@@ -39,7 +39,7 @@ export const MapLayer = memo(function MapLayer({
   const { themeName, colors } = useTheme();
   const { mapType } = useMapType();
   const isActive = useIsSceneActive();
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useHasFix();
   const targetId = useAppSelector(({ target }) =>
     target?.kind === 'waypoint' ? target.id : undefined,
   );

@@ -4,25 +4,39 @@ import { StyleSheet } from 'react-native';
 
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
+import { useWaypoints } from '~/hooks/useWaypoints';
 import { useAppSelector } from '~/store/hooks';
-import { Banner } from '~/views/components/Banner';
+import { Banner, type BannerProps } from '~/views/components/Banner';
 import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 
 import { MARGIN } from './layout';
 
-/** One banner at most, so that it never reaches the cross. "Centre on me" repeats the location notice. */
-export const MapNotice = memo(function MapNotice() {
+const useMapNotice = (): BannerProps | null => {
   const { t } = useTranslation();
-  const isActive = useIsSceneActive();
   const isOnline = useAppSelector(state => state.system.isOnline);
   const locationNotice = useLocationNotice();
+  const waypoints = useWaypoints();
 
-  const notice = isOnline
-    ? locationNotice && ({ ...locationNotice, tone: 'neutral' } as const)
-    : ({
-        icon: 'cloud-offline-outline',
-        title: t('Offline – the map may not load'),
-      } as const);
+  if (!isOnline) {
+    return {
+      icon: 'cloud-offline-outline',
+      title: t('Offline – the map may not load'),
+    };
+  }
+  if (locationNotice) return { ...locationNotice, tone: 'neutral' };
+  if (!waypoints.isError) return null;
+
+  return {
+    icon: 'alert-circle-outline',
+    title: t('Your places could not be loaded'),
+    action: { label: t('Try again'), onPress: () => void waypoints.refetch() },
+  };
+};
+
+/** One banner at most, so that it never reaches the cross. "Centre on me" repeats the location notice. */
+export const MapNotice = memo(function MapNotice() {
+  const notice = useMapNotice();
+  const isActive = useIsSceneActive();
 
   // A banner announces itself, which it must not do from another tab.
   if (notice === null || !isActive) return null;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '~/store/hooks';
-import { selectFix } from '~/store/selectors';
 import { EmptyState } from '~/views/components/EmptyState';
+
+import { useHasFix } from './useHasFix';
 
 export const MapUnavailable = ({
   onCenterOnUser,
@@ -10,7 +10,7 @@ export const MapUnavailable = ({
   onCenterOnUser: () => void;
 }) => {
   const { t } = useTranslation();
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useHasFix();
 
   return (
     <EmptyState

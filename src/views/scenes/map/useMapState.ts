@@ -20,8 +20,10 @@ import { MAX_MAP_LAT, ZOOM_LEVELS } from '~/lib/map/viewport';
 import type { TabRoutes } from '~/lib/navigation/routes';
 import { useServices } from '~/services/context';
 import type { Viewport } from '~/services/geocoder';
-import { useAppSelector, useAppStore } from '~/store/hooks';
+import { useAppStore } from '~/store/hooks';
 import { selectFix } from '~/store/selectors';
+
+import { useHasFix } from './useHasFix';
 
 const VIEWPORT_DEBOUNCE_MS = 150;
 
@@ -37,7 +39,7 @@ export const useMapState = () => {
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Map'>>();
   const requestedCenter =
     useRoute<RouteProp<TabRoutes, 'Map'>>().params?.center;
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useHasFix();
 
   const [state, dispatch] = useReducer(
     reduceMapState,
