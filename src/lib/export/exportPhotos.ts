@@ -1,11 +1,10 @@
-import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import type { CoordinateFormat } from '~/lib/geo/types';
 import { getPhotoPath } from '~/lib/photos/paths';
 import { DiskFullError } from '~/lib/storage/diskFull';
 import type { FilePath } from '~/services/files';
 
 import { buildCsv } from './buildCsv';
-import { buildKml } from './buildKml';
+import { buildKml, buildPlacemark } from './buildKml';
 import {
   assignEntryNames,
   buildArchiveName,
@@ -53,6 +52,7 @@ async function stageFiles(
   { coordFormat, signal, onProgress }: ExportOptions,
 ): Promise<void> {
   const records: ExportRecord[] = [];
+  const placemarks: string[] = [];
 
   for (const entry of assignEntryNames(plan.photos)) {
     assertNotAborted(signal);
@@ -60,13 +60,14 @@ async function stageFiles(
       getPhotoPath(entry.photo.fileName),
       `${directory}/${entry.entryName}`,
     );
-    records.push(buildExportRecord(entry, coordFormat));
+    const record = buildExportRecord(entry, coordFormat);
+    records.push(record);
+    placemarks.push(buildPlacemark(record));
     onProgress((STAGING_FRACTION * records.length) / plan.photos.length);
   }
 
   await files.writeFile(`${directory}/${CSV_FILE_NAME}`, buildCsv(records));
-  await yieldToEventLoop();
-  await files.writeFile(`${directory}/${KML_FILE_NAME}`, buildKml(records));
+  await files.writeFile(`${directory}/${KML_FILE_NAME}`, buildKml(placemarks));
 }
 
 async function archiveFiles(

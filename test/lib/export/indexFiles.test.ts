@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { buildCsv } from '~/lib/export/buildCsv';
-import { buildKml } from '~/lib/export/buildKml';
-import { buildExportRecord } from '~/lib/export/record';
+import { buildKml, buildPlacemark } from '~/lib/export/buildKml';
+import { buildExportRecord, type ExportRecord } from '~/lib/export/record';
 import type { CoordinateFormat } from '~/lib/geo/types';
 import type { Photo } from '~/lib/photos/types';
 import { readCsv, readPlacemarks } from '~test/support/exportReaders';
@@ -104,8 +104,10 @@ describe('CSV', () => {
 });
 
 describe('KML', () => {
+  const buildDocument = (records: ExportRecord[]) =>
+    buildKml(records.map(buildPlacemark));
   const readPlacemark = (overrides: Partial<Photo>) =>
-    readPlacemarks(buildKml([buildRecord(overrides)]))[0];
+    readPlacemarks(buildDocument([buildRecord(overrides)]))[0];
 
   it('has the longitude first and the local time', () => {
     expect(readPlacemark({})).toMatchObject({
@@ -116,7 +118,7 @@ describe('KML', () => {
   });
 
   it('has a placemark only for a photo with a position', () => {
-    const kml = buildKml([
+    const kml = buildDocument([
       buildRecord(SNAPSHOT_WITHOUT_FIELDS),
       buildRecord({ lat: 0, lon: 0 }),
     ]);
@@ -128,7 +130,7 @@ describe('KML', () => {
 
   it('is well formed without a placemark', () => {
     expect(
-      readPlacemarks(buildKml([buildRecord(SNAPSHOT_WITHOUT_FIELDS)])),
+      readPlacemarks(buildDocument([buildRecord(SNAPSHOT_WITHOUT_FIELDS)])),
     ).toEqual([]);
   });
 
@@ -139,7 +141,7 @@ describe('KML', () => {
   });
 
   it('contains no date when both times were switched off', () => {
-    const kml = buildKml([
+    const kml = buildDocument([
       buildRecord({ isLocalTimeStamped: false, isGmtStamped: false }),
     ]);
 
