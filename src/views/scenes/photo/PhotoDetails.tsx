@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { buildStampLines, type StampLine } from '~/lib/photos/stampLines';
 import type { Photo } from '~/lib/photos/types';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
@@ -11,6 +11,9 @@ import { Icon, type IconName } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 import { useStampFormat } from '~/views/scenes/camera/useStampSettings';
+
+// The height does not follow the content, so the photo keeps its size from page to page.
+const DETAILS_HEIGHT = 228;
 
 const LINE_ICONS: Record<StampLine['kind'], IconName> = {
   placeName: 'location-outline',
@@ -76,6 +79,7 @@ const NoteRow = ({ photo }: { photo: Photo }) => {
 export const PhotoDetails = ({ photo }: { photo: Photo }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const stampFormat = useStampFormat();
 
   const lines = buildStampLines(photo, stampFormat);
@@ -93,7 +97,7 @@ export const PhotoDetails = ({ photo }: { photo: Photo }) => {
     .join(' · ');
 
   return (
-    <View style={styles.details}>
+    <View style={[styles.details, { height: DETAILS_HEIGHT * fontScale }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <NoteRow photo={photo} />
         {lines.map(({ kind, text, isTitle }) => (
@@ -117,8 +121,7 @@ export const PhotoDetails = ({ photo }: { photo: Photo }) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  // The height does not follow the content, so the photo keeps its size from page to page.
-  details: { height: 228, maxHeight: '40%', backgroundColor: colors.surface },
+  details: { maxHeight: '42%', backgroundColor: colors.surface },
   content: { gap: 8, paddingBottom: 10 },
   line: {
     flexDirection: 'row',

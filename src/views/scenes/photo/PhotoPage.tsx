@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { createThemedStyles } from '~/hooks/useTheme';
 import { getPhotoPath, getThumbnailPath } from '~/lib/photos/paths';
 import type { Photo } from '~/lib/photos/types';
 import { Icon } from '~/views/components/Icon';
@@ -36,6 +37,7 @@ export const PhotoPage = ({
   zoom,
 }: Props) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isMissing = useIsFileMissing(photo);
   const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
 
@@ -102,8 +104,14 @@ export const PhotoPage = ({
   );
 };
 
-const styles = StyleSheet.create({
-  page: { position: 'absolute', inset: 0, overflow: 'hidden' },
+const useStyles = createThemedStyles(colors => ({
+  // The night tint needs an opaque backdrop to blend with.
+  page: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    backgroundColor: colors.mediaBackground,
+  },
   failure: {
     flex: 1,
     alignItems: 'center',
@@ -111,4 +119,4 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 56,
   },
-});
+}));

@@ -24,9 +24,10 @@ export const ExportSummary = ({ plan }: { plan: ExportPlan }) => {
         {plan.photos.slice(0, THUMBNAIL_COUNT).map(photo => (
           <View key={photo.id} style={styles.thumbnail}>
             <PhotoImage path={getThumbnailPath(photo.fileName)} />
-            <NightTint />
           </View>
         ))}
+        {/* Inside a thumbnail, the tint would miss the antialiased corners. */}
+        <NightTint />
       </View>
       <Text variant="value" align="center" role="heading">
         {t('{{count}} photos', {
@@ -50,6 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 8,
     marginBottom: 12,
+    backgroundColor: colors.background,
   },
   thumbnail: {
     width: 80,
