@@ -21,12 +21,12 @@ export const MILL_2 = buildPhoto('mill-2', {
   projectNumber: 2,
   zoom: 5,
 });
-export const QUAY_1 = buildPhoto('quay-1', {
+const QUAY_1 = buildPhoto('quay-1', {
   projectName: 'Quay',
   projectNumber: 1,
   takenAt: '2027-06-12T09:00:00.000Z',
 });
-export const MILL_1 = buildPhoto('mill-1', {
+const MILL_1 = buildPhoto('mill-1', {
   projectName: 'Mill Lane',
   projectNumber: 1,
   takenAt: '2027-06-10T09:00:00.000Z',
@@ -78,6 +78,13 @@ export async function pressTile(index: number) {
   if (!tile) throw new RangeError(`the grid has no tile at index ${index}`);
   await fireEvent.press(tile);
   await advanceTime(100);
+}
+
+/** Opens the newest photo. */
+export async function launchPhoto(photos: Photo[], options?: LaunchOptions) {
+  const phone = await launchGallery(photos, options);
+  await pressTile(0);
+  return phone;
 }
 
 export const neverSettle = () => new Promise<never>(() => undefined);
