@@ -75,6 +75,7 @@ export interface Simulator {
   getState(): SimulatorState;
   setState(changes: Partial<SimulatorState>): void;
   subscribe(onChange: () => void): () => void;
+  getListenerCount(): number;
 }
 
 export function createSimulator(
@@ -93,6 +94,7 @@ export function createSimulator(
       listeners.add(onChange);
       return () => listeners.delete(onChange);
     },
+    getListenerCount: () => listeners.size,
   };
 }
 
