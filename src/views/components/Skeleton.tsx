@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { createThemedStyles } from '~/hooks/useTheme';
 
 interface Props {
@@ -17,12 +18,16 @@ interface Props {
 
 export const Skeleton = ({ width = '100%', height, style }: Props) => {
   const styles = useStyles();
+  const isSceneActive = useIsSceneActive();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  // A tab that the user has left stays mounted, and would go on animating unseen.
   useEffect(() => {
+    if (!isSceneActive) return;
     opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
-  }, [opacity]);
+    return () => opacity.set(1);
+  }, [opacity, isSceneActive]);
 
   return (
     <Animated.View
