@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import permissionPrompts from './assets/permissionPrompts.json';
 import { version } from './package.json';
@@ -18,11 +19,30 @@ function readMapKey(variableName: string): string | undefined {
   return key;
 }
 
+/**
+ * Android 16 ignores the portrait lock on an unfolded phone, where a turned display puts the heading 90° off.
+ * The opt-out ends with target SDK 37.
+ */
+function withLargeScreenPortraitLock(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, mod => {
+    const attributes = {
+      'android:name':
+        'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+      'android:value': 'true',
+    };
+    Object.assign(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults),
+      { property: [{ $: attributes }] },
+    );
+    return mod;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   const iosGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_IOS_API_KEY');
   const androidGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_ANDROID_API_KEY');
 
-  return {
+  return withLargeScreenPortraitLock({
     name: 'Northmark',
     slug: 'northmark',
     scheme: 'northmark',
@@ -100,7 +120,8 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-media-library',
         {
-          photosPermission: false,
+          // Never shown. App Store Connect rejects a binary that links the library's read calls without it.
+          photosPermission: ENGLISH_PROMPTS.NSPhotoLibraryAddUsageDescription,
           savePhotosPermission:
             ENGLISH_PROMPTS.NSPhotoLibraryAddUsageDescription,
           granularPermissions: [],
@@ -114,5 +135,5 @@ export default function createConfig(): ExpoConfig {
         android: androidGoogleMapsApiKey !== undefined,
       },
     },
-  };
+  });
 }

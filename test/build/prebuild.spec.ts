@@ -109,6 +109,8 @@ test('iOS explains exactly the permissions in use', () => {
     'NSLocationWhenInUseUsageDescription',
     'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
+    // Never shown, but App Store Connect requires it.
+    'NSPhotoLibraryUsageDescription',
   ]);
 });
 
@@ -120,6 +122,12 @@ test('the iOS permission prompts are translated', () => {
 
 test('Android’s cloud backup is off', () => {
   expect(readAppManifest()).toContain('android:allowBackup="false"');
+});
+
+test('Android keeps the portrait lock on a large screen', () => {
+  expect(readAppManifest()).toContain(
+    '<property android:name="android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY" android:value="true"/>',
+  );
 });
 
 test('each map key reaches its platform', () => {
