@@ -35,7 +35,7 @@ const daySchema = z.object({
 const extentSchema = z.object({
   lat: z.number(),
   lon: z.number(),
-  /** On the device clock. */
+  /** On the device clock, but no later than the provider's. */
   fetchedAtMs: z.number(),
   /** The start of the first hour and the end of the last. */
   startMs: z.number(),

@@ -1,6 +1,7 @@
 import type { Position } from '~/lib/geo/types';
 import { fetchJson } from '~/lib/http/fetchJson';
 import type { Fetch } from '~/services/network';
+import { MINUTE_MS } from '~/util/time';
 
 import { roundToCacheGrid, type Forecast } from './forecast';
 import {
@@ -8,6 +9,9 @@ import {
   DAY_VARIABLE_NAMES,
   responseSchema,
 } from './openMeteoResponse';
+
+/** The time of the current conditions is the provider's clock, rounded down to this interval. */
+const CURRENT_INTERVAL_MS = 15 * MINUTE_MS;
 
 export function buildForecastUrl(position: Position): string {
   const { lat, lon } = roundToCacheGrid(position);
@@ -36,5 +40,10 @@ export async function fetchForecast(
     url: buildForecastUrl(position),
     schema: responseSchema,
   });
-  return { ...roundToCacheGrid(position), fetchedAtMs: nowMs, ...response };
+  // Dated by a clock that is ahead, the forecast would count as fresh hours after the clock is corrected.
+  const fetchedAtMs = Math.min(
+    nowMs,
+    response.current.timeMs + CURRENT_INTERVAL_MS,
+  );
+  return { ...roundToCacheGrid(position), fetchedAtMs, ...response };
 }

@@ -3,7 +3,6 @@ import type { Position } from '~/lib/geo/types';
 import { formatTime, HOUR_MS, type ZonedTime } from '~/util/time';
 
 import type { Conditions, Forecast, ForecastDay } from './forecast';
-import { getAgeMs } from './selectForecast';
 
 const HOUR_COUNT = 24;
 const MAX_CURRENT_AGE_MS = HOUR_MS;
@@ -61,7 +60,7 @@ export function getLocalTemperatureC(
   nowMs: number,
 ): number | null {
   const isRepresentative =
-    getAgeMs(forecast, nowMs) <= MAX_UNLABELLED_AGE_MS &&
+    Math.abs(nowMs - forecast.fetchedAtMs) <= MAX_UNLABELLED_AGE_MS &&
     getApproximateDistanceM(position, forecast) <= MAX_UNLABELLED_DISTANCE_M;
 
   return isRepresentative ? getPresentConditions(forecast, nowMs).tempC : null;

@@ -12,13 +12,13 @@ const SAME_WEATHER_DISTANCE_M = 5000;
 /** A forecast fetched just after midnight starts in the future of a slow device clock. */
 const CLOCK_TOLERANCE_MS = HOUR_MS;
 
-/** Absolute, so that a forecast fetched while the clock was ahead still expires. */
-export function getAgeMs({ fetchedAtMs }: ForecastExtent, nowMs: number) {
-  return Math.abs(nowMs - fetchedAtMs);
-}
-
-export function isFresh(forecast: ForecastExtent, nowMs: number): boolean {
-  return getAgeMs(forecast, nowMs) < FRESH_DURATION_MS;
+/** `nowMs` can be rounded down to the minute. A later `fetchedAtMs` means that the clock was set back, so the age is unknown. */
+export function isFresh(
+  { fetchedAtMs }: ForecastExtent,
+  nowMs: number,
+): boolean {
+  const ageMs = nowMs - fetchedAtMs;
+  return ageMs > -MINUTE_MS && ageMs < FRESH_DURATION_MS;
 }
 
 export function coversTime(

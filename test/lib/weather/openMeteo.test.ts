@@ -5,6 +5,7 @@ import {
   createJsonFetch,
   createResponseBody,
   LONDON,
+  parseLondonTime,
 } from '~test/support/weather';
 
 const fetchBody = (body: unknown) =>
@@ -41,6 +42,19 @@ describe('buildForecastUrl', () => {
 });
 
 describe('fetchForecast', () => {
+  it.each([
+    ['the device clock', '14:44', '14:44'],
+    ['the provider when the device clock is ahead', '19:30', '14:45'],
+  ])('dates the forecast by %s', async (_, deviceTime, expectedTime) => {
+    const { fetchedAtMs } = await fetchForecast(
+      createJsonFetch(createResponseBody()),
+      LONDON,
+      parseLondonTime(deviceTime),
+    );
+
+    expect(fetchedAtMs).toBe(parseLondonTime(expectedTime));
+  });
+
   it('maps the current conditions', async () => {
     const { current } = await fetchBody(createResponseBody());
 

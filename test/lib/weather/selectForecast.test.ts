@@ -12,8 +12,17 @@ describe('isFresh', () => {
     expect(isFresh(createForecast(), parseLondonTime(time))).toBe(expected);
   });
 
-  it('is false after the clock is set back', () => {
-    expect(isFresh(createForecast(), MORNING_MS)).toBe(false);
+  it.each(['08:00', '14:20'])(
+    'is false after the clock is set back to %s',
+    time => {
+      expect(isFresh(createForecast(), parseLondonTime(time))).toBe(false);
+    },
+  );
+
+  it('is true for a forecast fetched later in the present minute', () => {
+    const forecast = createForecast({ fetchedAtMs: NOW_MS + 59_000 });
+
+    expect(isFresh(forecast, NOW_MS)).toBe(true);
   });
 });
 
