@@ -4,11 +4,14 @@ import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
 import { formatCompassPoint } from '~/util/direction';
 import { formatNumber, MISSING_VALUE } from '~/util/units';
 
+/** `formatDistance` can switch to metres or feet below this. */
+const MIN_DISTANCE_M = 1000;
+
 /** Whole numbers, as a forecast is no more precise. Every function formats null as "—". */
 export const useWeatherFormatter = () => {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatTemperature, formatSpeed } = useUnitFormatter();
+  const { formatDistance, formatTemperature, formatSpeed } = useUnitFormatter();
 
   const formatInteger = (value: number | null) =>
     formatNumber(value, 0, language);
@@ -23,6 +26,13 @@ export const useWeatherFormatter = () => {
       valuePct === null
         ? MISSING_VALUE
         : t('{{percent}}%', { percent: formatInteger(valuePct) }),
+
+    formatWholeDistance: (distanceM: number) => {
+      const { value, unit } = formatDistance(
+        Math.max(distanceM, MIN_DISTANCE_M),
+      );
+      return `${formatInteger(Number(value.replace(',', '.')))} ${unit}`;
+    },
 
     formatWindSpeed: (speedMs: number | null) => formatSpeed(speedMs, 0),
 

@@ -87,6 +87,21 @@ describe('current conditions', () => {
     );
   });
 
+  it.each([
+    ['imperial', 51.6, 'Weather 7 mi away'],
+    ['nautical', 51.6, 'Weather 6 NM away'],
+    ['nautical', 51.51, 'Weather 1 NM away'],
+  ] as const)(
+    'give a whole %s distance from latitude %d',
+    async (units, lat, expected) => {
+      const phone = await launchWeather({ settings: { units } });
+
+      await resumeWith(phone, { isOnline: false, lat });
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
+
   it('name the locality once the geocoder has cached it', async () => {
     const phone = await launchWeather({ body });
     await writeCacheEntry(await phone.services.openDatabase(), {
