@@ -41,6 +41,11 @@ async function showCoast(page: Page) {
 }
 
 captureStates('map', {
+  approximateLocation: {
+    settings: { coordFormat: 'MGRS', units: 'nautical' },
+    simulator: { accuracyM: 250 },
+    prepare: prepareMap('from you', page => panMap(page, -150, -110)),
+  },
   named: {
     settings: { coordFormat: 'DMS', north: 'true' },
     prepare: prepareMap('Big Ben', async page => {

@@ -4,6 +4,7 @@ import { useUnitFormatter } from '~/hooks/useFormatters';
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { convertFromTrue } from '~/lib/geo/north';
 import type { Position } from '~/lib/geo/types';
+import { toUsableFix } from '~/lib/stats/plausibility';
 import { getGuidance } from '~/lib/waypoints/guidance';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth, selectFix } from '~/store/selectors';
@@ -23,31 +24,39 @@ export const CrossDistance = ({ position }: { position: Position }) => {
   const north = useAppSelector(selectDisplayNorth);
   if (fix === null) return null;
 
+  const isCoarse = toUsableFix(fix) === null;
+  const accuracy = formatAccuracy(fix.accuracyM);
+
+  const describePosition = () => {
+    if (isStale) {
+      return t('Your last known position · {{accuracy}}', { accuracy });
+    }
+    return isCoarse
+      ? t('Approximate position · {{accuracy}}', { accuracy })
+      : t('Your position · {{accuracy}}', { accuracy });
+  };
+
   const describeGuidance = () => {
     const guidance = getGuidance(fix, null, position);
-    if (guidance.status !== 'enRoute') {
-      const accuracy = formatAccuracy(fix.accuracyM);
-      return isStale
-        ? t('Your last known position · {{accuracy}}', { accuracy })
-        : t('Your position · {{accuracy}}', { accuracy });
-    }
+    if (guidance.status !== 'enRoute') return describePosition();
 
     const distance = joinMeasurement(formatDistance(guidance.distanceM));
     const bearing = formatDirection(
       convertFromTrue(guidance.bearingDeg, north),
     );
-    return isStale
+    const text = isStale
       ? t('{{distance}} · {{bearing}} from your last known position', {
           distance,
           bearing,
         })
       : t('{{distance}} · {{bearing}} from you', { distance, bearing });
+    return isCoarse ? `${text} · ${accuracy}` : text;
   };
 
   return (
     <Text
       variant="secondary"
-      color={isStale ? 'warning' : 'textMuted'}
+      color={isStale || isCoarse ? 'warning' : 'textMuted'}
       isTabular
       maxFontScale={MAX_CARD_FONT_SCALE}
     >

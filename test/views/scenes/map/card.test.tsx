@@ -36,6 +36,15 @@ describe('the cross', () => {
     expect(getCardCoordinates()).toHaveTextContent('51°30′00.0″N 0°07′27.4″W');
   });
 
+  it('uses MGRS and nautical miles', async () => {
+    await launchMap({ settings: { coordFormat: 'MGRS', units: 'nautical' } });
+    expect(getCardCoordinates()).toHaveTextContent('30UXC9988909362');
+
+    await panMap(-200, 0);
+
+    expect(screen.getByText('0.16 NM · 269° M from you')).toBeOnTheScreen();
+  });
+
   it('drops the previous name as soon as it moves', async () => {
     await launchMap();
     await advanceTime(LOOKUP_TIME_MS);
@@ -62,6 +71,26 @@ describe('the cross', () => {
     await launchMap();
 
     expect(screen.getByText('Your position · ±4 m')).toBeOnTheScreen();
+  });
+
+  it('adds the accuracy to the distance from a coarse fix', async () => {
+    await launchMap({ simulator: { accuracyM: 250 } });
+
+    await panMap(-200, 0);
+
+    expect(
+      screen.getByText('298 m · 269° M from you · ±250 m'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not call a point within a coarse fix the user’s position', async () => {
+    await launchMap({ simulator: { accuracyM: 3000 } });
+
+    await panMap(-200, 0);
+
+    expect(
+      screen.getByText('Approximate position · ±3000 m'),
+    ).toBeOnTheScreen();
   });
 
   it('says when the distance is from a stale fix', async () => {
