@@ -210,6 +210,16 @@ describe('typed coordinates', () => {
     expect(getCardCoordinates()).toHaveTextContent('48.858300, 2.294500');
   });
 
+  it('are offered in decimal degrees where the chosen grid does not exist', async () => {
+    await launchMap({ settings: { coordFormat: 'MGRS' } });
+
+    await typeSearchText('-82, 10');
+
+    expect(getSearchRowLabels()).toEqual([
+      '-82.000000, 10.000000, Show on map',
+    ]);
+  });
+
   it.each([
     ['91, 10', 'Latitude must be between −90° and 90°.'],
     ['51°61′N 0°W', 'Minutes must be less than 60.'],

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSetting } from '~/hooks/useSettings';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { Position } from '~/lib/geo/types';
 import { ZOOM_LEVELS } from '~/lib/map/viewport';
 import type { SearchResult } from '~/services/geocoder';
@@ -39,7 +39,7 @@ export const SearchContent = ({
   });
   const createCoordinatesRow = (position: Position): SearchRow => ({
     icon: 'locate-outline',
-    title: formatCoordinates(position, coordFormat),
+    title: formatCoordinatesWithFallback(position, coordFormat),
     subtitle: t('Show on map'),
     onPress: () => onSelect(position, ZOOM_LEVELS.street),
   });
