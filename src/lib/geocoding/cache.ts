@@ -4,13 +4,14 @@ import { awaitWithTimeout } from '~/lib/async/timeout';
 import type { Position } from '~/lib/geo/types';
 import type { ReverseResult } from '~/services/geocoder';
 import type { SqlDatabase, SqlValue } from '~/services/storage';
+import { DAY_MS } from '~/util/time';
 
 import { findNearest } from './findNearest';
 
 // The cache is disposable, so no function here rejects: a failed read is a miss, and a failed write is dropped.
 
 const MAX_ENTRY_COUNT = 2000;
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 30 * DAY_MS;
 const READ_TIMEOUT_MS = 1000;
 // Rounded down, so that the latitude filter keeps every row within the radius.
 const METRES_PER_DEGREE = 110_000;

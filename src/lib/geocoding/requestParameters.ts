@@ -31,9 +31,7 @@ export function formatViewbox({
   latSpanDeg,
   lonSpanDeg,
 }: Viewport): string {
-  // Android reports a negative span for a map that crosses the antimeridian.
-  const widthDeg = lonSpanDeg < 0 ? lonSpanDeg + 360 : lonSpanDeg;
-  const halfWidthDeg = Math.max(widthDeg / 2, MIN_HALF_SPAN_DEG);
+  const halfWidthDeg = Math.max(lonSpanDeg / 2, MIN_HALF_SPAN_DEG);
   const halfHeightDeg = Math.max(latSpanDeg / 2, MIN_HALF_SPAN_DEG);
   const lon = wrapLongitude(center.lon);
 
