@@ -55,7 +55,8 @@ const PALETTES: Record<MapType, { light: Palette; dark: Palette }> = {
 
 const WORLD_OFFSETS_DEG = [-360, 0, 360];
 const MIN_GRID_SPACING = 80;
-const LAT_LABEL_WIDTH = 56;
+/** Clears the widest label, such as "-48.00005°", and its margin. */
+const LAT_LABEL_WIDTH = 68;
 const LON_LABEL_Y = 130;
 
 /** The smallest of 1, 2 or 5 times a power of ten that keeps the grid's lines apart. */
