@@ -108,6 +108,24 @@ describe('duplicates', () => {
     expect(await listWaypoints(database)).toHaveLength(2);
   });
 
+  it('adds no unnamed waypoint again after a change of language', async () => {
+    const bytes = Buffer.from(createGpx(UNNAMED_XML));
+    await importBytes(bytes);
+
+    await importBytes(bytes, { getDefaultName: ordinal => `Ort ${ordinal}` });
+
+    expect(await listWaypoints(database)).toMatchObject([{ name: 'Place 1' }]);
+  });
+
+  it('adds no waypoint again whose name was shortened', async () => {
+    const text = createGpx(createWaypointXml('Camp ⛺ '.repeat(50)));
+
+    await importText(text);
+    await importText(text);
+
+    expect(await listWaypoints(database)).toHaveLength(1);
+  });
+
   it('adds nothing from its own export', async () => {
     const waypoints = [
       createWaypoint({ id: 'a', lat: 47.60000005123, lon: 180 }),

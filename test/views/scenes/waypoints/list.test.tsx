@@ -21,6 +21,15 @@ describe('cards', () => {
     },
   );
 
+  it('use MGRS and nautical miles', async () => {
+    await openPlaces([CAR], {
+      settings: { coordFormat: 'MGRS', units: 'nautical' },
+    });
+
+    expect(screen.getByText('10TET5036472060')).toBeOnTheScreen();
+    expect(screen.getByText('0.72 NM')).toBeOnTheScreen();
+  });
+
   it('follow the fix', async () => {
     const phone = await openPlaces([CAMP]);
 
