@@ -5,15 +5,11 @@ import type { ArchiveService } from '~/services/archive';
 import type { FilePath } from '~/services/files';
 import type { Simulator } from '~dev/simulator/state';
 
-import type { SimulatedFiles } from './files';
+import { parseUriPath, type SimulatedFiles } from './files';
 
 interface Dependencies {
   simulator: Simulator;
   files: SimulatedFiles;
-}
-
-function parseUriPath(uri: string): FilePath {
-  return decodeURIComponent(uri.replace(/.*;path=([^;]+).*/, '$1')) as FilePath;
 }
 
 /** Writes a real ZIP into the simulated file system, one entry per timer task. */
@@ -23,8 +19,8 @@ export function createSimulatedArchive({
 }: Dependencies): ArchiveService {
   return {
     async createZip({ directoryUri, archiveUri, signal, onProgress }) {
-      const directory = parseUriPath(directoryUri);
-      const archivePath = parseUriPath(archiveUri);
+      const directory = parseUriPath(directoryUri) as FilePath;
+      const archivePath = parseUriPath(archiveUri) as FilePath;
       const names = await files.listNames(directory);
       const chunks: Uint8Array[] = [];
       const archive = new Zip((error, chunk) => {
@@ -40,9 +36,11 @@ export function createSimulatedArchive({
         // iOS gives no cause.
         if (simulator.getState().isDiskFull) throw new Error('unable to zip');
 
+        const path: FilePath = `${directory}/${name}`;
         const entry = new ZipPassThrough(name);
+        entry.mtime = (await files.getInfo(path))?.modifiedAtMs;
         archive.add(entry);
-        entry.push(await files.readBytes(`${directory}/${name}`), true);
+        entry.push(await files.readBytes(path), true);
         onProgress((index + 1) / names.length);
       }
       archive.end();

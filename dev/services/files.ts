@@ -29,7 +29,8 @@ function createDataUri(path: string, bytes: Uint8Array): string {
   return `data:${type};path=${encodeURIComponent(path)};base64,${base64}`;
 }
 
-function parseUriPath(uri: string): string {
+/** The inverse of `getUri`. The URI of an external file is its path. */
+export function parseUriPath(uri: string): string {
   const [, encodedPath] = /^data:[^;]+;path=([^;]+)/.exec(uri) ?? [];
   return encodedPath === undefined ? uri : decodeURIComponent(encodedPath);
 }
@@ -45,12 +46,16 @@ export function createSimulatedFiles(simulator: Simulator): SimulatedFiles {
     return file;
   }
 
-  function storeFile(path: string, bytes: Uint8Array): void {
+  function storeFile(
+    path: string,
+    bytes: Uint8Array,
+    modifiedAtMs = Date.now(),
+  ): void {
     if (simulator.getState().isDiskFull && bytes.length > 0) {
-      files.set(path, { bytes: new Uint8Array(), modifiedAtMs: Date.now() });
+      files.set(path, { bytes: new Uint8Array(), modifiedAtMs });
       throw new DiskFullError(path);
     }
-    files.set(path, { bytes, modifiedAtMs: Date.now() });
+    files.set(path, { bytes, modifiedAtMs });
   }
 
   async function moveFile(source: string, destination: string): Promise<void> {
@@ -94,8 +99,11 @@ export function createSimulatedFiles(simulator: Simulator): SimulatedFiles {
     writeFile: async (path, content) =>
       storeFile(path, typeof content === 'string' ? strToU8(content) : content),
 
-    copyFile: async (source, destination) =>
-      storeFile(destination, getFile(source).bytes),
+    // As on iOS, the copy keeps the modification time.
+    async copyFile(source, destination) {
+      const { bytes, modifiedAtMs } = getFile(source);
+      storeFile(destination, bytes, modifiedAtMs);
+    },
 
     moveFile,
 

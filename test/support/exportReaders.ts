@@ -40,6 +40,11 @@ export function readZip(bytes: Uint8Array): Map<string, Buffer> {
   return entries;
 }
 
+/** Reads the year of the MS-DOS modification date in the first local header. */
+export function readFirstEntryYear(bytes: Uint8Array): number {
+  return 1980 + (Buffer.from(bytes).readUInt16LE(12) >> 9);
+}
+
 export function readCsv(
   content: Buffer | string = '',
 ): Record<string, string>[] {

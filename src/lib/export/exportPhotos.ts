@@ -1,10 +1,11 @@
 import type { CoordinateFormat } from '~/lib/geo/types';
-import { getPhotoPath } from '~/lib/photos/paths';
+import { SHARE_ROOT_DIRECTORY } from '~/lib/photos/paths';
 import { DiskFullError } from '~/lib/storage/diskFull';
 import type { FilePath } from '~/services/files';
 
 import { buildCsv } from './buildCsv';
 import { buildKml, buildPlacemark } from './buildKml';
+import { copyPhoto } from './copyPhoto';
 import {
   assignEntryNames,
   buildArchiveName,
@@ -13,10 +14,7 @@ import {
 } from './fileNames';
 import { getRequiredSpaceBytes, type ExportPlan } from './planExport';
 import { buildExportRecord, type ExportRecord } from './record';
-import {
-  deleteShareDirectories,
-  prepareShareDirectory,
-} from './shareDirectory';
+import { prepareShareDirectory } from './shareDirectory';
 import type { ExportServices } from './types';
 
 /** The share of the progress that copying takes; archiving takes the rest. */
@@ -36,12 +34,12 @@ function assertNotAborted(signal: AbortSignal): void {
 }
 
 /** Gives up the retained files of earlier shares before it refuses. */
-async function ensureFreeSpace(services: ExportServices, plan: ExportPlan) {
+async function ensureFreeSpace({ files }: ExportServices, plan: ExportPlan) {
   const hasSpace = async () =>
-    (await services.files.getFreeSpaceBytes()) >= getRequiredSpaceBytes(plan);
+    (await files.getFreeSpaceBytes()) >= getRequiredSpaceBytes(plan);
 
   if (await hasSpace()) return;
-  await deleteShareDirectories(services);
+  await files.deleteDirectory(SHARE_ROOT_DIRECTORY);
   if (!(await hasSpace())) throw new DiskFullError('the export');
 }
 
@@ -56,10 +54,7 @@ async function stageFiles(
 
   for (const entry of assignEntryNames(plan.photos)) {
     assertNotAborted(signal);
-    await files.copyFile(
-      getPhotoPath(entry.photo.fileName),
-      `${directory}/${entry.entryName}`,
-    );
+    await copyPhoto(files, entry.photo, `${directory}/${entry.entryName}`);
     const record = buildExportRecord(entry, coordFormat);
     records.push(record);
     placemarks.push(buildPlacemark(record));
@@ -100,8 +95,8 @@ async function archiveFiles(
 }
 
 /**
- * Writes the plan's photos, the CSV and the KML into one ZIP and returns its path. Photo bytes never enter
- * JavaScript. After a failure or an abort, both of which reject, nothing that it wrote remains.
+ * Writes the plan's photos, the CSV and the KML into one ZIP and returns its path. At most one photo is in
+ * memory. After a failure or an abort, both of which reject, nothing that it wrote remains.
  */
 export async function exportPhotos(
   services: ExportServices,

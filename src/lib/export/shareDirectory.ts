@@ -1,9 +1,8 @@
+import { SHARE_ROOT_DIRECTORY } from '~/lib/photos/paths';
 import type { FilePath } from '~/services/files';
 import { MINUTE_MS } from '~/util/time';
 
 import type { ExportServices } from './types';
-
-const PARENT_DIRECTORY: FilePath = 'temporary/shared';
 
 // Android's share sheet resolves before the receiving app has read the file.
 const RETENTION_MS = 10 * MINUTE_MS;
@@ -21,17 +20,11 @@ export async function prepareShareDirectory({
 }: ShareServices): Promise<FilePath> {
   const nowMs = clock.getTimeMs();
 
-  for (const name of await files.listNames(PARENT_DIRECTORY)) {
+  for (const name of await files.listNames(SHARE_ROOT_DIRECTORY)) {
     const createdAtMs = Number.parseInt(name, 10);
     if (Math.abs(nowMs - createdAtMs) > RETENTION_MS) {
-      await files.deleteDirectory(`${PARENT_DIRECTORY}/${name}`);
+      await files.deleteDirectory(`${SHARE_ROOT_DIRECTORY}/${name}`);
     }
   }
-  return `${PARENT_DIRECTORY}/${nowMs}_${createUuid()}`;
-}
-
-export function deleteShareDirectories({
-  files,
-}: ShareServices): Promise<void> {
-  return files.deleteDirectory(PARENT_DIRECTORY);
+  return `${SHARE_ROOT_DIRECTORY}/${nowMs}_${createUuid()}`;
 }

@@ -1,7 +1,12 @@
 import { isDiskFullError } from '~/lib/storage/diskFull';
 
 import type { PhotoContext } from './context';
-import { DELETED_SUFFIX, getPhotoPath, getThumbnailPath } from './paths';
+import {
+  DELETED_SUFFIX,
+  getPhotoPath,
+  getThumbnailPath,
+  SHARE_ROOT_DIRECTORY,
+} from './paths';
 
 async function deleteFiles({ files }: PhotoContext, fileName: string) {
   await files.deleteFile(getThumbnailPath(fileName));
@@ -28,6 +33,9 @@ export async function deletePhoto(
   const { files, repository } = context;
   const photoPath = getPhotoPath(fileName);
   const markedPath = getPhotoPath(fileName + DELETED_SUFFIX);
+
+  // Any earlier share can contain the photo.
+  await files.deleteDirectory(SHARE_ROOT_DIRECTORY);
 
   const hasFile = (await files.getInfo(photoPath)) !== null;
   if (hasFile) await files.moveFile(photoPath, markedPath);

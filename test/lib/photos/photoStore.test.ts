@@ -1,3 +1,4 @@
+import { stagePhoto } from '~/lib/export/stagePhoto';
 import { getPhotoPath } from '~/lib/photos/paths';
 import { isDiskFullError } from '~/lib/storage/diskFull';
 import { buildSnapshot } from '~test/support/photos';
@@ -193,6 +194,16 @@ describe('deleting', () => {
 
     expect(files.listPaths()).toEqual([]);
     expect(await listPhotos()).toEqual([]);
+  });
+
+  it('removes the copies and archives of earlier shares', async () => {
+    const { deletePhoto, files, clock, createUuid, photo } =
+      await setUpWithPhoto();
+    await stagePhoto({ files, clock, createUuid }, photo);
+
+    await deletePhoto();
+
+    expect(files.listPaths()).toEqual([]);
   });
 
   it('removes a row whose file is missing', async () => {
