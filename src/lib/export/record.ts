@@ -1,5 +1,5 @@
 import { normalizeDeg } from '~/lib/geo/angles';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { CoordinateFormat } from '~/lib/geo/types';
 import { getGmtTime, getLocalTime } from '~/lib/photos/photoTime';
 import { formatTime } from '~/util/time';
@@ -36,7 +36,7 @@ export function buildExportRecord(
     coordinates:
       lat === null || lon === null
         ? null
-        : formatCoordinates({ lat, lon }, coordFormat),
+        : formatCoordinatesWithFallback({ lat, lon }, coordFormat),
     // Rounded up, as on the stamp.
     accuracy_m: accuracyM === null ? null : Math.ceil(accuracyM),
     altitude_m: roundNumber(photo.altM, 1),

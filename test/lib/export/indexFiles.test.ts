@@ -42,6 +42,12 @@ describe('CSV', () => {
     expect(csv.split('\r\n')[1]).toBe('a.jpg,,,,,,,,,,,,,1,');
   });
 
+  it('uses decimal degrees where UTM is undefined, as the stamp does', () => {
+    expect(readRow({ lat: 85, lon: 10 }, 'UTM')).toMatchObject({
+      coordinates: '85.000000, 10.000000',
+    });
+  });
+
   it('keeps GMT when only the local time was switched off', () => {
     expect(readRow({ isLocalTimeStamped: false })).toMatchObject({
       local_time: '',
