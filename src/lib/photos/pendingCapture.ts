@@ -10,6 +10,9 @@ import { captureRecordSchema } from './types';
 // Until it is stamped, a capture is two files beside the photos, from which the next start saves it after a kill.
 const IMAGE_SUFFIX = '.capture';
 const DATA_SUFFIX = '.pending';
+// The data's name while recovery stamps the capture.
+const CLAIMED_SUFFIX = '.claimed';
+const SUFFIXES = [DATA_SUFFIX, IMAGE_SUFFIX, CLAIMED_SUFFIX];
 
 const pendingCaptureSchema = z.object({
   /** Its project number is not assigned yet, and the stamp lines lack it too. */
@@ -27,9 +30,7 @@ export function getCaptureImagePath(id: string): FilePath {
 
 /** Returns the photo id if `fileName` is one of a pending capture's files. */
 export function getPendingCaptureId(fileName: string): string | null {
-  const suffix = [IMAGE_SUFFIX, DATA_SUFFIX].find(candidate =>
-    fileName.endsWith(candidate),
-  );
+  const suffix = SUFFIXES.find(candidate => fileName.endsWith(candidate));
   return suffix ? fileName.slice(0, -suffix.length) : null;
 }
 
@@ -53,9 +54,20 @@ export async function readPendingCapture(
   return pendingCaptureSchema.parse(JSON.parse(text));
 }
 
-/** Without its data, the image is only deleted at the next start. */
-export function deleteCaptureData(files: PhotoFiles, id: string) {
-  return files.deleteFile(getPhotoPath(id + DATA_SUFFIX));
+/** The next start deletes a claimed capture, so one whose stamping kills the app does so only once. */
+export function claimPendingCapture(files: PhotoFiles, id: string) {
+  return files.moveFile(
+    getPhotoPath(id + DATA_SUFFIX),
+    getPhotoPath(id + CLAIMED_SUFFIX),
+  );
+}
+
+/** Lets the next start try again. A rename also succeeds on a full disk. */
+export function releasePendingCapture(files: PhotoFiles, id: string) {
+  return files.moveFile(
+    getPhotoPath(id + CLAIMED_SUFFIX),
+    getPhotoPath(id + DATA_SUFFIX),
+  );
 }
 
 /** Never rejects: a file that stays is deleted at the next start. */
@@ -63,8 +75,7 @@ export async function deletePendingCapture(
   files: PhotoFiles,
   id: string,
 ): Promise<void> {
-  await Promise.allSettled([
-    deleteCaptureData(files, id),
-    files.deleteFile(getCaptureImagePath(id)),
-  ]);
+  await Promise.allSettled(
+    SUFFIXES.map(suffix => files.deleteFile(getPhotoPath(id + suffix))),
+  );
 }

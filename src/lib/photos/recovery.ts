@@ -1,3 +1,6 @@
+import { TimeoutError } from '~/lib/async/timeout';
+import { isDiskFullError } from '~/lib/storage/diskFull';
+
 import type { PhotoContext } from './context';
 import { finishDeletion } from './deletePhoto';
 import { readCaptureRecord } from './exif';
@@ -9,10 +12,11 @@ import {
   PHOTO_EXTENSION,
 } from './paths';
 import {
-  deleteCaptureData,
+  claimPendingCapture,
   deletePendingCapture,
   getPendingCaptureId,
   readPendingCapture,
+  releasePendingCapture,
 } from './pendingCapture';
 import { savePhoto } from './savePhoto';
 import type { CaptureRecord } from './types';
@@ -88,12 +92,16 @@ async function savePendingCaptures(
 
   for (const { id, capture } of captures) {
     try {
-      // A capture whose stamping kills the app must not do so at every start.
-      await deleteCaptureData(files, id);
+      await claimPendingCapture(files, id);
       await savePhoto(context, id, capture);
       result.restoredCount++;
-    } catch {
+    } catch (error) {
       result.failedCount++;
+      if (isDiskFullError(error) || error instanceof TimeoutError) {
+        // A capture whose claim failed has nothing to release.
+        await releasePendingCapture(files, id).catch(() => undefined);
+        continue;
+      }
     }
     await deletePendingCapture(files, id);
   }

@@ -120,6 +120,27 @@ it('saves a queued burst after a kill, numbered in the order taken', async () =>
   ]);
 });
 
+it('keeps a queued capture through a start on a full disk', async () => {
+  const setup = await setUpPhotoStore();
+  await killAfterWrites(setup, 1, () => setup.takePhoto());
+  setup.simulator.setState({ isDiskFull: true });
+  await setup.restartApp();
+  setup.simulator.setState({ isDiskFull: false });
+
+  await setup.restartApp();
+
+  expect(await setup.listPhotos()).toHaveLength(1);
+});
+
+it('gives up a queued capture that cannot be decoded', async () => {
+  const setup = await setUpPhotoStore();
+  await killAfterWrites(setup, 1, () => setup.takePhoto({}, Uint8Array.of(0)));
+
+  await setup.restartApp();
+
+  expect(setup.files.listPaths()).toEqual([]);
+});
+
 it('gives up a capture whose recovery was killed too', async () => {
   const setup = await setUpPhotoStore();
   await killAfterWrites(setup, 1, () => setup.takePhoto());
