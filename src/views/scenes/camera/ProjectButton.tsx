@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { IconButton } from '~/views/components/IconButton';
 
-import { useStampedProjectName } from './useStampSettings';
+import { useStampedProjectName } from './useStampedProjectName';
 
 export const ProjectButton = () => {
   const { t } = useTranslation();

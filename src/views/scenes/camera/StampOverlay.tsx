@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useNextProjectNumber } from '~/hooks/useNextProjectNumber';
+import { useStampFormat } from '~/hooks/useStampFormat';
 import { createThemedStyles } from '~/hooks/useTheme';
 import type { HeadingFeed } from '~/lib/heading/feed';
 import type { NamedArea } from '~/lib/photos/placeName';
@@ -9,7 +10,6 @@ import { STAMP_STYLE } from '~/lib/photos/stampStyle';
 import { Text } from '~/views/components/Text';
 
 import { useLiveSnapshot } from './useLiveSnapshot';
-import { useStampFormat } from './useStampSettings';
 
 interface Props {
   feed: HeadingFeed;

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { useStampFormat } from '~/hooks/useStampFormat';
 import type { HeadingFeed } from '~/lib/heading/feed';
 import type { NamedArea } from '~/lib/photos/placeName';
 import type { CaptureOptions } from '~/lib/photos/savePhoto';
@@ -11,7 +12,6 @@ import { selectDisplayNorth } from '~/store/selectors';
 
 import { buildLiveState, selectObservedFix } from './liveState';
 import type { CameraControls } from './useCameraControls';
-import { useStampFormat } from './useStampSettings';
 
 /** Readings from the press describe the picture only if the exposure follows within this time. */
 const MAX_SHUTTER_LAG_MS = 500;

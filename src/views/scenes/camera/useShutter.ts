@@ -14,7 +14,7 @@ import { useAppSelector } from '~/store/hooks';
 
 import { useCaptureNotice } from './useCaptureNotice';
 import { useCaptureReader, type CaptureSources } from './useCaptureReader';
-import { useStampedProjectName } from './useStampSettings';
+import { useStampedProjectName } from './useStampedProjectName';
 
 interface Capture {
   uri: string;

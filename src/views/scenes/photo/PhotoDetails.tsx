@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
+import { useStampFormat } from '~/hooks/useStampFormat';
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { buildStampLines, type StampLine } from '~/lib/photos/stampLines';
 import type { Photo } from '~/lib/photos/types';
@@ -10,7 +11,6 @@ import { formatNumber } from '~/util/units';
 import { Icon, type IconName } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
-import { useStampFormat } from '~/views/scenes/camera/useStampSettings';
 
 // The height does not follow the content, so the photo keeps its size from page to page.
 const DETAILS_HEIGHT = 228;

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useShareFile } from '~/hooks/useShareFile';
 import { useStorageErrorToast } from '~/hooks/useStorageErrorToast';
-import { useToast } from '~/hooks/useToast';
 import { stagePhoto } from '~/lib/export/stagePhoto';
 import { awaitStep } from '~/lib/photos/stepTimeout';
 import type { Photo } from '~/lib/photos/types';
@@ -10,8 +10,8 @@ import { useServices } from '~/services/context';
 
 export const useSharePhoto = () => {
   const { t } = useTranslation();
-  const { files, clock, system, sharing } = useServices();
-  const showToast = useToast();
+  const { files, clock, system } = useServices();
+  const shareFile = useShareFile();
   const showStorageError = useStorageErrorToast();
 
   const { mutate, isPending } = useMutation({
@@ -20,12 +20,7 @@ export const useSharePhoto = () => {
         stagePhoto({ files, clock, createUuid: system.createUuid }, photo),
         'stagePhoto',
       ),
-    onSuccess: path =>
-      void sharing
-        .shareFile(files.getUri(path), 'image/jpeg')
-        .catch(() =>
-          showToast({ message: t('The share sheet could not be opened.') }),
-        ),
+    onSuccess: path => shareFile(path, 'image/jpeg'),
     onError: error =>
       showStorageError(t('The photo could not be shared.'), error),
   });

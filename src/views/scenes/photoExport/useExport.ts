@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSetting } from '~/hooks/useSettings';
-import { useToast } from '~/hooks/useToast';
+import { useShareFile } from '~/hooks/useShareFile';
 import type { ExportPlan } from '~/lib/export/planExport';
 import { runWithStallTimeout } from '~/lib/export/stallTimeout';
 import { useServices } from '~/services/context';
@@ -23,10 +22,9 @@ const loadExporter = (): typeof import('~/lib/export/exportPhotos') =>
 
 /** Runs the export and opens the share sheet. Leaving the scene cancels it. */
 export const useExport = (plan: ExportPlan) => {
-  const { t } = useTranslation();
-  const { archive, clock, display, files, sharing, system } = useServices();
+  const { archive, clock, display, files, system } = useServices();
   const coordFormat = useSetting('coordFormat');
-  const showToast = useToast();
+  const shareFile = useShareFile();
   const [state, setState] = useState<ExportState>({ status: 'ready' });
   const controllerRef = useRef<AbortController | null>(null);
   const isRunning = state.status === 'running';
@@ -39,11 +37,7 @@ export const useExport = (plan: ExportPlan) => {
   }, [display, isRunning]);
 
   const shareArchive = (archivePath: FilePath) =>
-    void sharing
-      .shareFile(files.getUri(archivePath), 'application/zip')
-      .catch(() =>
-        showToast({ message: t('The share sheet could not be opened.') }),
-      );
+    shareFile(archivePath, 'application/zip');
 
   const writeArchive = (signal: AbortSignal, resetTimeout: () => void) =>
     loadExporter().exportPhotos(
