@@ -23,6 +23,20 @@ const showText = (
   },
 });
 
+const showStatus = (
+  status: 'starting' | 'interrupted' | 'failed',
+  text: string,
+): ScreenState => ({
+  simulator: UPRIGHT,
+  async prepare(page) {
+    await page.evaluate(forcedStatus => {
+      window.phone.services.camera.forcedStatus = forcedStatus;
+    }, status);
+    await openTab(page, 'Camera');
+    await waitForText(page, text);
+  },
+});
+
 const actOnCamera = (runAction: (page: Page) => Promise<unknown>) => ({
   simulator: UPRIGHT,
   async prepare(page: Page) {
@@ -39,6 +53,12 @@ captureStates('camera', {
   }),
   denied: showText('Camera access is off', { cameraPermission: 'blocked' }),
   noCamera: showText('no rear camera', { hasCamera: false }),
+  starting: showStatus('starting', 'Starting the camera'),
+  paused: {
+    ...showStatus('interrupted', 'The camera is paused'),
+    isMain: true,
+  },
+  failed: showStatus('failed', 'The camera is not responding'),
   noFix: showText('Waiting for location', { hasGpsSignal: false }),
   warnings: {
     ...showText('Compass needs calibration', {

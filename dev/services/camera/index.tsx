@@ -5,6 +5,7 @@ import {
   FRAME_ASPECT_RATIO,
   type CameraPreviewProps,
   type CameraService,
+  type CameraState,
   type RunningCamera,
 } from '~/services/camera';
 import type { ImagingService } from '~/services/imaging';
@@ -37,6 +38,8 @@ interface Dependencies {
 interface SimulatedCamera extends CameraService {
   /** The long edge of a capture. It is small by default, which keeps tests fast. */
   longEdgePx: number;
+  /** When set, a preview that mounts reports this status and does not run. */
+  forcedStatus: Exclude<CameraState['status'], 'running'> | null;
   /** The controls that the preview hands to the app. Tests replace a method to make it fail. */
   controls: Omit<RunningCamera, 'zoomRange'>;
   /** null while the camera is off. */
@@ -132,7 +135,8 @@ export function createSimulatedCamera({
     const shownSettings = useSyncExternalStore(watchSettings, () => settings);
 
     useEffect(() => {
-      if (!hasCamera) return onStateChange({ status: 'missing' });
+      const status = hasCamera ? service.forcedStatus : 'missing';
+      if (status !== null) return onStateChange({ status });
 
       publishSettings(INITIAL_SETTINGS);
       const zoomRange = { baseZoom: 1, maxZoom: Math.max(1, maxZoom) };
@@ -153,6 +157,7 @@ export function createSimulatedCamera({
 
   const service: SimulatedCamera = {
     longEdgePx: 1280,
+    forcedStatus: null,
     controls,
     getSettings: () => settings,
     getPermission: async () =>
