@@ -89,6 +89,3 @@ export async function pinchViewfinder(scale: number) {
 }
 
 export const getStampOverlay = () => screen.getByTestId('stamp-overlay');
-
-/** A service call that hangs. */
-export const createPendingPromise = () => new Promise<never>(() => undefined);

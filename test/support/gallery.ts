@@ -86,5 +86,3 @@ export async function launchPhoto(photos: Photo[], options?: LaunchOptions) {
   await pressTile(0);
   return phone;
 }
-
-export const neverSettle = () => new Promise<never>(() => undefined);

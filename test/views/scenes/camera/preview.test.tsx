@@ -12,12 +12,12 @@ import {
   pressControl,
 } from '~test/support/app';
 import {
-  createPendingPromise,
   launchCamera,
   pinchViewfinder,
   takePhoto,
   WITHOUT_COMPASS,
 } from '~test/support/camera';
+import { createPendingPromise } from '~test/support/pendingPromise';
 
 const getSlider = () => screen.getByRole('adjustable', { name: 'Zoom' });
 const getShutter = () => screen.getByRole('button', { name: 'Take photo' });

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, openTab, pressButton } from '~test/support/app';
 import {
-  createPendingPromise,
   launchCamera,
   listSavedPhotos,
   pressShutter,
@@ -10,6 +9,7 @@ import {
   takePhoto,
   WITHOUT_COMPASS,
 } from '~test/support/camera';
+import { createPendingPromise } from '~test/support/pendingPromise';
 
 describe('the shutter', () => {
   it('gives feedback before the camera has answered', async () => {

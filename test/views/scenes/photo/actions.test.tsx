@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
 import { advanceTime, chooseMenuAction, pressButton } from '~test/support/app';
-import {
-  launchPhoto,
-  MILL_2,
-  neverSettle,
-  PROJECT_PHOTOS,
-} from '~test/support/gallery';
+import { launchPhoto, MILL_2, PROJECT_PHOTOS } from '~test/support/gallery';
+import { createPendingPromise } from '~test/support/pendingPromise';
 import { buildPhoto, SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
 
 async function deletePhoto() {
@@ -56,7 +52,7 @@ describe('delete', () => {
 
   it('names the cause when the storage hangs', async () => {
     const { files } = await launchPhoto([MILL_2]);
-    files.moveFile = neverSettle;
+    files.moveFile = createPendingPromise;
 
     await deletePhoto();
     await advanceTime(21_000, 3000);

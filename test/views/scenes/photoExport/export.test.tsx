@@ -8,12 +8,8 @@ import {
   type TestPhone,
 } from '~test/support/app';
 import { readCsv, readZip } from '~test/support/exportReaders';
-import {
-  launchGallery,
-  MILL_2,
-  neverSettle,
-  PROJECT_PHOTOS,
-} from '~test/support/gallery';
+import { launchGallery, MILL_2, PROJECT_PHOTOS } from '~test/support/gallery';
+import { createPendingPromise } from '~test/support/pendingPromise';
 
 async function openExport() {
   await pressButton('Export day: Today');
@@ -183,7 +179,7 @@ it('succeeds on a retry after the archiver failed', async () => {
 
 it('names the cause when the files cannot be inspected', async () => {
   const { files } = await launchGallery([MILL_2]);
-  files.getInfo = neverSettle;
+  files.getInfo = createPendingPromise;
 
   await openExport();
   await advanceTime(30_000, 10_000);

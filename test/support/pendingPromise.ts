@@ -1,0 +1,2 @@
+/** A service call that hangs. */
+export const createPendingPromise = () => new Promise<never>(() => undefined);
