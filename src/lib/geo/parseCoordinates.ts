@@ -10,7 +10,7 @@ const MAX_TEXT_LENGTH = 2000;
 
 /** A shared location without its link: "My location: Pier 39, 37.808674, -122.409821". */
 const SHARED_LOCATION =
-  /^[^\d:]+: (?:.*, )?(-?\d+\.\d{6}, -?\d+\.\d{6})(?: -)?$/;
+  /^[^\d:,/]+: (?:.*, )?(-?\d+\.\d{6}, -?\d+\.\d{6})(?: -)?$/;
 const AXIS_LABEL_BEFORE_COLON = /^[^:]*\b(?:LAT|LON|LNG|X\b)/;
 
 /** Reduces what keyboards and web pages substitute to upper-case ASCII and "°". */

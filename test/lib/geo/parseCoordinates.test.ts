@@ -145,6 +145,18 @@ describe('links', () => {
     expect(getErrorM(text, LONDON)).toBeLessThan(0.001);
   });
 
+  it.each([
+    'https://www.google.com/maps/place/Big+Ben/@51.9,-0.7,9z',
+    'https://www.google.com/maps/search/cafe/@51.9,-0.7,9z',
+    'https://maps.google.com/?q=Big+Ben&ll=51.9,-0.7',
+    'https://maps.apple.com/?daddr=Big+Ben&ll=51.9,-0.7',
+    'https://maps.apple.com/search?query=cafe&center=51.9,-0.7',
+    'https://www.openstreetmap.org/node/123#map=5/51.9/-0.7',
+    'https://www.openstreetmap.org/search?query=paris#map=5/51.9/-0.7',
+  ])('does not take the centre of the view for the named place in %s', text => {
+    expect(parseCoordinates(text)).toEqual({ status: 'unrecognized' });
+  });
+
   it('reads the comma between whole degrees as a separator', () => {
     expect(parsePosition('geo:51,5')).toEqual({ lat: 51, lon: 5 });
   });
@@ -223,6 +235,7 @@ describe('refusal', () => {
     ['degrees and minutes of one angle', '51° 30'],
     ['minutes after decimal degrees', '51.5°30′N 0°W'],
     ['longitude named first in one label', 'lon, lat: -0.120000, 51.500000'],
+    ['axis names in another language', 'Länge, Breite: 7.120000, 51.500000'],
     ['an odd count of MGRS digits', '30UXC998890936'],
     ['MGRS groups of different lengths', '30U XC 99889 093'],
   ])('does not guess at %s', (_, text) => {

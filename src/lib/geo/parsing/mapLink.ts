@@ -1,5 +1,5 @@
-// Each reader returns the parts of a link that can hold coordinates. The marked point comes
-// before the centre of the view, which can be kilometres from it.
+// Each reader returns the parts of a link that can hold coordinates. The centre of the view can be
+// kilometres from the place that a link marks or names, so it counts only in a link without one.
 
 type CoordinateText = string | undefined;
 
@@ -29,6 +29,13 @@ function joinPair(lat?: string, lon?: string): CoordinateText {
   return lat && lon ? `${lat},${lon}` : undefined;
 }
 
+function choosePlaceOrView(
+  placeTexts: CoordinateText[],
+  viewTexts: CoordinateText[],
+): CoordinateText[] {
+  return placeTexts.some(text => text !== undefined) ? placeTexts : viewTexts;
+}
+
 function readGeoUri(link: string): CoordinateText[] {
   if (/;crs=(?!wgs84\b)/i.test(link)) return [];
 
@@ -45,14 +52,18 @@ function readGeoUri(link: string): CoordinateText[] {
 function readOpenStreetMapLink(link: string): CoordinateText[] {
   if (link.includes('/directions')) return [];
 
+  const objectPath = /\/(?:node|way|relation|note)\/\d+/.exec(link)?.[0];
   const [, viewLat, viewLon] =
     /[#&]map=[\d.]+\/([^/&]+)\/([^/&]+)/.exec(link) ?? [];
-  return [
-    joinPair(getParameter(link, 'mlat'), getParameter(link, 'mlon')),
-    getParameter(link, 'query'),
-    joinPair(getParameter(link, 'lat'), getParameter(link, 'lon')),
-    joinPair(viewLat, viewLon),
-  ];
+  return choosePlaceOrView(
+    [
+      joinPair(getParameter(link, 'mlat'), getParameter(link, 'mlon')),
+      getParameter(link, 'query'),
+      joinPair(getParameter(link, 'lat'), getParameter(link, 'lon')),
+      objectPath,
+    ],
+    [joinPair(viewLat, viewLon)],
+  );
 }
 
 function readGoogleLink(link: string): CoordinateText[] {
@@ -65,19 +76,27 @@ function readGoogleLink(link: string): CoordinateText[] {
   const [, pinLat, pinLon] = /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/.exec(link) ?? [];
   const pathSegment = /\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1];
   const [, viewLat, viewLon] = /\/@(-?[\d.]+),(-?[\d.]+)/.exec(link) ?? [];
-  return [
-    joinPair(pinLat, pinLon),
-    pathSegment && decodeComponent(pathSegment),
-    ...['q', 'query', 'll', 'center'].map(name =>
-      getPointParameter(link, name),
-    ),
-    joinPair(viewLat, viewLon),
-  ];
+  return choosePlaceOrView(
+    [
+      joinPair(pinLat, pinLon),
+      pathSegment && decodeComponent(pathSegment),
+      ...['q', 'query'].map(name => getPointParameter(link, name)),
+    ],
+    [
+      ...['ll', 'center'].map(name => getPointParameter(link, name)),
+      joinPair(viewLat, viewLon),
+    ],
+  );
 }
 
 function readAppleLink(link: string): CoordinateText[] {
-  return ['daddr', 'destination', 'coordinate', 'll', 'q', 'center'].map(name =>
-    getParameter(link, name),
+  // Beside `q`, which is then its label, `ll` is the pin. In a route it is the view.
+  const placeNames = /[?&](?:daddr|destination)=/.test(link)
+    ? ['daddr', 'destination']
+    : ['coordinate', 'll', 'q', 'query'];
+  return choosePlaceOrView(
+    placeNames.map(name => getParameter(link, name)),
+    [getParameter(link, 'center')],
   );
 }
 
