@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppFonts } from '~/hooks/useAppFonts';
 import { Router } from '~/lib/navigation/router';
-import { openAppStorage, type AppStorage } from '~/lib/startup';
+import { createStorageOpener, type AppStorage } from '~/lib/startup';
 import type { Services } from '~/services';
 import { AppProviders } from '~/views/app/AppProviders';
 import { BackgroundTasks } from '~/views/app/BackgroundTasks';
@@ -18,12 +18,18 @@ import { ToastProvider } from '~/views/components/ToastProvider';
 /** The app. The entry point supplies its services and the safe area. The splash stays until it renders. */
 export const Root = ({ services }: { services: Services }) => {
   const areFontsReady = useAppFonts();
+  const [openStorage] = useState(() => createStorageOpener(services));
   const [storage, setStorage] = useState<AppStorage | null>(null);
-  const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    void openAppStorage(services).then(setStorage);
-  }, [services, attemptCount]);
+    void openStorage().then(setStorage);
+  }, [openStorage]);
+
+  // The user can continue without saving while a retry is pending, and then stays in the app.
+  const retryOpening = async () => {
+    const retriedStorage = await openStorage();
+    setStorage(current => (current?.failure ? retriedStorage : current));
+  };
 
   if (storage === null || !areFontsReady) return null;
 
@@ -34,7 +40,7 @@ export const Root = ({ services }: { services: Services }) => {
         {storage.failure ? (
           <StorageFailureScreen
             error={storage.failure.error}
-            onRetry={() => setAttemptCount(attemptCount + 1)}
+            onRetry={() => void retryOpening()}
             onContinue={() => setStorage({ ...storage, failure: null })}
           />
         ) : (

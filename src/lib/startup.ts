@@ -11,32 +11,45 @@ const OPEN_TIMEOUT_MS = 10_000;
 export interface AppStorage {
   store: AppStore;
   database: SqlDatabase;
-  /** Set when the settings or the database could not be opened. That part then rejects every call and stays untouched. */
+  /** Set when the settings or the database could not be opened. What is stored for that part then stays untouched. */
   failure: { error: unknown } | null;
 }
 
-async function openStore({ keyValueStorage, clock }: Services) {
-  const text = await keyValueStorage.getItem(STORAGE_KEY);
+type StorageServices = Pick<
+  Services,
+  'clock' | 'keyValueStorage' | 'openDatabase'
+>;
+
+const DISCARDING_STORAGE: KeyValueStorage = {
+  getItem: async () => null,
+  setItem: async () => undefined,
+  removeItem: async () => undefined,
+};
+
+/** A store starts to write when it is created, so a read that has timed out must not lead to one. */
+async function openStore({ keyValueStorage, clock }: StorageServices) {
+  const text = await awaitWithTimeout(
+    keyValueStorage.getItem(STORAGE_KEY),
+    OPEN_TIMEOUT_MS,
+    'keyValueStorage.getItem',
+  );
   return createAppStore(
     parseStoredState(text, clock.getTimeMs()),
     keyValueStorage,
   );
 }
 
-async function openMigratedDatabase({ openDatabase }: Services) {
+async function openMigratedDatabase({ openDatabase }: StorageServices) {
   const database = await openDatabase();
   await migrateDatabase(database);
   return addCallTimeout(database);
 }
 
-function createUnsavedStore({ clock }: Services, error: unknown): AppStore {
-  const rejectCall = () => Promise.reject(error);
-  const storage: KeyValueStorage = {
-    getItem: rejectCall,
-    setItem: rejectCall,
-    removeItem: rejectCall,
-  };
-  return createAppStore(parseStoredState(null, clock.getTimeMs()), storage);
+function createUnsavedStore({ clock }: StorageServices): AppStore {
+  return createAppStore(
+    parseStoredState(null, clock.getTimeMs()),
+    DISCARDING_STORAGE,
+  );
 }
 
 function createUnavailableDatabase(error: unknown): SqlDatabase {
@@ -48,26 +61,47 @@ function createUnavailableDatabase(error: unknown): SqlDatabase {
   };
 }
 
-/** Never rejects: the compass must stay usable on a phone whose storage fails. */
-export async function openAppStorage(services: Services): Promise<AppStorage> {
-  let failure: AppStorage['failure'] = null;
+/** Calls share the pending or fulfilled result. Only a rejection makes the next call run `open` again. */
+function memoizeUntilRejected<Result>(open: () => Promise<Result>) {
+  let attempt: Promise<Result> | null = null;
 
-  const [store, database] = await Promise.all([
-    awaitWithTimeout(openStore(services), OPEN_TIMEOUT_MS, 'openStore').catch(
-      (error: unknown) => {
-        failure = { error };
-        return createUnsavedStore(services, error);
-      },
-    ),
+  return () => {
+    attempt ??= open().catch((error: unknown) => {
+      attempt = null;
+      throw error;
+    });
+    return attempt;
+  };
+}
+
+/**
+ * Returns `openStorage`, which never rejects: the compass must stay usable on a phone whose storage fails.
+ * A repeated call retries only the part that failed, so that two stores never write to one key.
+ */
+export function createStorageOpener(services: StorageServices) {
+  const getStore = memoizeUntilRejected(() => openStore(services));
+  const getDatabase = memoizeUntilRejected(() =>
     awaitWithTimeout(
       openMigratedDatabase(services),
       OPEN_TIMEOUT_MS,
       'openDatabase',
-    ).catch((error: unknown) => {
-      failure = { error };
-      return createUnavailableDatabase(error);
-    }),
-  ]);
+    ),
+  );
 
-  return { store, database, failure };
+  return async function openStorage(): Promise<AppStorage> {
+    let failure: AppStorage['failure'] = null;
+
+    const [store, database] = await Promise.all([
+      getStore().catch((error: unknown) => {
+        failure = { error };
+        return createUnsavedStore(services);
+      }),
+      getDatabase().catch((error: unknown) => {
+        failure = { error };
+        return createUnavailableDatabase(error);
+      }),
+    ]);
+
+    return { store, database, failure };
+  };
 }

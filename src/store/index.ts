@@ -11,6 +11,7 @@ import type { KeyValueStorage } from '~/services/storage';
 
 import { locationSlice } from './location';
 import { settingsSlice } from './settings';
+import { createStateWriter } from './stateWriter';
 import { STORED_FORMAT_VERSION, type StoredState } from './storedState';
 import { systemChanged, systemSlice } from './system';
 import { targetSlice } from './target';
@@ -33,26 +34,6 @@ export type RootState = ReturnType<typeof rootReducer>;
 const storeOnlyStats = createTransform((trip: StatsState) => trip.stats, null, {
   whitelist: [tripSlice.name],
 });
-
-/** Skips a write of unchanged text, which a phone at rest would otherwise make on every fix. */
-function createStateWriter(
-  storage: KeyValueStorage,
-  onResult: (hasSaveFailed: boolean) => void,
-) {
-  let lastText: string | null = null;
-
-  return async function writeState(key: string, text: string) {
-    if (text === lastText) return;
-    lastText = text;
-    try {
-      await storage.setItem(key, text);
-      onResult(false);
-    } catch {
-      lastText = null;
-      onResult(true);
-    }
-  };
-}
 
 export function createAppStore(
   { settings, target, stats }: StoredState,

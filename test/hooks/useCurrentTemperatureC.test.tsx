@@ -4,7 +4,7 @@ import { render } from '@testing-library/react-native';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
 import { useLocationTracking } from '~/hooks/useLocationTracking';
-import { openAppStorage } from '~/lib/startup';
+import { createStorageOpener } from '~/lib/startup';
 import { selectFix } from '~/store/selectors';
 import { AppProviders } from '~/views/app/AppProviders';
 import { advanceTime, PhoneFrame } from '~test/support/app';
@@ -24,7 +24,7 @@ async function renderTemperature() {
     body: createResponseBody(),
     simulator: { speedMs: 1.4 },
   });
-  const storage = await openAppStorage(services);
+  const storage = await createStorageOpener(services)();
   const onRender = jest.fn();
   const Scene = () => {
     onRender(useCurrentTemperatureC());

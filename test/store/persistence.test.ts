@@ -1,5 +1,6 @@
 import { createAppStore } from '~/store';
 import { fixReceived } from '~/store/location';
+import { settingsChanged } from '~/store/settings';
 import { parseStoredState } from '~/store/storedState';
 
 const FIX = {
@@ -61,6 +62,17 @@ it('does not write again for a phone at rest', async () => {
   await receiveFix(2000);
 
   expect(setItem).not.toHaveBeenCalled();
+});
+
+it('stores the latest state after a write that hung', async () => {
+  const { store, setItem, getStoredText } = createStore();
+  setItem.mockReturnValueOnce(new Promise(() => {}));
+  await jest.advanceTimersByTimeAsync(100);
+
+  store.dispatch(settingsChanged({ units: 'nautical' }));
+  await jest.advanceTimersByTimeAsync(11_000);
+
+  expect(getStoredText()).toContain('nautical');
 });
 
 it('leaves a cached fix out of the statistics', async () => {

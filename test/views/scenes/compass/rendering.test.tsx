@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Router } from '~/lib/navigation/router';
-import { openAppStorage } from '~/lib/startup';
+import { createStorageOpener } from '~/lib/startup';
 import { Root } from '~/root';
 import { AppProviders } from '~/views/app/AppProviders';
 import { ToastProvider } from '~/views/components/ToastProvider';
@@ -61,7 +61,7 @@ it('dispatches no action for a motion sample', async () => {
   const { services } = createTestPhone({
     simulator: { turnRateDegS: 30, hasGpsSignal: false },
   });
-  const storage = await openAppStorage(services);
+  const storage = await createStorageOpener(services)();
   await render(
     <AppProviders services={services} storage={storage}>
       <GestureHandlerRootView>
