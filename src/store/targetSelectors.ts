@@ -32,8 +32,14 @@ export const selectBearing = createLatestSelector(
   },
 );
 
-/** A true bearing cannot be drawn on a magnetic dial before the first fix gives the declination. */
+/** The way to the waypoint is known only from a position that the user may have left. */
+export const selectIsGuidanceStale = ({ target, location }: RootState) =>
+  target?.kind === 'waypoint' && location.isFixStale;
+
+/** null for stale guidance, and for a true bearing on a magnetic dial before the first fix gives the declination. */
 export const selectDrawnBearingDeg = (state: RootState) => {
+  if (selectIsGuidanceStale(state)) return null;
+
   const bearing = selectBearing(state);
   return bearing?.reference === selectDisplayNorth(state).reference
     ? bearing.angleDeg

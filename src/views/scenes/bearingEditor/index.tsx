@@ -22,7 +22,8 @@ export const BearingEditorScene = () => {
   const language = useLanguage();
   const feed = useHeadingFeed();
   const hasHeading = useHeadingValue(feed, state => state.estimate !== null);
-  const north = useAppSelector(selectDisplayNorth);
+  // The first fix can switch the display to true north, which must not change what a typed number means.
+  const [north] = useState(useAppSelector(selectDisplayNorth));
   const bearingDeg = useAppSelector(selectDrawnBearingDeg);
   const { setBearing } = useTargetActions();
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '~/hooks/useTheme';
 import type { HeadingFeed } from '~/lib/heading/feed';
 import { useAppSelector } from '~/store/hooks';
-import { selectGuidance } from '~/store/targetSelectors';
+import { selectGuidance, selectIsGuidanceStale } from '~/store/targetSelectors';
 import type { ColorName } from '~/util/theme';
 import { MISSING_VALUE } from '~/util/units';
 import { Icon, type IconName } from '~/views/components/Icon';
@@ -26,17 +26,16 @@ interface Cue {
 const useCue = (deviationDeg: number | null): Cue => {
   const { t } = useTranslation();
   const guidanceStatus = useAppSelector(state => selectGuidance(state)?.status);
+  const isGuidanceStale = useAppSelector(selectIsGuidanceStale);
 
-  const isFixStale = useAppSelector(state => state.location.isFixStale);
-
-  if (guidanceStatus === 'arrived' && !isFixStale)
-    return { icon: 'flag', color: 'bearingAligned', title: t('Arrived') };
-  if (guidanceStatus === 'arrived' || guidanceStatus === 'uncertain')
+  if (isGuidanceStale || guidanceStatus === 'uncertain')
     return {
       icon: 'help-circle-outline',
       color: 'warning',
       title: t('Weak GPS'),
     };
+  if (guidanceStatus === 'arrived')
+    return { icon: 'flag', color: 'bearingAligned', title: t('Arrived') };
   if (deviationDeg === null)
     return {
       icon: 'navigate-outline',
