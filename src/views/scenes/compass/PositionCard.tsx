@@ -12,6 +12,8 @@ import { useTimeMs } from '~/hooks/useTimeMs';
 import { formatCoordinates } from '~/lib/geo/formatCoordinates';
 import type { Fix } from '~/lib/geo/types';
 import { getFixAgeMs } from '~/lib/location/fixAge';
+import { toUsableFix } from '~/lib/stats/plausibility';
+import { useServices } from '~/services/context';
 import { useAppSelector } from '~/store/hooks';
 import { selectFix } from '~/store/selectors';
 import { formatDuration } from '~/util/duration';
@@ -24,21 +26,31 @@ import { IconButton } from '~/views/components/IconButton';
 import { Reading } from '~/views/components/Reading';
 import { Text } from '~/views/components/Text';
 
-const FixAge = () => {
+const useFixAgeFormatter = () => {
   const { t } = useTranslation();
-  const nowMs = useTimeMs(SECOND_MS);
   const observedAtMs = useAppSelector(state => state.location.observedAtMs);
-  const ageS = getFixAgeMs(observedAtMs ?? nowMs, nowMs) / SECOND_MS;
+
+  return (nowMs: number) => {
+    const ageS = getFixAgeMs(observedAtMs ?? nowMs, nowMs) / SECOND_MS;
+    return t('{{duration}} ago', { duration: formatDuration(ageS, t) });
+  };
+};
+
+const FixAge = () => {
+  const formatFixAge = useFixAgeFormatter();
+  const nowMs = useTimeMs(SECOND_MS);
 
   return (
     <Text variant="caption" weight="semibold" color="warning" isTabular>
-      {t('{{duration}} ago', { duration: formatDuration(ageS, t) })}
+      {formatFixAge(nowMs)}
     </Text>
   );
 };
 
 const FixDetails = ({ fix }: { fix: Fix }) => {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const formatFixAge = useFixAgeFormatter();
   const { formatAccuracy } = useUnitFormatter();
   const coordFormat = useSetting('coordFormat');
   const isStale = useAppSelector(state => state.location.isFixStale);
@@ -55,6 +67,15 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
     ? t('Approximate position · {{accuracy}}', { accuracy })
     : t('Position · {{accuracy}}', { accuracy });
 
+  // Without these, the recipient would take six decimals for an exact, present position.
+  const formatCaveats = () =>
+    [
+      isStale && formatFixAge(clock.getTimeMs()),
+      toUsableFix(fix) === null && accuracy,
+    ]
+      .filter(Boolean)
+      .join(', ');
+
   const openShareMenu = () =>
     showMenu({
       title: coordinates,
@@ -68,12 +89,12 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
         {
           label: t('SMS'),
           icon: 'chatbubble-outline',
-          onPress: () => sendSms(fix, null),
+          onPress: () => sendSms(fix, formatCaveats()),
         },
         {
           label: t('Share'),
           icon: 'share-outline',
-          onPress: () => shareLocation(fix, null),
+          onPress: () => shareLocation(fix, formatCaveats()),
         },
       ],
     });
