@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { awaitWithTimeout } from '~/lib/async/timeout';
 import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { Position } from '~/lib/geo/types';
 import { formatShareText } from '~/lib/geocoding/shareText';
@@ -7,6 +8,8 @@ import { useServices } from '~/services/context';
 
 import { useSetting } from './useSettings';
 import { useToast } from './useToast';
+
+const COPY_TIMEOUT_MS = 10_000;
 
 /** None of these needs a connection, and each reports its own failure. */
 export const useLocationSharing = () => {
@@ -16,7 +19,12 @@ export const useLocationSharing = () => {
   const showToast = useToast();
 
   const copyCoordinates = (position: Position) => {
-    sharing.copyText(formatCoordinatesWithFallback(position, coordFormat)).then(
+    const text = formatCoordinatesWithFallback(position, coordFormat);
+    awaitWithTimeout(
+      sharing.copyText(text),
+      COPY_TIMEOUT_MS,
+      'sharing.copyText',
+    ).then(
       () => showToast({ message: t('Coordinates copied') }),
       () => showToast({ message: t('The coordinates could not be copied.') }),
     );

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { isValidPosition } from '~/lib/geo/position';
 import {
   getFixAgeMs,
   getObservationTimeMs,
@@ -69,6 +70,8 @@ const useFixSubscription = () => {
 
     const unsubscribe = location.watchFixes({
       onFix(fix) {
+        if (!isValidPosition(fix)) return;
+
         const timing = { fixTimeMs: fix.time, receivedAtMs: clock.getTimeMs() };
         const observedAtMs = getObservationTimeMs(timing, previousTiming);
         const isFixStale =

@@ -41,7 +41,7 @@ export const locationSlice = createSlice({
       { payload: access }: PayloadAction<LocationAccess>,
     ) =>
       canReceiveFixes(access)
-        ? { ...state, access }
+        ? { ...state, access, hasFailed: false }
         : { ...initialState, access },
 
     fixReceived(state, action: PayloadAction<FixReport>) {
