@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -86,5 +87,5 @@ export function getArcEndDeg(): number {
 /** Matches the colour object that react-native-svg passes to its native view. */
 export const toSvgColor = (hexColor: string) => ({
   type: 0,
-  payload: parseInt(`FF${hexColor.slice(1)}`, 16),
+  payload: processColor(hexColor),
 });
