@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type Camera, type Region } from 'react-native-maps';
 
 import { wrapLongitude } from '~/lib/geo/position';
@@ -26,7 +27,26 @@ function toNativeCamera({ center, zoom }: MapCamera): Camera {
   return { ...camera, zoom, altitude: latSpanDeg * ALTITUDE_M_PER_SPAN_DEG };
 }
 
-export const NativeMapView = ({
+/**
+ * On Android a marker that is inserted before the end overwrites the entry of another, which can then never be
+ * removed. A new key replaces all of them in order.
+ */
+function getMarkerListKey(markers: MapViewProps['markers']): string {
+  return Platform.OS === 'android' ? markers.map(({ id }) => id).join() : '';
+}
+
+/** Where the user left the map, after the move to `camera`. */
+interface LastView {
+  camera: MapCamera;
+  nativeCamera: Camera;
+}
+
+interface MountedMapProps extends MapViewProps {
+  getLastView: () => LastView | null;
+  onViewChange: (view: LastView) => void;
+}
+
+const MountedMap = ({
   camera,
   mapType,
   isDark,
@@ -34,23 +54,31 @@ export const NativeMapView = ({
   markers,
   onMarkerPress,
   onViewportChange,
-}: MapViewProps) => {
+  getLastView,
+  onViewChange,
+}: MountedMapProps) => {
   const mapRef = useRef<MapView>(null);
-  const [initialCamera] = useState(() => toNativeCamera(camera));
+  const [lastView] = useState(getLastView);
+  const [initialCamera] = useState(
+    () => lastView?.nativeCamera ?? toNativeCamera(camera),
+  );
   // Until it is ready, the map drops commands and can report a default region.
   const [isReady, setIsReady] = useState(false);
   const isGoogle = getMapProvider() === 'google';
 
   // An animation would put other positions under the cross than the one that the card shows.
   useEffect(() => {
-    if (isReady) mapRef.current?.setCamera(toNativeCamera(camera));
-  }, [camera, isReady]);
+    if (!isReady || camera === lastView?.camera) return;
+    mapRef.current?.setCamera(toNativeCamera(camera));
+  }, [camera, lastView, isReady]);
 
   // The region's centre is the mean of its edges, which on a Mercator map is not the middle of the view.
   const reportViewport = ({ latitudeDelta, longitudeDelta }: Region) => {
     if (!isReady) return;
     mapRef.current?.getCamera().then(
-      ({ center }) =>
+      nativeCamera => {
+        const { center } = nativeCamera;
+        onViewChange({ camera, nativeCamera });
         onViewportChange({
           center: {
             lat: center.latitude,
@@ -60,7 +88,8 @@ export const NativeMapView = ({
           // Android reports a negative span across the antimeridian.
           lonSpanDeg:
             longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
-        }),
+        });
+      },
       // It rejects when the native view no longer exists.
       () => undefined,
     );
@@ -91,16 +120,38 @@ export const NativeMapView = ({
       onRegionChange={reportViewport}
       onRegionChangeComplete={reportViewport}
     >
-      {markers.map(marker => (
-        <Marker
-          key={marker.id}
-          coordinate={toLatLng(marker)}
-          title={marker.name}
-          pinColor={marker.color}
-          tracksViewChanges={false}
-          onPress={() => onMarkerPress(marker)}
-        />
-      ))}
+      <Fragment key={getMarkerListKey(markers)}>
+        {markers.map(marker => (
+          <Marker
+            key={marker.id}
+            coordinate={toLatLng(marker)}
+            title={marker.name}
+            pinColor={marker.color}
+            tracksViewChanges={false}
+            onPress={() => onMarkerPress(marker)}
+          />
+        ))}
+      </Fragment>
     </MapView>
+  );
+};
+
+/**
+ * Android detaches the map of a hidden scene. Markers that are removed meanwhile come back with it, and it is
+ * recreated from its saved state, so there the map exists only while its scene has the focus.
+ */
+export const NativeMapView = (props: MapViewProps) => {
+  const isFocused = useIsFocused();
+  const lastViewRef = useRef<LastView | null>(null);
+  if (Platform.OS === 'android' && !isFocused) return null;
+
+  return (
+    <MountedMap
+      {...props}
+      getLastView={() => lastViewRef.current}
+      onViewChange={view => {
+        lastViewRef.current = view;
+      }}
+    />
   );
 };

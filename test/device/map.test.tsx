@@ -7,6 +7,12 @@ import type { MapViewProps } from '~/services/map';
 
 const mockCommands = { setCamera: jest.fn(), getCamera: jest.fn() };
 
+let mockIsFocused = true;
+
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => mockIsFocused,
+}));
+
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 
 jest.mock('react-native-maps', () => {
@@ -71,6 +77,7 @@ async function emitRegion(eventName: string, region = REGION) {
 }
 
 beforeEach(() => {
+  mockIsFocused = true;
   setMapKeys({ ios: true, android: true });
   mockCommands.setCamera.mockClear();
   mockCommands.getCamera.mockResolvedValue({
@@ -230,4 +237,72 @@ it('reports a pressed marker', async () => {
   await fireEvent.press(screen.getByTestId('marker'));
 
   expect(onMarkerPress).toHaveBeenCalledWith(marker);
+});
+
+describe('a scene that loses the focus', () => {
+  async function panAndLeave() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const map = await renderReadyMap();
+    await emitRegion('regionChangeComplete');
+    mockIsFocused = false;
+    await map.updateProps({});
+
+    return async function returnToMap(changes: Partial<MapViewProps> = {}) {
+      mockIsFocused = true;
+      await map.updateProps(changes);
+      await fireEvent(getMap(), 'mapReady');
+    };
+  }
+
+  it('keeps its map on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    mockIsFocused = false;
+
+    await renderMap();
+
+    expect(getMap()).toBeOnTheScreen();
+  });
+
+  it('has no map on Android', async () => {
+    await panAndLeave();
+
+    expect(screen.queryByTestId('map')).toBeNull();
+  });
+
+  it('returns to where the user left the map', async () => {
+    const returnToMap = await panAndLeave();
+
+    await returnToMap();
+
+    expect(getMap().props.initialCamera).toEqual({
+      center: { latitude: 44.5, longitude: 179 },
+    });
+    expect(mockCommands.setCamera).not.toHaveBeenCalled();
+  });
+
+  it('applies a move that was requested meanwhile', async () => {
+    const returnToMap = await panAndLeave();
+
+    await returnToMap({ camera: { center: PARIS, zoom: null } });
+
+    expect(mockCommands.setCamera.mock.calls).toEqual([
+      [{ center: { latitude: 48.8583, longitude: 2.2945 }, ...NORTH_UP }],
+    ]);
+  });
+});
+
+it('replaces every marker on Android when one is inserted', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const createMarker = (id: string) => ({
+    ...PARIS,
+    id,
+    name: id,
+    color: 'red',
+  });
+  const { updateProps } = await renderMap({ markers: [createMarker('last')] });
+  const marker = screen.getByTestId('marker');
+
+  await updateProps({ markers: ['first', 'last'].map(createMarker) });
+
+  expect(marker).not.toBeOnTheScreen();
 });
