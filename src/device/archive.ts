@@ -1,15 +1,11 @@
-import {
-  cancel,
-  NO_COMPRESSION,
-  subscribe,
-  zip,
-} from 'react-native-zip-archive';
-
 import { createSerialQueue } from '~/lib/async/serialQueue';
 import type { ArchiveService, ZipRequest } from '~/services/archive';
 
 // The native module has one cancellation flag, which a new operation resets, and one progress event.
 const enqueueTask = createSerialQueue();
+
+const loadZipLibrary = (): typeof import('react-native-zip-archive') =>
+  require('react-native-zip-archive');
 
 // The library removes the scheme but does not decode the rest.
 function toNativePath(uri: string): string {
@@ -23,6 +19,8 @@ async function runZip({
   onProgress,
 }: ZipRequest): Promise<void> {
   if (signal.aborted) throw new Error('signal was aborted before zip started');
+
+  const { cancel, NO_COMPRESSION, subscribe, zip } = loadZipLibrary();
 
   // The library's own `signal` option rejects while the native thread is still writing.
   const cancelZip = () => void cancel();
