@@ -1,3 +1,5 @@
+import { TimeoutError } from '~/lib/async/timeout';
+
 import type { PhotoContext } from './context';
 import { addExifTags } from './exif';
 import {
@@ -20,7 +22,7 @@ export interface CaptureOptions {
   waitUntilIdle?: () => Promise<void>;
 }
 
-/** Writes the file, the thumbnail and then the row. A failure removes what was written. */
+/** Writes the file, the thumbnail and then the row. A failure other than a timeout removes what was written. */
 export async function savePhoto(
   { files, repository, loadRenderer }: PhotoContext,
   id: string,
@@ -61,6 +63,9 @@ export async function savePhoto(
     await repository.insertPhoto(photo);
     return photo;
   } catch (error) {
+    // A step that timed out can still be applied. If the row is not, recovery adds it at the next start.
+    if (error instanceof TimeoutError) throw error;
+
     await Promise.allSettled(
       [thumbnailPath, photoPath, partialPath].map(path =>
         files.deleteFile(path),

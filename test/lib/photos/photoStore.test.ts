@@ -1,3 +1,4 @@
+import { TimeoutError } from '~/lib/async/timeout';
 import { stagePhoto } from '~/lib/export/stagePhoto';
 import { getPhotoPath } from '~/lib/photos/paths';
 import { isDiskFullError } from '~/lib/storage/diskFull';
@@ -39,6 +40,20 @@ describe('saving', () => {
     await expect(takePhoto()).rejects.toThrow('disk I/O error');
 
     expect(files.listPaths()).toEqual([]);
+  });
+
+  it('keeps the file when an insert is applied after its timeout', async () => {
+    const { takePhoto, files, database, listPhotos } = await setUpPhotoStore();
+    const { executeTransaction } = database;
+    database.executeTransaction = async statements => {
+      await executeTransaction(statements);
+      throw new TimeoutError('database call', 15_000);
+    };
+
+    await expect(takePhoto()).rejects.toThrow(TimeoutError);
+
+    const [photo] = await listPhotos();
+    expect(await files.listNames('photos')).toEqual([photo?.fileName]);
   });
 
   it('reports a full disk and leaves no file or row', async () => {
