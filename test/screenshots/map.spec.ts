@@ -44,7 +44,7 @@ captureStates('map', {
   approximateLocation: {
     settings: { coordFormat: 'MGRS', units: 'nautical' },
     simulator: { accuracyM: 250 },
-    prepare: prepareMap('from you', page => panMap(page, -150, -110)),
+    prepare: prepareMap('from you', submitText('51.51, -0.13')),
   },
   named: {
     settings: { coordFormat: 'DMS', north: 'true' },
