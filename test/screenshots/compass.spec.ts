@@ -64,6 +64,7 @@ captureStates('compass', {
   }),
   staleFix: {
     ...WALKING,
+    target: createWaypointTarget('Camp', 51.51, -0.11),
     async prepare(page) {
       await waitForText(page, '±4 m');
       await setSimulator(page, {
