@@ -15,7 +15,7 @@ import { DialToggles } from './DialToggles';
 import { MissingSensorNotice } from './MissingSensorNotice';
 
 /** Height of everything under the dial at the default text size. */
-const DATA_PANEL_HEIGHT = 358;
+const DATA_PANEL_HEIGHT = 360;
 const MIN_DIAL_SIZE = 288;
 const MAX_DIAL_SIZE = 400;
 /** On a narrower screen the toggles do not fit in the corners beside the ring. */
