@@ -89,6 +89,15 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       [
+        'expo-build-properties',
+        {
+          // Below Android 10 React Native has no blend modes, so Night-red would hide the map and the camera.
+          android: { minSdkVersion: 29 },
+          // iOS 27 stops an app that was built with Xcode 27 at launch unless it uses scenes.
+          ios: { enableSceneSupport: true },
+        },
+      ],
+      [
         'expo-localization',
         {
           supportedLocales: Object.keys(permissionPrompts),

@@ -120,6 +120,16 @@ test('the iOS permission prompts are translated', () => {
   ).toContain('Northmark nutzt die Kamera');
 });
 
+test('iOS starts the app through a scene delegate', () => {
+  expect(readInfoPlist()).toContain('EXExpoAppSceneDelegate');
+});
+
+test('Android 10 is the minimum', () => {
+  expect(readProjectFile('android/gradle.properties')).toContain(
+    'android.minSdkVersion=29',
+  );
+});
+
 test('Android’s cloud backup is off', () => {
   expect(readAppManifest()).toContain('android:allowBackup="false"');
 });
@@ -132,7 +142,9 @@ test('Android keeps the portrait lock on a large screen', () => {
 
 test('each map key reaches its platform', () => {
   expect(readAppManifest()).toContain('android-test-key');
-  expect(readInfoPlist()).toContain('ios-test-key');
+  expect(readProjectFile('ios/Northmark/AppDelegate.swift')).toContain(
+    'GMSServices.provideAPIKey("ios-test-key")',
+  );
 });
 
 test('a release without a map key fails and names the variable', () => {
