@@ -11,6 +11,7 @@ import {
   pressControl,
   startApp,
 } from '~test/support/app';
+import { hangCall, rejectCall, type FaultyCall } from '~test/support/faults';
 
 /** The longest timeout of a call in this file. */
 const MAX_WAIT_MS = 10_000;
@@ -20,12 +21,6 @@ const SAVE_FAILURE = /^Settings and statistics could not be saved/;
 const GRANT_FAILURE =
   'Open the phone’s settings and allow location for Northmark.';
 const POSITION = 'Position · ±4 m';
-
-type FaultyCall = () => Promise<never>;
-
-const rejectCall: FaultyCall = () =>
-  Promise.reject(new Error('injected fault'));
-const hangCall: FaultyCall = () => new Promise(() => {});
 
 interface FaultCase {
   name: string;

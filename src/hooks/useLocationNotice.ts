@@ -40,7 +40,7 @@ export const useLocationNotice = (): LocationNotice | null => {
       return {
         icon: 'alert-circle-outline',
         title: t('Location is not responding'),
-        action: { label: t('Settings'), onPress: grantAccess },
+        action: { label: t('Open settings'), onPress: grantAccess },
       };
   }
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '~/root';
@@ -99,7 +100,11 @@ export async function pressControl(role: string, name: string | RegExp) {
 export const pressButton = (name: string | RegExp) =>
   pressControl('button', name);
 
-export const openTab = (name: string) => pressControl('tab', name);
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export const getTab = (name: string) => screen.getByRole(TAB_ROLE, { name });
+
+export const openTab = (name: string) => pressControl(TAB_ROLE, name);
 
 /** Presses a row of the action sheet, which follows the rest of the app in the tree. */
 export async function chooseMenuAction(name: string) {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   chooseMenuAction,
+  getTab,
   launchApp,
   openTab,
   pressButton,
@@ -15,8 +16,6 @@ import { buildPhoto } from '~test/support/photos';
 const GERMAN_PHONE = {
   simulator: { deviceLanguage: 'de', lat: 47.7, lon: 9.05, isOnline: false },
 };
-
-const getTab = (name: string) => screen.getByRole('tab', { name });
 
 describe('device language', () => {
   it.each([
@@ -77,7 +76,9 @@ describe('in German', () => {
   it('translates the date', async () => {
     await launchApp({ simulator: { deviceLanguage: 'de' } });
 
-    expect(screen.getByLabelText('Datum: Sa. 12. Juni 2027')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Datum · Sa.: 12. Juni 2027'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

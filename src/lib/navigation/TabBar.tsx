@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles } from '~/hooks/useTheme';
 import { TAB_BAR_HEIGHT } from '~/util/theme';
@@ -16,6 +16,9 @@ const TAB_ICONS = {
   Camera: 'camera',
   Settings: 'settings',
 } as const;
+
+// iOS has no trait for a tab, so VoiceOver would not announce one as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({
   state,
@@ -36,7 +39,7 @@ export const TabBar = ({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name, route.params)}

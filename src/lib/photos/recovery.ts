@@ -81,8 +81,12 @@ async function savePendingCaptures(
     const capture = isStamped
       ? null
       : await readPendingCapture(files, id).catch(() => null);
-    if (capture) captures.push({ id, capture });
-    else await deletePendingCapture(files, id);
+    if (capture) {
+      captures.push({ id, capture });
+      continue;
+    }
+    if (!isStamped) result.failedCount++;
+    await deletePendingCapture(files, id);
   }
   captures.sort(
     (a, b) =>

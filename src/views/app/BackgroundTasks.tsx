@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationTracking } from '~/hooks/useLocationTracking';
@@ -23,6 +23,13 @@ const useSaveFailureNotice = () => {
 };
 
 const usePhotoRecovery = () => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const reportFailure = useEffectEvent(() =>
+    showToast({
+      message: t('A photo from before the app closed could not be saved.'),
+    }),
+  );
   const photoStore = usePhotoStore();
   const queryClient = useQueryClient();
   const isStartupComplete = useAppSelector(
@@ -33,7 +40,10 @@ const usePhotoRecovery = () => {
     if (!isStartupComplete) return;
     // A failed recovery deletes no photo, and runs again at the next start.
     photoStore.recoverPhotos().then(
-      () => queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY }),
+      ({ failedCount }) => {
+        if (failedCount > 0) reportFailure();
+        return queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY });
+      },
       () => undefined,
     );
   }, [isStartupComplete, photoStore, queryClient]);

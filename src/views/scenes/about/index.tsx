@@ -73,7 +73,7 @@ export const AboutScene = () => {
         <ListRow
           label={t('No account, no tracking')}
           description={t(
-            'Photos, places and settings stay on this phone. Open-Meteo receives your position to about 1 km, the search server receives your searches and the positions to name, and the map provider sees the area on screen.',
+            'Photos, places and settings are stored on this phone. An iPhone’s backup includes your photos and places. Open-Meteo receives your position to about 1 km, the search server receives your searches and the positions to name, and the map provider sees the area on screen.',
           )}
         />
       </ListSection>

@@ -104,8 +104,8 @@ const ClockReadings = () => {
   const { t } = useTranslation();
   const { formatLocalTime, formatGmtTime } = useTimeFormatter();
   const nowMs = useTimeMs(SECOND_MS);
-  const timeStyle = useColumnStyle(88);
-  const dateStyle = useColumnStyle(138);
+  const timeStyle = useColumnStyle(80);
+  const dateStyle = useColumnStyle(104);
 
   return (
     <View style={styles.row}>
@@ -120,8 +120,10 @@ const ClockReadings = () => {
         style={timeStyle}
       />
       <Reading
-        label={t('Date')}
-        value={formatLocalTime(nowMs, 'weekdayDate')}
+        label={t('Date · {{weekday}}', {
+          weekday: formatLocalTime(nowMs, 'weekday'),
+        })}
+        value={formatLocalTime(nowMs, 'date')}
         style={dateStyle}
       />
     </View>

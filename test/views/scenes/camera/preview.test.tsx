@@ -17,7 +17,7 @@ import {
   takePhoto,
   WITHOUT_COMPASS,
 } from '~test/support/camera';
-import { createPendingPromise } from '~test/support/pendingPromise';
+import { hangCall } from '~test/support/faults';
 
 const getSlider = () => screen.getByRole('adjustable', { name: 'Zoom' });
 const getShutter = () => screen.getByRole('button', { name: 'Take photo' });
@@ -89,7 +89,7 @@ describe('access', () => {
 
   it('offers Grant when the permission check hangs', async () => {
     await launchCamera(WITHOUT_COMPASS, ({ services }) => {
-      services.camera.getPermission = createPendingPromise;
+      services.camera.getPermission = hangCall;
     });
 
     await advanceTime(5000, 1000);

@@ -9,7 +9,7 @@ import {
   takePhoto,
   WITHOUT_COMPASS,
 } from '~test/support/camera';
-import { createPendingPromise } from '~test/support/pendingPromise';
+import { hangCall } from '~test/support/faults';
 
 describe('the shutter', () => {
   it('gives feedback before the camera has answered', async () => {
@@ -88,7 +88,7 @@ describe('the shutter', () => {
 
   it('does not wait for the place name', async () => {
     const phone = await launchCamera({}, ({ services }) => {
-      services.geocoder.reverse = createPendingPromise;
+      services.geocoder.reverse = hangCall;
     });
 
     await takePhoto();
@@ -130,7 +130,7 @@ describe('a failure', () => {
     const phone = await launchCamera(WITHOUT_COMPASS, ({ services }) => {
       jest
         .spyOn(services.camera.controls, 'capturePhoto')
-        .mockImplementationOnce(createPendingPromise);
+        .mockImplementationOnce(hangCall);
     });
 
     await pressShutter();

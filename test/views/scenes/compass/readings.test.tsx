@@ -270,7 +270,7 @@ describe('instruments', () => {
   it.each([
     'Local: 14:32:08',
     'GMT: 13:32:08',
-    'Date: Sat 12 Jun 2027',
+    'Date · Sat: 12 Jun 2027',
     'Pressure: 1009.8 hPa',
     'Field: 49.2 µT',
   ])('shows "%s"', async label => {
@@ -285,7 +285,7 @@ describe('instruments', () => {
     await phone.setSimulator({ time: '2020-01-01T08:00:00Z' });
     await advanceTime(1000);
 
-    expect(screen.getByLabelText('Date: Wed 1 Jan 2020')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Date · Wed: 1 Jan 2020')).toBeOnTheScreen();
   });
 
   it('says that there is no barometer', async () => {

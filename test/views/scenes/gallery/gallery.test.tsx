@@ -15,7 +15,7 @@ import {
   pressTile,
   PROJECT_PHOTOS,
 } from '~test/support/gallery';
-import { createPendingPromise } from '~test/support/pendingPromise';
+import { hangCall } from '~test/support/faults';
 import { buildPhoto } from '~test/support/photos';
 import { buildPhotoSeries } from '~test/support/storePhotos';
 
@@ -94,7 +94,7 @@ describe('grid', () => {
 
   it('replaces the skeleton with the cause when the database hangs', async () => {
     const { database } = await launchWithPhotos([MILL_2]);
-    database.query = createPendingPromise;
+    database.query = hangCall;
     await openGallery();
     expect(screen.getByLabelText('Loading photos')).toBeOnTheScreen();
 
@@ -187,7 +187,7 @@ describe('selection', () => {
     const { query } = database;
     // Only a query for a later page has a cursor comparison.
     database.query = (sql, parameters) =>
-      sql.includes('<') ? createPendingPromise() : query(sql, parameters);
+      sql.includes('<') ? hangCall() : query(sql, parameters);
     await openGallery();
     await pressButton('Select');
 

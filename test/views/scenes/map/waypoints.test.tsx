@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listWaypoints } from '~/lib/waypoints/repository';
 import {
   advanceTime,
+  getTab,
   launchApp,
   openTab,
   pressButton,
@@ -35,7 +36,7 @@ it('guides to a marker without saving a duplicate', async () => {
 
   await pressButton('Go to');
 
-  expect(screen.getByRole('tab', { name: 'Compass' })).toBeSelected();
+  expect(getTab('Compass')).toBeSelected();
   expect(screen.getByText('Car')).toBeOnTheScreen();
   expect(await listWaypoints(database)).toEqual([CAR]);
 });

@@ -1,9 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
-import { advanceTime, chooseMenuAction, pressButton } from '~test/support/app';
+import {
+  advanceTime,
+  chooseMenuAction,
+  getTab,
+  pressButton,
+} from '~test/support/app';
 import { launchPhoto, MILL_2, PROJECT_PHOTOS } from '~test/support/gallery';
-import { createPendingPromise } from '~test/support/pendingPromise';
+import { hangCall } from '~test/support/faults';
 import { buildPhoto, SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
 
 async function deletePhoto() {
@@ -52,7 +57,7 @@ describe('delete', () => {
 
   it('names the cause when the storage hangs', async () => {
     const { files } = await launchPhoto([MILL_2]);
-    files.moveFile = createPendingPromise;
+    files.moveFile = hangCall;
 
     await deletePhoto();
     await advanceTime(21_000, 3000);
@@ -113,7 +118,7 @@ describe('position', () => {
 
     await pressButton('Go to');
 
-    expect(screen.getByRole('tab', { name: 'Compass' })).toBeSelected();
+    expect(getTab('Compass')).toBeSelected();
     expect(screen.getByText('Mill Lane #2')).toBeOnTheScreen();
   });
 

@@ -9,7 +9,7 @@ import {
 } from '~test/support/app';
 import { readCsv, readZip } from '~test/support/exportReaders';
 import { launchGallery, MILL_2, PROJECT_PHOTOS } from '~test/support/gallery';
-import { createPendingPromise } from '~test/support/pendingPromise';
+import { hangCall } from '~test/support/faults';
 
 async function openExport() {
   await pressButton('Export day: Today');
@@ -179,7 +179,7 @@ it('succeeds on a retry after the archiver failed', async () => {
 
 it('names the cause when the files cannot be inspected', async () => {
   const { files } = await launchGallery([MILL_2]);
-  files.getInfo = createPendingPromise;
+  files.getInfo = hangCall;
 
   await openExport();
   await advanceTime(30_000, 10_000);

@@ -4,6 +4,7 @@ import { listWaypoints } from '~/lib/waypoints/repository';
 import {
   advanceTime,
   chooseMenuAction,
+  getTab,
   pressButton,
   restartApp,
 } from '~test/support/app';
@@ -106,7 +107,7 @@ describe('row actions', () => {
     await advanceTime(1000);
 
     expect(screen.getByText('47.600000, -122.330000')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+    expect(getTab('Map')).toBeSelected();
   });
 
   it('Share names the place and not the sender', async () => {

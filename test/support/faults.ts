@@ -1,0 +1,11 @@
+export type FaultyCall = () => Promise<never>;
+
+export const rejectCall: FaultyCall = () =>
+  Promise.reject(new Error('injected fault'));
+
+export const hangCall: FaultyCall = () => new Promise(() => {});
+
+export const FAULTS: [name: string, call: FaultyCall][] = [
+  ['rejects', rejectCall],
+  ['hangs', hangCall],
+];

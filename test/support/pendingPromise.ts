@@ -1,2 +1,0 @@
-/** A service call that hangs. */
-export const createPendingPromise = () => new Promise<never>(() => undefined);
