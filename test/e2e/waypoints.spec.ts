@@ -75,8 +75,10 @@ test('guides back to a saved position offline and after a restart', async ({
 
   await card.tap();
   await chooseMenuAction(page, 'Go to');
-  await restartApp(page);
   const guidance = page.getByTestId('guidance');
+  await expect(guidance).toContainText('Car');
+
+  await restartApp(page);
   await expect(guidance).toContainText('Car50 m · 233° T');
   await expect(guidance).toContainText('Turn right');
 
