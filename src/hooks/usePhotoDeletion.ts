@@ -30,7 +30,6 @@ export const usePhotoDeletion = (onDeleted?: (ids: string[]) => void) => {
       showStorageError(
         t('{{count}} photos could not be deleted.', {
           count: ids.length - deletedIds.length,
-          defaultValue_one: '{{count}} photo could not be deleted.',
         }),
         error,
       );
@@ -44,7 +43,6 @@ export const usePhotoDeletion = (onDeleted?: (ids: string[]) => void) => {
     showMenu({
       title: t('Delete {{count}} photos?', {
         count: ids.length,
-        defaultValue_one: 'Delete this photo?',
       }),
       message: t(
         'This cannot be undone. Copies in your phone’s photo library stay there.',

@@ -114,6 +114,10 @@ export function createUnitFormatter({
           );
     },
 
+    /** In whole kilometres or miles, and at least 1. */
+    formatWholeDistance: (distanceM: number) =>
+      formatInUnit(Math.max(distanceM, 1 / distance.perSiUnit), distance, 0),
+
     formatTemperature: (tempC: number | null): Measurement => ({
       value: formatNumber(
         tempC !== null && tempUnit === 'F' ? (tempC * 9) / 5 + 32 : tempC,

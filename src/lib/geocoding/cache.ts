@@ -48,12 +48,12 @@ export async function readCachedResult<Result>(
 ): Promise<Result | undefined> {
   try {
     // abs() expires an entry that was written while the clock was far ahead.
-    const [row] = await queryCache<{ result_json: string }>(
+    const [row] = await queryCache<{ resultJson: string }>(
       database,
-      'SELECT result_json FROM geocoder_cache WHERE request_key = ? AND abs(? - fetched_at_ms) < ?',
+      'SELECT resultJson FROM geocoderCache WHERE requestKey = ? AND abs(? - fetchedAtMs) < ?',
       [requestKey, nowMs, MAX_AGE_MS],
     );
-    return row && schema.parse(JSON.parse(row.result_json));
+    return row && schema.parse(JSON.parse(row.resultJson));
   } catch {
     return undefined;
   }
@@ -65,8 +65,8 @@ export async function writeCacheEntry(
   { requestKey, language, fetchedAtMs, result, place }: CacheEntry,
 ): Promise<void> {
   const insertEntry = {
-    sql: `INSERT OR REPLACE INTO geocoder_cache
-      (request_key, language, fetched_at_ms, result_json, lat, lon, place_name, locality)
+    sql: `INSERT OR REPLACE INTO geocoderCache
+      (requestKey, language, fetchedAtMs, resultJson, lat, lon, placeName, locality)
       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     parameters: [
       requestKey,
@@ -80,7 +80,7 @@ export async function writeCacheEntry(
     ],
   };
   const evictOldEntries = {
-    sql: 'DELETE FROM geocoder_cache WHERE id <= last_insert_rowid() - ?',
+    sql: 'DELETE FROM geocoderCache WHERE id <= last_insert_rowid() - ?',
     parameters: [MAX_ENTRY_COUNT],
   };
 
@@ -98,8 +98,8 @@ export async function findCachedPlace(
   const radiusDeg = radiusM / METRES_PER_DEGREE;
   const rows = await queryCache<Position & CachedPlace>(
     database,
-    `SELECT lat, lon, place_name AS placeName, locality FROM geocoder_cache
-      WHERE place_name IS NOT NULL AND language = ? AND lat BETWEEN ? AND ? ORDER BY id`,
+    `SELECT lat, lon, placeName, locality FROM geocoderCache
+      WHERE placeName IS NOT NULL AND language = ? AND lat BETWEEN ? AND ? ORDER BY id`,
     [language, position.lat - radiusDeg, position.lat + radiusDeg],
   ).catch(() => []);
 

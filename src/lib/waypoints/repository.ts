@@ -11,7 +11,7 @@ const MAX_ROWS_PER_INSERT = 150;
 /** Newest first. */
 export function listWaypoints(database: SqlDatabase): Promise<Waypoint[]> {
   return database.query<Waypoint>(
-    `SELECT ${COLUMNS.join(', ')} FROM waypoints ORDER BY createdAt DESC, rowid DESC`,
+    `SELECT ${COLUMNS.join(', ')} FROM waypoint ORDER BY createdAt DESC, rowid DESC`,
   );
 }
 
@@ -24,7 +24,7 @@ export function insertWaypoints(
   for (let start = 0; start < waypoints.length; start += MAX_ROWS_PER_INSERT) {
     const rows = waypoints.slice(start, start + MAX_ROWS_PER_INSERT);
     statements.push({
-      sql: `INSERT INTO waypoints (${COLUMNS.join(', ')}) VALUES ${rows.map(() => ROW_PLACEHOLDERS).join(', ')}`,
+      sql: `INSERT INTO waypoint (${COLUMNS.join(', ')}) VALUES ${rows.map(() => ROW_PLACEHOLDERS).join(', ')}`,
       parameters: rows.flatMap(row => COLUMNS.map(column => row[column])),
     });
   }
@@ -36,7 +36,7 @@ export function renameWaypoint(
   id: string,
   name: string,
 ): Promise<void> {
-  return database.execute('UPDATE waypoints SET name = ? WHERE id = ?', [
+  return database.execute('UPDATE waypoint SET name = ? WHERE id = ?', [
     name,
     id,
   ]);
@@ -46,5 +46,5 @@ export function deleteWaypoint(
   database: SqlDatabase,
   id: string,
 ): Promise<void> {
-  return database.execute('DELETE FROM waypoints WHERE id = ?', [id]);
+  return database.execute('DELETE FROM waypoint WHERE id = ?', [id]);
 }

@@ -21,8 +21,8 @@ export function writeForecast(
 
   return database.executeTransaction([
     {
-      sql: `INSERT OR REPLACE INTO weather_cache
-        (key, lat, lon, fetched_at_ms, start_ms, end_ms, forecast_json)
+      sql: `INSERT OR REPLACE INTO weatherCache
+        (key, lat, lon, fetchedAtMs, startMs, endMs, forecastJson)
         VALUES (?, ?, ?, ?, ?, ?, ?)`,
       parameters: [
         getCacheKey(forecast),
@@ -35,8 +35,8 @@ export function writeForecast(
       ],
     },
     {
-      sql: `DELETE FROM weather_cache
-        WHERE id NOT IN (SELECT id FROM weather_cache ORDER BY id DESC LIMIT ?)`,
+      sql: `DELETE FROM weatherCache
+        WHERE id NOT IN (SELECT id FROM weatherCache ORDER BY id DESC LIMIT ?)`,
       parameters: [MAX_ROW_COUNT],
     },
   ]);
@@ -49,15 +49,15 @@ export async function findCachedForecast(
   nowMs: number,
 ): Promise<Forecast | null> {
   const extents = await database.query<ForecastExtent>(
-    `SELECT lat, lon, fetched_at_ms AS fetchedAtMs, start_ms AS startMs, end_ms AS endMs
-      FROM weather_cache ORDER BY id`,
+    `SELECT lat, lon, fetchedAtMs, startMs, endMs
+      FROM weatherCache ORDER BY id`,
   );
   const extent = selectForecast(extents, position, nowMs);
   if (!extent) return null;
 
-  const [row] = await database.query<{ forecast_json: string }>(
-    'SELECT forecast_json FROM weather_cache WHERE key = ?',
+  const [row] = await database.query<{ forecastJson: string }>(
+    'SELECT forecastJson FROM weatherCache WHERE key = ?',
     [getCacheKey(extent)],
   );
-  return row ? forecastSchema.parse(JSON.parse(row.forecast_json)) : null;
+  return row ? forecastSchema.parse(JSON.parse(row.forecastJson)) : null;
 }

@@ -26,7 +26,7 @@ export async function seedWaypoints(page: Page, waypoints: Waypoint[]) {
     const database = await window.phone.services.openDatabase();
     await database.executeTransaction(
       rows.map(({ id, name, lat, lon, createdAt }) => ({
-        sql: 'INSERT INTO waypoints (id, name, lat, lon, createdAt) VALUES (?, ?, ?, ?, ?)',
+        sql: 'INSERT INTO waypoint (id, name, lat, lon, createdAt) VALUES (?, ?, ?, ?, ?)',
         parameters: [id, name, lat, lon, createdAt],
       })),
     );

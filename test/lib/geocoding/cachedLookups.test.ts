@@ -113,7 +113,7 @@ describe('reverseGeocode', () => {
 
     expect(
       await services.database.query(
-        'SELECT count(*) AS rowCount, min(lat) AS oldestLat FROM geocoder_cache',
+        'SELECT count(*) AS rowCount, min(lat) AS oldestLat FROM geocoderCache',
       ),
     ).toEqual([{ rowCount: 2000, oldestLat: 0.06 }]);
   });
@@ -124,7 +124,7 @@ describe('reverseGeocode', () => {
       const services = await createServices();
       await reverseGeocode(services, LONDON, OPTIONS);
       await services.database.execute(
-        'UPDATE geocoder_cache SET result_json = ?',
+        'UPDATE geocoderCache SET resultJson = ?',
         [resultJson],
       );
 

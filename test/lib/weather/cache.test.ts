@@ -25,8 +25,8 @@ it('keeps one row for each cache key', async () => {
   ]);
 
   expect(
-    await database.query('SELECT key, fetched_at_ms FROM weather_cache'),
-  ).toEqual([{ key: '51.5,-0.12', fetched_at_ms: 2 }]);
+    await database.query('SELECT key, fetchedAtMs FROM weatherCache'),
+  ).toEqual([{ key: '51.5,-0.12', fetchedAtMs: 2 }]);
 });
 
 it('evicts all but the 100 rows written last', async () => {
@@ -37,7 +37,7 @@ it('evicts all but the 100 rows written last', async () => {
 
   expect(
     await database.query(
-      'SELECT count(*) AS rowCount, min(lon) AS minLon FROM weather_cache',
+      'SELECT count(*) AS rowCount, min(lon) AS minLon FROM weatherCache',
     ),
   ).toEqual([{ rowCount: 100, minLon: 5 }]);
 });
@@ -61,7 +61,7 @@ it('returns null from an empty cache', async () => {
 
 it('rejects a row that is not a forecast', async () => {
   const database = await createCache([createForecast()]);
-  await database.execute(`UPDATE weather_cache SET forecast_json = '{}'`);
+  await database.execute(`UPDATE weatherCache SET forecastJson = '{}'`);
 
   await expect(findCachedForecast(database, LONDON, NOW_MS)).rejects.toThrow(
     'current',

@@ -1,5 +1,5 @@
 export const CREATE_WAYPOINTS = [
-  `CREATE TABLE waypoints (
+  `CREATE TABLE waypoint (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
     lat REAL NOT NULL CHECK (lat BETWEEN -90 AND 90),

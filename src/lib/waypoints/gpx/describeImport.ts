@@ -18,7 +18,6 @@ export function describeOutcome(result: CompletedImport, t: TFunction): string {
   if (result.addedCount > 0) {
     return t('{{count}} places added', {
       count: result.addedCount,
-      defaultValue_one: '{{count}} place added',
     });
   }
   return result.skipped.length > 0

@@ -20,7 +20,6 @@ export const useCaptureNotice = () => {
   const formatLoss = (count: number) =>
     t('{{count}} photos were not saved.', {
       count,
-      defaultValue_one: 'The photo was not saved.',
     });
 
   const getNotice = (): BannerProps | null => {

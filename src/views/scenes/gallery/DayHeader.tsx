@@ -65,7 +65,6 @@ export const DayHeader = ({
           : t('{{day}} · {{count}} photos', {
               day,
               count: photoCount,
-              defaultValue_one: '{{day}} · {{count}} photo',
             })}
       </Text>
       {selection.isSelecting ? (

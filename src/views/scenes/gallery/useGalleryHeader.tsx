@@ -32,7 +32,6 @@ export const useGalleryHeader = (
   const selectingOptions = {
     title: t('{{count}} selected', {
       count: selection.selectedCount,
-      defaultValue_one: '{{count}} selected',
     }),
     headerLeft: () => (
       <IconButton

@@ -47,7 +47,6 @@ export const ExportContents = ({ locatedCount }: { locatedCount: number }) => {
         title={KML_FILE_NAME}
         description={t('{{count}} pins for Google Earth or a GIS', {
           count: locatedCount,
-          defaultValue_one: '{{count}} pin for Google Earth or a GIS',
         })}
       />
     </Card>

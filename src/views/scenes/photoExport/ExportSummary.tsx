@@ -32,7 +32,6 @@ export const ExportSummary = ({ plan }: { plan: ExportPlan }) => {
       <Text variant="value" align="center" role="heading">
         {t('{{count}} photos', {
           count: plan.photos.length,
-          defaultValue_one: '{{count}} photo',
         })}
       </Text>
       <Text color="textMuted" align="center">

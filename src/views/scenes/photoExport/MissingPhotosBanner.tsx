@@ -24,8 +24,6 @@ export const MissingPhotosBanner = ({ photos }: { photos: Photo[] }) => {
         '{{count}} photos are left out because their files are missing',
         {
           count: photos.length,
-          defaultValue_one:
-            '{{count}} photo is left out because its file is missing',
         },
       )}
       message={lines.join('\n')}

@@ -39,7 +39,6 @@ export const EarlierProjects = ({
             label={projectName}
             description={t('{{count}} photos', {
               count: photoCount,
-              defaultValue_one: '{{count}} photo',
             })}
             icon={projectName === currentName ? 'checkmark' : undefined}
             onPress={() => onSelect(projectName)}

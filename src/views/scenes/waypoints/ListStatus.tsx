@@ -101,7 +101,6 @@ export const ListStatus = ({ count }: { count: number }) => {
         >
           {t('{{count}} places', {
             count,
-            defaultValue_one: '{{count}} place',
           })}
         </Text>
       )}

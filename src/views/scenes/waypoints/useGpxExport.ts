@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTimeFormatter } from '~/hooks/useFormatters';
+import { useShareFile } from '~/hooks/useShareFile';
 import { useStorageErrorToast } from '~/hooks/useStorageErrorToast';
-import { useToast } from '~/hooks/useToast';
 import { awaitWithTimeout } from '~/lib/async/timeout';
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import type { Waypoint } from '~/lib/waypoints/types';
@@ -14,9 +14,9 @@ const WRITE_TIMEOUT_MS = 15_000;
 
 export const useGpxExport = () => {
   const { t } = useTranslation();
-  const { clock, files, sharing } = useServices();
+  const { clock, files } = useServices();
   const { formatLocalTime } = useTimeFormatter();
-  const showToast = useToast();
+  const shareFile = useShareFile();
   const showStorageError = useStorageErrorToast();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -45,11 +45,7 @@ export const useGpxExport = () => {
       setIsExporting(false);
     }
 
-    await sharing
-      .shareFile(files.getUri(path), GPX_MIME_TYPE)
-      .catch(() =>
-        showToast({ message: t('The share sheet could not be opened.') }),
-      );
+    shareFile(path, GPX_MIME_TYPE);
   };
 
   return {

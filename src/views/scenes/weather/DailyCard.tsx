@@ -33,7 +33,6 @@ export const DailyCard = ({ outlook: { days, present }, now }: Props) => {
     <ForecastCard
       title={t('{{count}} days', {
         count: days.length,
-        defaultValue_one: '{{count}} day',
       })}
     >
       {days.map(day => (

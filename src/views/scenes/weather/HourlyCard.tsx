@@ -26,7 +26,6 @@ export const HourlyCard = ({ outlook }: { outlook: Outlook }) => {
     <ForecastCard
       title={t('Next {{count}} hours', {
         count: hours.length,
-        defaultValue_one: 'Next {{count}} hour',
       })}
     >
       <ScrollView

@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
 import { formatCompassPoint } from '~/util/direction';
-import { formatNumber, MISSING_VALUE } from '~/util/units';
-
-/** `formatDistance` can switch to metres or feet below this. */
-const MIN_DISTANCE_M = 1000;
+import { formatNumber, joinMeasurement, MISSING_VALUE } from '~/util/units';
 
 /** Whole numbers, as a forecast is no more precise. Every function formats null as "—". */
 export const useWeatherFormatter = () => {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatDistance, formatTemperature, formatSpeed } = useUnitFormatter();
+  const { formatWholeDistance, formatTemperature, formatSpeed } =
+    useUnitFormatter();
 
   const formatInteger = (value: number | null) =>
     formatNumber(value, 0, language);
@@ -27,12 +25,8 @@ export const useWeatherFormatter = () => {
         ? MISSING_VALUE
         : t('{{percent}}%', { percent: formatInteger(valuePct) }),
 
-    formatWholeDistance: (distanceM: number) => {
-      const { value, unit } = formatDistance(
-        Math.max(distanceM, MIN_DISTANCE_M),
-      );
-      return `${formatInteger(Number(value.replace(',', '.')))} ${unit}`;
-    },
+    formatWholeDistance: (distanceM: number) =>
+      joinMeasurement(formatWholeDistance(distanceM)),
 
     formatWindSpeed: (speedMs: number | null) => formatSpeed(speedMs, 0),
 
