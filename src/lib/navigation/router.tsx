@@ -4,30 +4,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '~/hooks/useTheme';
-import { AboutScene } from '~/views/scenes/about';
-import { BearingEditorScene } from '~/views/scenes/bearingEditor';
-import { CameraScene } from '~/views/scenes/camera';
 import { CompassScene } from '~/views/scenes/compass';
 import {
   BearingEditorButton,
   WaypointsButton,
 } from '~/views/scenes/compass/HeaderButtons';
-import { GalleryScene } from '~/views/scenes/gallery';
-import { GeocoderServerEditorScene } from '~/views/scenes/geocoderServerEditor';
-import { MapScene } from '~/views/scenes/map';
-import { PhotoScene } from '~/views/scenes/photo';
-import { PhotoExportScene } from '~/views/scenes/photoExport';
-import { PhotoNoteEditorScene } from '~/views/scenes/photoNoteEditor';
-import { ProjectEditorScene } from '~/views/scenes/projectEditor';
-import { SettingsScene } from '~/views/scenes/settings';
-import { WaypointEditorScene } from '~/views/scenes/waypointEditor';
-import { WaypointsScene } from '~/views/scenes/waypoints';
-import { WeatherScene } from '~/views/scenes/weather';
 
 import { StackHeader, TabHeader } from './headers';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
+// Every scene but Compass loads through getComponent when it first opens, which shortens start-up.
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -51,22 +38,22 @@ const Tabs = () => {
       />
       <Tab.Screen
         name="Weather"
-        component={WeatherScene}
+        getComponent={() => require('~/views/scenes/weather').WeatherScene}
         options={{ title: t('Weather') }}
       />
       <Tab.Screen
         name="Map"
-        component={MapScene}
+        getComponent={() => require('~/views/scenes/map').MapScene}
         options={{ title: t('Map') }}
       />
       <Tab.Screen
         name="Camera"
-        component={CameraScene}
+        getComponent={() => require('~/views/scenes/camera').CameraScene}
         options={{ title: t('Camera') }}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScene}
+        getComponent={() => require('~/views/scenes/settings').SettingsScene}
         options={{ title: t('Settings') }}
       />
     </Tab.Navigator>
@@ -106,22 +93,24 @@ export const Router = () => {
         />
         <Stack.Screen
           name="Gallery"
-          component={GalleryScene}
+          getComponent={() => require('~/views/scenes/gallery').GalleryScene}
           options={{ title: t('Gallery') }}
         />
         <Stack.Screen
           name="Photo"
-          component={PhotoScene}
+          getComponent={() => require('~/views/scenes/photo').PhotoScene}
           options={{ title: t('Photo') }}
         />
         <Stack.Screen
           name="Waypoints"
-          component={WaypointsScene}
+          getComponent={() =>
+            require('~/views/scenes/waypoints').WaypointsScene
+          }
           options={{ title: t('Places') }}
         />
         <Stack.Screen
           name="About"
-          component={AboutScene}
+          getComponent={() => require('~/views/scenes/about').AboutScene}
           options={{ title: t('About') }}
         />
 
@@ -135,34 +124,47 @@ export const Router = () => {
         >
           <Stack.Screen
             name="BearingEditor"
-            component={BearingEditorScene}
+            getComponent={() =>
+              require('~/views/scenes/bearingEditor').BearingEditorScene
+            }
             options={{ title: t('Set bearing') }}
           />
           <Stack.Screen
             name="WaypointEditor"
-            component={WaypointEditorScene}
+            getComponent={() =>
+              require('~/views/scenes/waypointEditor').WaypointEditorScene
+            }
             options={({ route }) => ({
               title: route.params ? t('Rename place') : t('Add place'),
             })}
           />
           <Stack.Screen
             name="ProjectEditor"
-            component={ProjectEditorScene}
+            getComponent={() =>
+              require('~/views/scenes/projectEditor').ProjectEditorScene
+            }
             options={{ title: t('Project') }}
           />
           <Stack.Screen
             name="PhotoNoteEditor"
-            component={PhotoNoteEditorScene}
+            getComponent={() =>
+              require('~/views/scenes/photoNoteEditor').PhotoNoteEditorScene
+            }
             options={{ title: t('Note') }}
           />
           <Stack.Screen
             name="PhotoExport"
-            component={PhotoExportScene}
+            getComponent={() =>
+              require('~/views/scenes/photoExport').PhotoExportScene
+            }
             options={{ title: t('Export') }}
           />
           <Stack.Screen
             name="GeocoderServerEditor"
-            component={GeocoderServerEditorScene}
+            getComponent={() =>
+              require('~/views/scenes/geocoderServerEditor')
+                .GeocoderServerEditorScene
+            }
             options={{ title: t('Search server') }}
           />
         </Stack.Group>
