@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: 20,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: colors.border,
+    borderColor: colors.onPrimaryMuted,
     backgroundColor: colors.surface,
   },
   title: {

@@ -46,10 +46,10 @@ async function openMigratedDatabase({ openDatabase }: StorageServices) {
 }
 
 function createUnsavedStore({ clock }: StorageServices): AppStore {
-  return createAppStore(
-    parseStoredState(null, clock.getTimeMs()),
-    DISCARDING_STORAGE,
-  );
+  const defaults = parseStoredState(null, clock.getTimeMs());
+  // The user's theme is unknown, and a white screen would spoil night vision.
+  const settings = { ...defaults.settings, theme: 'dark' as const };
+  return createAppStore({ ...defaults, settings }, DISCARDING_STORAGE);
 }
 
 function createUnavailableDatabase(error: unknown): SqlDatabase {

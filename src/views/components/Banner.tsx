@@ -50,7 +50,14 @@ export const Banner = ({
           </Text>
         )}
       </View>
-      {action && <Button variant="text" size="small" {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          size="small"
+          maxFontScale={maxFontScale}
+          {...action}
+        />
+      )}
     </View>
   );
 };

@@ -14,6 +14,7 @@ interface Props {
   size?: 'regular' | 'small';
   icon?: IconName;
   isDisabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export const Button = ({
   size = 'regular',
   icon,
   isDisabled,
+  maxFontScale,
   style,
 }: Props) => {
   const styles = useStyles();
@@ -42,6 +44,7 @@ export const Button = ({
         weight="semibold"
         color={color}
         align="center"
+        maxFontScale={maxFontScale}
         style={styles.label}
       >
         {label}

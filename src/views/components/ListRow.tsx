@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,18 +27,20 @@ export const ListRow = ({
   ...accessibilityProps
 }: Props) => {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
 
   const content = (
     <>
       <View style={styles.labels}>
         <Text>{label}</Text>
+        {value && hasLargeText && <Text color="textMuted">{value}</Text>}
         {description && (
           <Text variant="secondary" color="textMuted">
             {description}
           </Text>
         )}
       </View>
-      {value && (
+      {value && !hasLargeText && (
         <Text color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
