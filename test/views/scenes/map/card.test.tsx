@@ -15,7 +15,7 @@ const queryNameSkeleton = () =>
   screen.queryByRole('progressbar', { name: 'Looking up the name' });
 
 describe('the cross', () => {
-  it('names a new area and shares it (acceptance check 9)', async () => {
+  it('names a new area and shares it', async () => {
     const { eventLog } = await launchMap();
 
     await panMap(-200, 0);

@@ -23,7 +23,7 @@ async function showSuggestions(text: string) {
 }
 
 describe('typing', () => {
-  it('lists 10 cities for "ca" and centres on the tapped one (acceptance check 10)', async () => {
+  it('lists 10 cities for "ca" and centres on the tapped one', async () => {
     await launchMap();
 
     await showSuggestions('ca');
