@@ -15,10 +15,30 @@ const DEVICE_LIBRARIES = {
   message: 'Only src/device imports device libraries; use a service.',
 };
 
-const USER_INTERFACE = {
-  regex: '^(react($|-)|@react-n|@tanstack/react-|~/(hooks|store|views)/)',
+const REACT = {
+  regex: '^(react($|-)|@react-n)',
   allowTypeImports: true,
-  message: 'The subject directories of src/lib run in plain Node.',
+  message: 'This directory runs without React and React Native.',
+};
+
+/** The rule resolves each import, so it covers relative paths and type imports too. */
+const forbidLayers = (layer, forbiddenLayers) => ({
+  target: `./src/${layer}`,
+  from: forbiddenLayers.map(name => `./src/${name}`),
+  message: 'Data moves one way; see docs/architecture.md.',
+});
+
+const LAYER_ZONES = [
+  forbidLayers('lib', ['device', 'store', 'runtime', 'hooks', 'views']),
+  forbidLayers('util', ['device', 'store', 'runtime', 'hooks', 'views']),
+  forbidLayers('services', ['device', 'store', 'runtime', 'hooks', 'views']),
+  forbidLayers('store', ['device', 'runtime', 'hooks', 'views']),
+  forbidLayers('runtime', ['device', 'hooks', 'views']),
+];
+
+const QUERY_LIBRARY = {
+  regex: '^@tanstack/',
+  message: 'A scene reaches data through a hook in src/hooks/data.',
 };
 
 const restrictImports = (...patterns) => ({
@@ -63,6 +83,7 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
+      'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       ...restrictImports(DEV_AND_TEST, DEVICE_LIBRARIES),
     },
@@ -72,9 +93,12 @@ module.exports = defineConfig([
     rules: restrictImports(DEV_AND_TEST),
   },
   {
-    files: ['src/lib/*/**', 'src/util/**'],
-    ignores: ['src/lib/navigation/**'],
-    rules: restrictImports(DEV_AND_TEST, DEVICE_LIBRARIES, USER_INTERFACE),
+    files: ['src/{lib,runtime,util}/**'],
+    rules: restrictImports(DEV_AND_TEST, DEVICE_LIBRARIES, REACT),
+  },
+  {
+    files: ['src/views/scenes/**'],
+    rules: restrictImports(DEV_AND_TEST, DEVICE_LIBRARIES, QUERY_LIBRARY),
   },
   {
     files: ['test/**/*.test.{ts,tsx}'],

@@ -15,6 +15,9 @@ const PACKAGES_WITHOUT_COMMONJS = [
   'react-error-boundary',
   'use-debounce',
   'suncalc',
+  '@exodus/bytes',
+  'cheap-ruler',
+  'encoding-sniffer',
 ];
 
 const transformIgnorePatterns = [
@@ -23,13 +26,21 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
-const createPlatformProject = platform => ({
+const SCENE_TESTS = [
+  '<rootDir>/test/{hooks,views}/**/*.test.{ts,tsx}',
+  '<rootDir>/test/*.test.{ts,tsx}',
+];
+
+/** Adapter tests, and the scene tests whose result depends on the platform. */
+const PLATFORM_TESTS = [
+  '<rootDir>/test/device/**/*.test.{ts,tsx}',
+  '<rootDir>/test/**/*.platform.test.{ts,tsx}',
+];
+
+const createPlatformProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: [
-    '<rootDir>/test/{device,hooks,views}/**/*.test.{ts,tsx}',
-    '<rootDir>/test/*.test.{ts,tsx}',
-  ],
+  testMatch,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
@@ -42,11 +53,11 @@ module.exports = {
     {
       preset: 'jest-expo/node',
       displayName: 'unit',
-      testMatch: ['<rootDir>/test/{lib,store,util,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{lib,runtime,store,util,dev}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupUnit.ts'],
       transformIgnorePatterns,
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', [...SCENE_TESTS, ...PLATFORM_TESTS]),
+    createPlatformProject('android', PLATFORM_TESTS),
   ],
 };

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppFonts } from '~/hooks/useAppFonts';
-import { Router } from '~/lib/navigation/router';
-import { createStorageOpener, type AppStorage } from '~/lib/startup';
+import { Router } from '~/views/navigation/router';
+import { createStorageOpener, type AppStorage } from '~/runtime/storage';
 import type { Services } from '~/services';
 import { AppProviders } from '~/views/app/AppProviders';
 import { BackgroundTasks } from '~/views/app/BackgroundTasks';

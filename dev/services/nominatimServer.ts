@@ -3,8 +3,8 @@ import { cityMapping } from 'city-timezones';
 import type { Position } from '~/lib/geo/types';
 import { suggestCities } from '~/lib/geocoding/cityIndex';
 import { describeCity } from '~/lib/geocoding/cityNames';
-import { findNearest } from '~/lib/geocoding/findNearest';
-import { foldText } from '~/lib/geocoding/foldText';
+import { findNearest } from '~/lib/geo/findNearest';
+import { foldText } from '~/lib/text/foldText';
 import type { NominatimRecord } from '~/lib/geocoding/nominatimResponse';
 import type { SearchResult } from '~/services/geocoder';
 

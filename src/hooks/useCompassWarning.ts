@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { isCompassUnreliable } from '~/lib/heading/interference';
 import { useAppSelector } from '~/store/hooks';
 import { selectMagneticField } from '~/store/selectors';

@@ -36,8 +36,8 @@ const useCacheQuery = (position: Position | null, isEnabled: boolean) => {
   const readCache = (at: Position) =>
     awaitWithTimeout(
       findCachedForecast(database, at, clock.getTimeMs()),
-      CACHE_READ_TIMEOUT_MS,
       'weather cache read',
+      CACHE_READ_TIMEOUT_MS / 1000,
     );
 
   return useQuery({

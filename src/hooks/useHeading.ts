@@ -4,7 +4,7 @@ import {
   createHeadingFeed,
   type HeadingFeed,
   type HeadingState,
-} from '~/lib/heading/feed';
+} from '~/runtime/headingFeed';
 import { useServices } from '~/services/context';
 import { useAppSelector } from '~/store/hooks';
 import { selectMagneticField } from '~/store/selectors';

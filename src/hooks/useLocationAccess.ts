@@ -20,8 +20,8 @@ export const useRefreshLocationAccess = () => {
     try {
       const access = await awaitWithTimeout(
         location.getAccess(),
-        ACCESS_TIMEOUT_MS,
         'location.getAccess',
+        ACCESS_TIMEOUT_MS / 1000,
       );
       if (!shallowEqual(access, store.getState().location.access)) {
         store.dispatch(accessChanged(access));

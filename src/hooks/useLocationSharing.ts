@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { awaitWithTimeout } from '~/lib/async/timeout';
 import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
 import type { Position } from '~/lib/geo/types';
-import { formatShareText } from '~/lib/geocoding/shareText';
+import { formatShareText } from '~/lib/location/message';
 import { useServices } from '~/services/context';
 
 import { useSetting } from './useSettings';
@@ -22,8 +22,8 @@ export const useLocationSharing = () => {
     const text = formatCoordinatesWithFallback(position, coordFormat);
     awaitWithTimeout(
       sharing.copyText(text),
-      COPY_TIMEOUT_MS,
       'sharing.copyText',
+      COPY_TIMEOUT_MS / 1000,
     ).then(
       () => showToast({ message: t('Coordinates copied') }),
       () => showToast({ message: t('The coordinates could not be copied.') }),

@@ -21,8 +21,8 @@ export function createStateWriter(
     try {
       await awaitWithTimeout(
         storage.setItem(key, text),
-        WRITE_TIMEOUT_MS,
         'keyValueStorage.setItem',
+        WRITE_TIMEOUT_MS / 1000,
       );
       storedText = text;
       onResult(false);

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { useImperativeHandle, type Ref } from 'react';
 import { Platform } from 'react-native';
 import type { CameraViewProps } from 'react-native-vision-camera';
@@ -54,7 +54,7 @@ async function mountPreview(device: Partial<typeof DEVICE> | null = {}) {
   );
   const states: CameraState[] = [];
   const onRotationChange = jest.fn();
-  await render(
+  await renderAsync(
     <cameraService.Preview
       onStateChange={state => states.push(state)}
       onRotationChange={onRotationChange}

@@ -1,4 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -55,24 +60,24 @@ async function renderMap(overrides: Partial<MapViewProps> = {}) {
     onViewportChange: jest.fn(),
     ...overrides,
   };
-  await render(<MapView {...props} />);
+  await renderAsync(<MapView {...props} />);
 
   return {
     ...props,
     updateProps: (changes: Partial<MapViewProps>) =>
-      screen.rerender(<MapView {...props} {...changes} />),
+      screen.rerenderAsync(<MapView {...props} {...changes} />),
   };
 }
 
 async function renderReadyMap() {
   const map = await renderMap();
-  await fireEvent(getMap(), 'mapReady');
+  await fireEventAsync(getMap(), 'mapReady');
   mockCommands.setCamera.mockClear();
   return map;
 }
 
 async function emitRegion(eventName: string, region = REGION) {
-  await fireEvent(getMap(), eventName, region);
+  await fireEventAsync(getMap(), eventName, region);
   await act(async () => undefined);
 }
 
@@ -143,7 +148,7 @@ describe('the camera', () => {
     await updateProps({ camera: { center: PARIS, zoom: 14 } });
     expect(mockCommands.setCamera).not.toHaveBeenCalled();
 
-    await fireEvent(getMap(), 'mapReady');
+    await fireEventAsync(getMap(), 'mapReady');
 
     expect(mockCommands.setCamera.mock.calls).toMatchObject([[{ zoom: 14 }]]);
   });
@@ -234,7 +239,7 @@ it('reports a pressed marker', async () => {
   const marker = { ...PARIS, id: 'car', name: 'Car', color: '#0B6A92' };
   const { onMarkerPress } = await renderMap({ markers: [marker] });
 
-  await fireEvent.press(screen.getByTestId('marker'));
+  await fireEventAsync.press(screen.getByTestId('marker'));
 
   expect(onMarkerPress).toHaveBeenCalledWith(marker);
 });
@@ -250,7 +255,7 @@ describe('a scene that loses the focus', () => {
     return async function returnToMap(changes: Partial<MapViewProps> = {}) {
       mockIsFocused = true;
       await map.updateProps(changes);
-      await fireEvent(getMap(), 'mapReady');
+      await fireEventAsync(getMap(), 'mapReady');
     };
   }
 

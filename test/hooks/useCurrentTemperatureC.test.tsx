@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
 import { useLocationTracking } from '~/hooks/useLocationTracking';
-import { createStorageOpener } from '~/lib/startup';
+import { createStorageOpener } from '~/runtime/storage';
 import { selectFix } from '~/store/selectors';
 import { AppProviders } from '~/views/app/AppProviders';
 import { advanceTime, PhoneFrame } from '~test/support/app';
@@ -31,7 +31,7 @@ async function renderTemperature() {
     return null;
   };
 
-  await render(
+  await renderAsync(
     <AppProviders services={services} storage={storage}>
       <LocationTracker />
       <NavigationContainer>

@@ -1,5 +1,5 @@
 import { parseCoordinates } from '~/lib/geo/parseCoordinates';
-import { formatShareText } from '~/lib/geocoding/shareText';
+import { formatShareText } from '~/lib/location/message';
 import { createI18n, getSupportedLanguage } from '~/lib/i18n';
 import { LANGUAGES, type Language } from '~/lib/settings/schema';
 import { formatCompassPoint } from '~/util/direction';

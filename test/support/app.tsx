@@ -1,4 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -34,7 +39,7 @@ export const PhoneFrame = ({ children }: { children: ReactNode }) => (
 /** Runs the fake timers in steps, so that effects which follow one timer can schedule the next. */
 export async function advanceTime(durationMs: number, stepMs = TIME_STEP_MS) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
-    await act(() =>
+    await act(async () =>
       jest.advanceTimersByTimeAsync(Math.min(stepMs, durationMs - elapsedMs)),
     );
   }
@@ -68,14 +73,14 @@ export function createTestPhone(options: LaunchOptions = {}) {
     sharedFiles,
     filesToPick,
     setSimulator: (changes: Partial<SimulatorState>) =>
-      act(() => phone.simulator.setState(changes)),
+      act(async () => phone.simulator.setState(changes)),
   };
 }
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
 export async function startApp(services: Services) {
-  await render(<Root services={services} />, { wrapper: PhoneFrame });
+  await renderAsync(<Root services={services} />, { wrapper: PhoneFrame });
   await advanceTime(STARTUP_TIME_MS);
 }
 
@@ -88,12 +93,12 @@ export async function launchApp(options: LaunchOptions = {}) {
 
 export async function restartApp({ services }: TestPhone) {
   await advanceTime(TIME_STEP_MS);
-  await screen.unmount();
+  await screen.unmountAsync();
   await startApp(services);
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(screen.getByRole(role, { name }));
+  await fireEventAsync.press(screen.getByRole(role, { name }));
   await advanceTime(TIME_STEP_MS);
 }
 
@@ -110,6 +115,6 @@ export const openTab = (name: string) => pressControl(TAB_ROLE, name);
 export async function chooseMenuAction(name: string) {
   await advanceTime(SHEET_ANIMATION_MS);
   const [row] = screen.getAllByRole('button', { name }).slice(-1);
-  if (row) await fireEvent.press(row);
+  if (row) await fireEventAsync.press(row);
   await advanceTime(SHEET_ANIMATION_MS);
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -56,7 +56,7 @@ export async function launchCamera(
 
 /** Presses the shutter and lets no time pass. */
 export const pressShutter = () =>
-  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  fireEventAsync.press(screen.getByRole('button', { name: 'Take photo' }));
 
 export async function takePhoto() {
   await pressButton('Take photo');
@@ -79,7 +79,7 @@ export async function readLatestPhoto(phone: TestPhone) {
 }
 
 export async function pinchViewfinder(scale: number) {
-  await act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId('viewfinder-pinch'), [
       { state: State.BEGAN },
       { state: State.ACTIVE },

@@ -24,7 +24,7 @@ const getDialCenter = (): number =>
 /** `screenAngleDeg` is clockwise from the top of the screen. */
 export async function tapDial(screenAngleDeg: number, radius = 110) {
   const point = getDialPoint(getDialCenter(), radius, screenAngleDeg);
-  await act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId('dial-tap'), [
       { state: State.BEGAN, ...point },
       { state: State.ACTIVE, ...point },
@@ -34,7 +34,9 @@ export async function tapDial(screenAngleDeg: number, radius = 110) {
 }
 
 export async function longPressDial() {
-  await act(() => fireGestureHandler(getByGestureTestId('dial-long-press')));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('dial-long-press')),
+  );
 }
 
 export async function turnPhone(phone: TestPhone, headingDeg: number) {

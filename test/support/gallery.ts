@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { migrateDatabase } from '~/lib/database/migrate';
 import type { Photo } from '~/lib/photos/types';
@@ -76,7 +76,7 @@ export const getTileLabels = (): string[] =>
 export async function pressTile(index: number) {
   const tile = screen.getAllByLabelText(PHOTO_LABEL)[index];
   if (!tile) throw new RangeError(`the grid has no tile at index ${index}`);
-  await fireEvent.press(tile);
+  await fireEventAsync.press(tile);
   await advanceTime(100);
 }
 

@@ -1,4 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -39,7 +44,7 @@ export async function launchMap({
 
 /** Drags the map, so that the cross moves `right` and `down` by these points. */
 export async function panMap(right: number, down: number) {
-  await act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId('map-pan'), [
       { state: State.BEGAN, translationX: 0, translationY: 0 },
       { state: State.ACTIVE, translationX: 0, translationY: 0 },
@@ -50,13 +55,13 @@ export async function panMap(right: number, down: number) {
 }
 
 export async function typeSearchText(text: string) {
-  await fireEvent(screen.getByRole('searchbox'), 'focus');
-  await fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await fireEventAsync(screen.getByRole('searchbox'), 'focus');
+  await fireEventAsync.changeText(screen.getByRole('searchbox'), text);
 }
 
 export async function submitSearchText(text: string) {
   await typeSearchText(text);
-  await fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await fireEventAsync(screen.getByRole('searchbox'), 'submitEditing');
   await advanceTime(100);
 }
 

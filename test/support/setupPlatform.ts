@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { createSimulatedDatabase } from '~dev/services/database';
@@ -7,7 +7,7 @@ setUpTests();
 
 // Reanimated waits for a frame that it has requested, so the next test's timers must not drop that request.
 afterEach(async () => {
-  await cleanup();
+  await cleanupAsync();
   if ('clock' in setTimeout) {
     await jest.advanceTimersByTimeAsync(100);
   }

@@ -6,7 +6,7 @@ const CALL_TIMEOUT_MS = 15_000;
 /** Makes every call settle, so that no screen waits for ever. A write that timed out can still be applied later. */
 export function addCallTimeout(database: SqlDatabase): SqlDatabase {
   const limitCall = <Result>(call: Promise<Result>) =>
-    awaitWithTimeout(call, CALL_TIMEOUT_MS, 'database call');
+    awaitWithTimeout(call, 'database call', CALL_TIMEOUT_MS / 1000);
 
   return {
     query: (sql, parameters) => limitCall(database.query(sql, parameters)),

@@ -18,7 +18,7 @@ export async function runWithStallTimeout<Result>(
       timer = setInterval(() => {
         stalledMs += SECOND_MS;
         if (stalledMs >= timeoutMs)
-          reject(new TimeoutError(operationName, timeoutMs));
+          reject(new TimeoutError(operationName, timeoutMs / 1000));
       }, SECOND_MS);
       runOperation(() => (stalledMs = 0)).then(resolve, reject);
     });

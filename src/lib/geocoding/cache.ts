@@ -6,7 +6,7 @@ import type { ReverseResult } from '~/services/geocoder';
 import type { SqlDatabase, SqlValue } from '~/services/storage';
 import { DAY_MS } from '~/util/time';
 
-import { findNearest } from './findNearest';
+import { findNearest } from '~/lib/geo/findNearest';
 
 // The cache is disposable, so no function here rejects: a failed read is a miss, and a failed write is dropped.
 
@@ -36,7 +36,7 @@ function queryCache<Row>(
   parameters: SqlValue[],
 ): Promise<Row[]> {
   const query = database.query<Row>(sql, parameters);
-  return awaitWithTimeout(query, READ_TIMEOUT_MS, 'geocoder cache read');
+  return awaitWithTimeout(query, 'geocoder cache read', READ_TIMEOUT_MS / 1000);
 }
 
 /** Returns undefined for an entry that is absent, expired or unreadable. */

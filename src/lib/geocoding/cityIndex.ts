@@ -3,7 +3,7 @@ import type { Position } from '~/lib/geo/types';
 import type { SearchResult } from '~/services/geocoder';
 
 import { type City, describeCity } from './cityNames';
-import { foldText } from './foldText';
+import { foldText } from '~/lib/text/foldText';
 import {
   MAX_RESULT_COUNT,
   MIN_QUERY_LENGTH,

@@ -2,7 +2,7 @@ import type { cityMapping } from 'city-timezones';
 
 import type { SearchResult } from '~/services/geocoder';
 
-import { foldText } from './foldText';
+import { foldText } from '~/lib/text/foldText';
 
 export type City = (typeof cityMapping)[number];
 

@@ -32,7 +32,11 @@ export async function fetchJson<Body>(
   };
 
   try {
-    return await awaitWithTimeout(requestBody(), REQUEST_TIMEOUT_MS, 'fetch');
+    return await awaitWithTimeout(
+      requestBody(),
+      'fetch',
+      REQUEST_TIMEOUT_MS / 1000,
+    );
   } finally {
     controller.abort();
   }

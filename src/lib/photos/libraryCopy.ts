@@ -26,7 +26,9 @@ export function createLibraryCopier(mediaLibrary: MediaLibraryService) {
   }
 
   return (fileUri: string): Promise<LibraryCopyResult> =>
-    awaitWithTimeout(copyPhoto(fileUri), COPY_TIMEOUT_MS, 'library copy').catch(
-      () => 'failed',
-    );
+    awaitWithTimeout(
+      copyPhoto(fileUri),
+      'library copy',
+      COPY_TIMEOUT_MS / 1000,
+    ).catch(() => 'failed');
 }

@@ -13,10 +13,14 @@ export async function awaitStep<Result>(
   stepName: string,
 ): Promise<Result> {
   try {
-    return await awaitWithTimeout(step, STEP_TIMEOUT_MS, stepName);
+    return await awaitWithTimeout(step, stepName, STEP_TIMEOUT_MS / 1000);
   } catch (error) {
     if (!(error instanceof TimeoutError)) throw error;
-    return awaitWithTimeout(step, GRACE_PERIOD_MS, `overdue ${stepName}`);
+    return awaitWithTimeout(
+      step,
+      `overdue ${stepName}`,
+      GRACE_PERIOD_MS / 1000,
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 import { getApproximateDistanceM } from '~/lib/geo/geodesic';
 import type { Position } from '~/lib/geo/types';
-import { foldText } from '~/lib/geocoding/foldText';
+import { foldText } from '~/lib/text/foldText';
 
 import type { Waypoint } from './types';
 

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '~/lib/geo/formatCoordinates';
-import { formatMapUrl } from '~/lib/geocoding/shareText';
+import { formatMapUrl } from '~/lib/location/message';
 
 import type { Waypoint } from './types';
 

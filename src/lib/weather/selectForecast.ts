@@ -1,5 +1,5 @@
 import type { Position } from '~/lib/geo/types';
-import { findNearest } from '~/lib/geocoding/findNearest';
+import { findNearest } from '~/lib/geo/findNearest';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
 
 import type { ForecastExtent } from './forecast';

@@ -10,8 +10,8 @@ import { useSystemTracking } from '~/hooks/useSystemTracking';
 import { ThemeContext } from '~/hooks/useTheme';
 import { createI18n } from '~/lib/i18n';
 import { createPhotoStore } from '~/lib/photos/photoStore';
-import { createQueryClient } from '~/lib/queryClient';
-import type { AppStorage } from '~/lib/startup';
+import { createQueryClient } from '~/runtime/queryClient';
+import type { AppStorage } from '~/runtime/storage';
 import type { Services } from '~/services';
 import {
   DatabaseContext,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   launchApp,
@@ -89,7 +89,10 @@ it('hides the project field from someone without a project', async () => {
 describe('search server', () => {
   async function submitAddress(text: string) {
     await pressButton(/^Search server/);
-    await fireEvent.changeText(screen.getByLabelText('Server address'), text);
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Server address'),
+      text,
+    );
     await pressButton('Save');
   }
 

@@ -60,8 +60,8 @@ async function readPickedBytes(
     if (document.sizeBytes !== null) assertSizeWithinLimit(document.sizeBytes);
     const bytes = await awaitWithTimeout(
       document.readBytes(),
-      READ_TIMEOUT_MS,
       'readBytes',
+      READ_TIMEOUT_MS / 1000,
     );
     assertSizeWithinLimit(bytes.byteLength);
     return bytes;

@@ -7,7 +7,7 @@ import { useLocationNotice } from '~/hooks/useLocationNotice';
 import { useSetting } from '~/hooks/useSettings';
 import { createThemedStyles } from '~/hooks/useTheme';
 import type { Fix } from '~/lib/geo/types';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { getFixAgeMs, STALE_FIX_AGE_MS } from '~/lib/location/fixAge';
 import type { NamedArea } from '~/lib/photos/placeName';
 import { getStampableFix } from '~/lib/photos/snapshot';

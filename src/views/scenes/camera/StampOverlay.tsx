@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useNextProjectNumber } from '~/hooks/useNextProjectNumber';
 import { useStampFormat } from '~/hooks/useStampFormat';
 import { createThemedStyles } from '~/hooks/useTheme';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import type { NamedArea } from '~/lib/photos/placeName';
 import { buildStampLines } from '~/lib/photos/stampLines';
 import { STAMP_STYLE } from '~/lib/photos/stampStyle';

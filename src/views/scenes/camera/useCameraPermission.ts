@@ -22,8 +22,8 @@ export const useCameraPermission = () => {
     () =>
       awaitWithTimeout(
         camera.getPermission(),
-        PERMISSION_TIMEOUT_MS,
         'camera.getPermission',
+        PERMISSION_TIMEOUT_MS / 1000,
       ).then(setStatus, () => setStatus('denied')),
     [camera],
   );

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
 import { useStampFormat } from '~/hooks/useStampFormat';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import type { NamedArea } from '~/lib/photos/placeName';
 import type { CaptureOptions } from '~/lib/photos/savePhoto';
 import { createCaptureSnapshot } from '~/lib/photos/snapshot';

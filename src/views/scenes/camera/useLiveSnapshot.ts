@@ -1,7 +1,7 @@
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useSetting } from '~/hooks/useSettings';
 import { useTimeMs } from '~/hooks/useTimeMs';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import type { NamedArea } from '~/lib/photos/placeName';
 import { createCaptureSnapshot } from '~/lib/photos/snapshot';
 import { useServices } from '~/services/context';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCompassWarning } from '~/hooks/useCompassWarning';
 import { useNorthReference } from '~/hooks/useNorthReference';
 import { useTheme } from '~/hooks/useTheme';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { Banner } from '~/views/components/Banner';
 
 /** Lies over the back of the dial, which nobody steers by, so that it moves nothing. With large text it goes below. */

@@ -6,7 +6,7 @@ import {
 
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useTheme } from '~/hooks/useTheme';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { HEADER_HEIGHT, TAB_BAR_HEIGHT } from '~/util/theme';
 
 import { Dial } from './dial';

@@ -5,7 +5,7 @@ import { useActionMenu } from '~/hooks/useActionMenu';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useTargetActions } from '~/hooks/useTargetActions';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectTarget } from '~/store/targetSelectors';
 import { Card } from '~/views/components/Card';

@@ -11,7 +11,7 @@ import { useHeadingValue } from '~/hooks/useHeading';
 import { useTheme } from '~/hooks/useTheme';
 import { useTimeMs } from '~/hooks/useTimeMs';
 import { roundDirectionDeg } from '~/lib/geo/angles';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { formatNorthSuffix } from '~/util/direction';
 import { SECOND_MS } from '~/util/time';
 import { formatNumber, MISSING_VALUE } from '~/util/units';

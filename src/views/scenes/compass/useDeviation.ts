@@ -1,7 +1,7 @@
 import { useHeadingValue } from '~/hooks/useHeading';
 import { getDeviationDeg, isOnBearing } from '~/lib/geo/deviation';
 import { convertFromMagnetic } from '~/lib/geo/north';
-import type { HeadingFeed, HeadingState } from '~/lib/heading/feed';
+import type { HeadingFeed, HeadingState } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 import { selectDrawnBearingDeg } from '~/store/targetSelectors';

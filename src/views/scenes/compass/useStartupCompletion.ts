@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppDispatch } from '~/store/hooks';
 import { systemChanged } from '~/store/system';
 

@@ -17,7 +17,7 @@ import {
   type MapPoint,
 } from '~/lib/map/mapState';
 import { MAX_MAP_LAT, ZOOM_LEVELS } from '~/lib/map/viewport';
-import type { TabRoutes } from '~/lib/navigation/routes';
+import type { TabRoutes } from '~/views/navigation/routes';
 import { useServices } from '~/services/context';
 import type { Viewport } from '~/services/geocoder';
 import { useAppStore } from '~/store/hooks';

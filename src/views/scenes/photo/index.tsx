@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StackRoutes } from '~/lib/navigation/routes';
+import type { StackRoutes } from '~/views/navigation/routes';
 import { IconButton } from '~/views/components/IconButton';
 
 import { PhotoDetails } from './PhotoDetails';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { usePhotoPages } from '~/hooks/usePhotoPages';
-import type { StackRoutes } from '~/lib/navigation/routes';
+import type { StackRoutes } from '~/views/navigation/routes';
 
 /** The next page loads when this few photos are left. */
 const PRELOAD_PHOTO_COUNT = 5;

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePhotoStore } from '~/hooks/usePhotoStore';
 import { awaitWithTimeout } from '~/lib/async/timeout';
 import { planExport } from '~/lib/export/planExport';
-import type { StackRoutes } from '~/lib/navigation/routes';
+import type { StackRoutes } from '~/views/navigation/routes';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
 import { useServices } from '~/services/context';
 import { Banner } from '~/views/components/Banner';
@@ -36,8 +36,8 @@ export const PhotoExportScene = ({
     queryFn: () =>
       awaitWithTimeout(
         planExport({ files, repository }, route.params.photoIds),
-        PLAN_TIMEOUT_MS,
         'planExport',
+        PLAN_TIMEOUT_MS / 1000,
       ),
     staleTime: Infinity,
     gcTime: 0,

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
-import type { StackRoutes } from '~/lib/navigation/routes';
+import type { StackRoutes } from '~/views/navigation/routes';
 import { MAX_NOTE_LENGTH } from '~/lib/photos/repository';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
 import { Button } from '~/views/components/Button';

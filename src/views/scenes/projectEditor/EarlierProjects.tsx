@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { foldText } from '~/lib/geocoding/foldText';
+import { foldText } from '~/lib/text/foldText';
 import { ListRow } from '~/views/components/ListRow';
 import { ListSection } from '~/views/components/ListSection';
 

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { useWaypoints } from '~/hooks/useWaypoints';
-import type { StackRoutes } from '~/lib/navigation/routes';
+import type { StackRoutes } from '~/views/navigation/routes';
 import { EmptyState } from '~/views/components/EmptyState';
 import { Form } from '~/views/components/Form';
 import { Skeleton } from '~/views/components/Skeleton';

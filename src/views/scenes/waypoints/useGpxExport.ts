@@ -36,8 +36,8 @@ export const useGpxExport = () => {
       await yieldToEventLoop();
       await awaitWithTimeout(
         files.writeFile(path, buildGpx(waypoints)),
-        WRITE_TIMEOUT_MS,
         'writeFile',
+        WRITE_TIMEOUT_MS / 1000,
       );
     } catch (error) {
       return showStorageError(t('The places could not be exported.'), error);

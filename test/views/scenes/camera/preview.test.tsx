@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -124,7 +124,7 @@ describe('controls', () => {
   it('zooms to 30x when the slider is dragged past its end', async () => {
     await launchCamera();
 
-    await act(() =>
+    await act(async () =>
       fireGestureHandler(getByGestureTestId('zoom-pan'), [
         { state: State.BEGAN, x: 500 },
       ]),
@@ -136,7 +136,7 @@ describe('controls', () => {
   it('steps the zoom for a screen reader', async () => {
     await launchCamera();
 
-    await fireEvent(getSlider(), 'accessibilityAction', {
+    await fireEventAsync(getSlider(), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTime, launchApp, restartApp } from '~test/support/app';
 import {
@@ -130,7 +130,7 @@ describe('on bearing', () => {
 
 describe('with a screen reader', () => {
   const performAction = (actionName: string) =>
-    fireEvent(getDial(), 'accessibilityAction', {
+    fireEventAsync(getDial(), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
 

@@ -1,9 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Router } from '~/lib/navigation/router';
-import { createStorageOpener } from '~/lib/startup';
+import { Router } from '~/views/navigation/router';
+import { createStorageOpener } from '~/runtime/storage';
 import { Root } from '~/root';
 import { AppProviders } from '~/views/app/AppProviders';
 import { ToastProvider } from '~/views/components/ToastProvider';
@@ -18,7 +18,7 @@ async function launchTurningPhone() {
     target: createBearingTarget(300),
   });
   const onRender = jest.fn();
-  await render(
+  await renderAsync(
     <Profiler id="app" onRender={onRender}>
       <Root services={services} />
     </Profiler>,
@@ -62,7 +62,7 @@ it('dispatches no action for a motion sample', async () => {
     simulator: { turnRateDegS: 30, hasGpsSignal: false },
   });
   const storage = await createStorageOpener(services)();
-  await render(
+  await renderAsync(
     <AppProviders services={services} storage={storage}>
       <GestureHandlerRootView>
         <ToastProvider>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -15,7 +15,7 @@ import {
 describe('the bearing keypad', () => {
   async function submitBearing(text: string) {
     await pressButton('Set bearing');
-    await fireEvent.changeText(
+    await fireEventAsync.changeText(
       screen.getByLabelText('Degrees from magnetic north'),
       text,
     );

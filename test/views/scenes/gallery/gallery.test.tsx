@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -84,7 +84,7 @@ describe('grid', () => {
   it('keeps the tile of a photo whose thumbnail does not load', async () => {
     await launchGallery([MILL_2]);
 
-    await fireEvent(screen.getByTestId('thumbnail'), 'error', {
+    await fireEventAsync(screen.getByTestId('thumbnail'), 'error', {
       nativeEvent: {},
     });
 
@@ -168,7 +168,7 @@ describe('selection', () => {
   it('starts with a long press on a photo', async () => {
     await launchGallery(PROJECT_PHOTOS);
 
-    await fireEvent(screen.getByLabelText(/^Photo, .*Quay/), 'longPress');
+    await fireEventAsync(screen.getByLabelText(/^Photo, .*Quay/), 'longPress');
 
     expect(screen.getByRole('checkbox', { name: /Quay/ })).toBeChecked();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
 import {
@@ -19,7 +19,10 @@ async function deletePhoto() {
 
 async function typeNote(text: string) {
   await pressButton('Add a note');
-  await fireEvent.changeText(screen.getByLabelText('Note on this photo'), text);
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Note on this photo'),
+    text,
+  );
 }
 
 describe('delete', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -25,7 +25,7 @@ async function fireGesture(
   start: object = {},
   end: object = start,
 ) {
-  await act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId(name), [
       { state: State.BEGAN, ...start },
       { state: State.ACTIVE, ...start },
@@ -100,7 +100,7 @@ describe('details', () => {
   it('says that a damaged file cannot be shown', async () => {
     await launchPhoto([MILL_2]);
 
-    await fireEvent(screen.getByTestId('full-image'), 'error', {
+    await fireEventAsync(screen.getByTestId('full-image'), 'error', {
       nativeEvent: {},
     });
 

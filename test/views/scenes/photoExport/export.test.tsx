@@ -120,7 +120,7 @@ it('offers no export when every file is missing', async () => {
 it('shows the progress', async () => {
   const { requests } = await startUnfinishedExport();
 
-  await act(() => requests[0]?.onProgress(0.5));
+  await act(async () => requests[0]?.onProgress(0.5));
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 70 });
 });

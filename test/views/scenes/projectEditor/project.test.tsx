@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -20,7 +20,7 @@ const IN_PROJECT = { settings: { projectName: 'North pier' } };
 
 async function typeProjectName(text: string) {
   await pressButton(/^(Set|Change) project$/);
-  await fireEvent.changeText(screen.getByLabelText('Project name'), text);
+  await fireEventAsync.changeText(screen.getByLabelText('Project name'), text);
 }
 
 async function setProject(text: string) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
 import { chooseMenuAction, pressButton } from '~test/support/app';
@@ -6,7 +6,7 @@ import { chooseMenuAction, pressButton } from '~test/support/app';
 import { CAR, chooseRowAction, getListedNames, openPlaces } from './support';
 
 const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function openAddForm(coordinates: string) {
   const phone = await openPlaces([]);

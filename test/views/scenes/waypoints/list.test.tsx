@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, restartApp } from '~test/support/app';
 
@@ -86,7 +86,7 @@ describe('order', () => {
   it('holds while a finger is on the list', async () => {
     const phone = await openPlaces([CAR, CAMP]);
 
-    await fireEvent(screen.getByTestId('waypointList'), 'touchStart');
+    await fireEventAsync(screen.getByTestId('waypointList'), 'touchStart');
     await phone.setSimulator(NEAR_CAMP);
     await advanceTime(5000, 1000);
 
@@ -99,8 +99,8 @@ describe('order', () => {
   ])('%d ms after a touch is %j', async (durationMs, expectedNames) => {
     const phone = await openPlaces([CAR, CAMP]);
 
-    await fireEvent(screen.getByTestId('waypointList'), 'touchStart');
-    await fireEvent(screen.getByTestId('waypointList'), 'touchEnd');
+    await fireEventAsync(screen.getByTestId('waypointList'), 'touchStart');
+    await fireEventAsync(screen.getByTestId('waypointList'), 'touchEnd');
     await phone.setSimulator(NEAR_CAMP);
     await advanceTime(durationMs, 1000);
 
@@ -110,7 +110,7 @@ describe('order', () => {
 
 describe('filter', () => {
   const typeFilter = (text: string) =>
-    fireEvent.changeText(screen.getByLabelText('Filter by name'), text);
+    fireEventAsync.changeText(screen.getByLabelText('Filter by name'), text);
 
   it('keeps the matching places', async () => {
     await openPlaces([CAR, CAMP]);

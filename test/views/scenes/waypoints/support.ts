@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { TestInstance } from 'test-renderer';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { migrateDatabase } from '~/lib/database/migrate';
 import { insertWaypoints } from '~/lib/waypoints/repository';
@@ -48,7 +48,7 @@ export async function openPlaces(
   return { ...phone, database };
 }
 
-function getCellIndex(element: TestInstance | null): number {
+function getCellIndex(element: ReactTestInstance | null): number {
   return element ? (element.props.index ?? getCellIndex(element.parent)) : NaN;
 }
 

@@ -246,7 +246,7 @@ describe('a refresh by the user', () => {
   it('shows the pull spinner until the response arrives', async () => {
     await launchWeather();
 
-    await act(() => getRefreshControlProps().onRefresh());
+    await act(async () => getRefreshControlProps().onRefresh());
     expect(getRefreshControlProps().refreshing).toBe(true);
 
     await advanceTime(RESPONSE_TIME_MS);

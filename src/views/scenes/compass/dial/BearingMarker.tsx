@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 
 import { useAlignment, useDrawnBearingDeg } from '../useDeviation';
 import { getDialPoint, type DialGeometry } from './geometry';

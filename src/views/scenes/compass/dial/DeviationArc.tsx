@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
 import { getShortestTurnDeg } from '~/lib/geo/angles';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 
 import { useAlignment, useDrawnBearingDeg } from '../useDeviation';
 import { getArcPath, type DialGeometry } from './geometry';

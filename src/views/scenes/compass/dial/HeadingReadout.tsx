@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useHeadingValue } from '~/hooks/useHeading';
 import { roundDirectionDeg } from '~/lib/geo/angles';
 import { convertFromMagnetic } from '~/lib/geo/north';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 import { formatCompassPoint, formatNorthSuffix } from '~/util/direction';

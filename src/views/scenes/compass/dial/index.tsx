@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useHeadingValue } from '~/hooks/useHeading';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 
 import { BearingMarker } from './BearingMarker';
 import { DeviationArc } from './DeviationArc';

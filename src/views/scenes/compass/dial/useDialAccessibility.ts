@@ -3,7 +3,7 @@ import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { useTargetActions } from '~/hooks/useTargetActions';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 

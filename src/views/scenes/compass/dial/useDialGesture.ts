@@ -2,7 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 
 import { useTargetActions } from '~/hooks/useTargetActions';
 import { toDegrees } from '~/lib/geo/angles';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 
 import type { DialGeometry } from './geometry';
 import { useSetRelativeBearing } from './useSetRelativeBearing';

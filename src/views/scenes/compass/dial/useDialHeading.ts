@@ -3,7 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { getShortestTurnDeg } from '~/lib/geo/angles';
 import { convertFromMagnetic } from '~/lib/geo/north';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 

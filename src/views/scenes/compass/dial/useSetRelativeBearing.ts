@@ -1,7 +1,7 @@
 import { useTargetActions } from '~/hooks/useTargetActions';
 import { roundDirectionDeg } from '~/lib/geo/angles';
 import { convertFromMagnetic } from '~/lib/geo/north';
-import type { HeadingFeed } from '~/lib/heading/feed';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 

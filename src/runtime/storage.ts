@@ -30,8 +30,8 @@ const DISCARDING_STORAGE: KeyValueStorage = {
 async function openStore({ keyValueStorage, clock }: StorageServices) {
   const text = await awaitWithTimeout(
     keyValueStorage.getItem(STORAGE_KEY),
-    OPEN_TIMEOUT_MS,
     'keyValueStorage.getItem',
+    OPEN_TIMEOUT_MS / 1000,
   );
   return createAppStore(
     parseStoredState(text, clock.getTimeMs()),
@@ -83,8 +83,8 @@ export function createStorageOpener(services: StorageServices) {
   const getDatabase = memoizeUntilRejected(() =>
     awaitWithTimeout(
       openMigratedDatabase(services),
-      OPEN_TIMEOUT_MS,
       'openDatabase',
+      OPEN_TIMEOUT_MS / 1000,
     ),
   );
 

@@ -1,4 +1,4 @@
-import { createStorageOpener } from '~/lib/startup';
+import { createStorageOpener } from '~/runtime/storage';
 import type { Services } from '~/services';
 
 function createServices() {

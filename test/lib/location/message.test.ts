@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 
-import { formatShareText } from '~/lib/geocoding/shareText';
+import { formatShareText } from '~/lib/location/message';
 
-import { LONDON } from './fixtures';
+import { LONDON } from '../geocoding/fixtures';
 
 function createTranslator(language: string) {
   return createInstance().init({

@@ -1,8 +1,11 @@
 import type { Unsubscribe } from '~/services/types';
 import type { MotionService } from '~/services/sensors';
 
-import { createHeadingEstimator } from './estimator';
-import type { HeadingEstimate, LevelledMagneticField } from './types';
+import { createHeadingEstimator } from '~/lib/heading/estimator';
+import type {
+  HeadingEstimate,
+  LevelledMagneticField,
+} from '~/lib/heading/types';
 
 /** Text that changes faster than 10 times a second cannot be read. */
 const PUBLISH_INTERVAL_MS = 100;

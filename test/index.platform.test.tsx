@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { watchPositionAsync } from 'expo-location';
 import { AppRegistry } from 'react-native';
 
@@ -66,20 +66,21 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../index');
 
 // The scene tests' helper imports the simulated services, which load the city package.
-const runPendingWork = () => act(() => jest.advanceTimersByTimeAsync(500));
+const runPendingWork = () =>
+  act(async () => jest.advanceTimersByTimeAsync(500));
 
 async function startPhoneApp() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const App = registerComponent.mock.lastCall?.[1]();
   if (!App) throw new Error('index.ts registered no component');
 
-  await render(<App />);
+  await renderAsync(<App />);
   await runPendingWork();
 }
 
 /** The phone lies face up with its top edge to the magnetic east. */
 async function emitMotion() {
-  await act(() => {
+  await act(async () => {
     for (let index = 0; index < 10; index++) emitAllSensors(100 + index / 50);
   });
   await runPendingWork();
@@ -99,7 +100,7 @@ async function emitFix() {
   };
   const onLocation = jest.mocked(watchPositionAsync).mock.lastCall?.[1];
 
-  await act(() => onLocation?.({ coords, timestamp: Date.now() }));
+  await act(async () => onLocation?.({ coords, timestamp: Date.now() }));
 }
 
 it('reads 90° from the raw sensor events of a phone that points east', async () => {

@@ -270,7 +270,7 @@ describe('closing', () => {
     await typeSearchText('ca');
 
     const handleBackPress = addListener.mock.lastCall?.[1];
-    const isHandled = await act(() =>
+    const isHandled = await act(async () =>
       handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 }),
     );
 

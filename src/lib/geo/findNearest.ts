@@ -1,5 +1,5 @@
-import { getApproximateDistanceM } from '~/lib/geo/geodesic';
-import type { Position } from '~/lib/geo/types';
+import { getApproximateDistanceM } from './geodesic';
+import type { Position } from './types';
 
 /** Returns the candidate nearest to `position`, or null if none is within `radiusM`. */
 export function findNearest<Candidate extends Position>(

@@ -1,0 +1,1 @@
+export const ADD_PHOTO_READINGS: string[] = [];
