@@ -1,11 +1,14 @@
 import { vec3 } from 'gl-matrix';
 
+import { toDegrees } from '~/lib/geo/angles';
+
 import { createFusionFilter } from './fusionFilter';
-import { createInterferenceDetector } from './interference';
+import { createInterferenceDetector, getFieldDistanceUt } from './interference';
 import { createLowPassFilter } from './lowPassFilter';
 import {
   CAMERA_AXIS,
   getAzimuthDeg,
+  getCameraRollDeg,
   getElevationDeg,
   levelMagneticField,
   TOP_EDGE_AXIS,
@@ -89,7 +92,16 @@ export function createHeadingEstimator(): HeadingEstimator {
       const cameraElevationDeg = getElevationDeg(CAMERA_AXIS, orientation);
       pose = getNextPose(pose, cameraElevationDeg);
 
+      const field = levelMagneticField(sample.magneticFieldUt, orientation.up);
+      const errorUt = Math.max(
+        3,
+        expectedField ? getFieldDistanceUt(field, expectedField) : 0,
+      );
+
       estimate = {
+        accuracyDeg: toDegrees(Math.atan2(errorUt, field.horizontalUt)),
+        pose,
+        cameraRollDeg: getCameraRollDeg(orientation),
         headingDeg: pose === 'flat' ? topEdgeAzimuthDeg : cameraAzimuthDeg,
         topEdgeAzimuthDeg,
         cameraAzimuthDeg,

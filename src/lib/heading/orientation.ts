@@ -47,6 +47,10 @@ export function getElevationDeg(axis: Vector3, { up }: Orientation): number {
   return 90 - toDegrees(vec3.angle(axis, up));
 }
 
+export function getCameraRollDeg({ up: [x, y] }: Orientation): number {
+  return toDegrees(Math.atan2(-x, y));
+}
+
 export function levelMagneticField(
   fieldUt: Vector3,
   up: Vector3,

@@ -1,3 +1,5 @@
+import type { Pose } from './pose';
+
 export const STANDARD_GRAVITY_MPS2 = 9.80665;
 
 /** x points right, y to the top edge, z out of the screen. */
@@ -22,10 +24,20 @@ export interface LevelledMagneticField {
 export interface HeadingEstimate {
   /** Whichever of the two azimuths below suits the pose. */
   headingDeg: number;
+  /** The azimuths' error is within this angle nine times in ten. At most 180. */
+  accuracyDeg: number;
+  /** 'flat': `headingDeg` is the top edge's azimuth. 'upright': it is the rear camera's. */
+  pose: Pose;
   topEdgeAzimuthDeg: number;
   cameraAzimuthDeg: number;
   /** Angle of the rear camera axis above the horizon, in [-90, 90]. */
   cameraElevationDeg: number;
+  /**
+   * Rotation about the camera axis, in [-180, 180], clockwise as seen from the screen's side: 0 in
+   * portrait, 90 with the top edge to the right. The horizon appears rotated by its negative.
+   * Undefined while the camera points straight up or down.
+   */
+  cameraRollDeg: number;
   fieldStrengthUt: number;
   hasInterference: boolean;
 }

@@ -2,7 +2,7 @@ import { getDistanceAndBearing } from '~/lib/geo/geodesic';
 import { isValidPosition } from '~/lib/geo/position';
 import type { Fix } from '~/lib/geo/types';
 
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 /** Civil receivers stop reporting at about this speed. */
 const MAX_SPEED_MS = 515;
 

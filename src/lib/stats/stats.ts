@@ -1,7 +1,12 @@
 import type { Fix } from '~/lib/geo/types';
 
 import { isMoving, type Motion, startMotion, updateMotion } from './motion';
-import { isReachable, isSteadyTravel, toUsableFix } from './plausibility';
+import {
+  isReachable,
+  isSteadyTravel,
+  MAX_ACCURACY_M,
+  toUsableFix,
+} from './plausibility';
 
 const MAX_GAP_MS = 60_000;
 
@@ -9,6 +14,11 @@ export interface SessionStats {
   /** ISO 8601. */
   startedAt: string;
   maxSpeedMs: number;
+  /** The distance to show. It includes progress too slow to count as moving, as on a steep climb. */
+  totalDistanceM: number;
+  /** The time that the statistics cover: gaps and periods of coarse fixes are excluded. */
+  countedSeconds: number;
+  /** The distance covered in `movingSeconds`. */
   distanceM: number;
   movingSeconds: number;
   minAltM: number | null;
@@ -31,6 +41,8 @@ export interface StatsState {
   speedMs: number | null;
   /** The true course to show for the last fix; null unless the device is moving. */
   courseDeg: number | null;
+  /** Whether the last fix was too coarse to count. */
+  isPausedByCoarseFix: boolean;
   segment: Segment | null;
 }
 
@@ -44,6 +56,8 @@ export function createStatsState(startedAt: Date): StatsState {
     stats: {
       startedAt: startedAt.toISOString(),
       maxSpeedMs: 0,
+      totalDistanceM: 0,
+      countedSeconds: 0,
       distanceM: 0,
       movingSeconds: 0,
       minAltM: null,
@@ -51,6 +65,7 @@ export function createStatsState(startedAt: Date): StatsState {
     },
     speedMs: null,
     courseDeg: null,
+    isPausedByCoarseFix: false,
     segment: null,
   };
 }
@@ -91,6 +106,9 @@ function extendSegment({ stats, segment }: Accumulator, fix: Fix): Accumulator {
   return {
     stats: {
       ...updateExtremes(stats, motion),
+      totalDistanceM: stats.totalDistanceM + (travel?.distanceM ?? 0),
+      countedSeconds:
+        stats.countedSeconds + (fix.time - segment.motion.lastFix.time) / 1000,
       distanceM: stats.distanceM + (travel?.distanceM ?? 0),
       movingSeconds: stats.movingSeconds + (travel?.durationS ?? 0),
     },
@@ -126,7 +144,14 @@ function accumulateFix(current: Accumulator, fix: Fix): Accumulator {
 
 export function applyFix(state: StatsState, fix: Fix): StatsState {
   const usableFix = toUsableFix(fix);
-  if (!usableFix) return { ...state, speedMs: null, courseDeg: null };
+  if (!usableFix) {
+    return {
+      ...state,
+      speedMs: null,
+      courseDeg: null,
+      isPausedByCoarseFix: fix.accuracyM > MAX_ACCURACY_M,
+    };
+  }
 
   const { stats, segment } = state.segment
     ? accumulateFix({ stats: state.stats, segment: state.segment }, usableFix)
@@ -137,6 +162,7 @@ export function applyFix(state: StatsState, fix: Fix): StatsState {
     stats,
     speedMs,
     courseDeg: isMoving(speedMs) ? usableFix.courseDeg : null,
+    isPausedByCoarseFix: false,
     segment,
   };
 }
