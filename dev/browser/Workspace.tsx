@@ -6,9 +6,11 @@ import {
 } from 'react-native-safe-area-context';
 
 import { Root } from '~/root';
+import { NativeTextContext } from '~/views/components/nativeText';
 import type { SimulatedPhone } from '~dev/services';
 
 import { SimulatorPanel } from './SimulatorPanel';
+import { SCALED_TEXT_COMPONENTS } from './textScaling';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MIN_WIDTH_FOR_PANEL = 880;
@@ -39,7 +41,9 @@ export const Workspace = ({ phone }: { phone: SimulatedPhone }) => {
                 : HOME_BUTTON_INSETS
             }
           >
-            <Root key={launchCount} services={phone.services} />
+            <NativeTextContext value={SCALED_TEXT_COMPONENTS}>
+              <Root key={launchCount} services={phone.services} />
+            </NativeTextContext>
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>
       </div>

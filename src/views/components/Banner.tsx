@@ -71,11 +71,11 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     borderRadius: CARD_RADIUS,
     borderWidth: 1,
+    borderColor: colors.controlOutline,
   },
   warning: {
     backgroundColor: colors.warningSurface,
-    borderColor: colors.warning,
   },
-  neutral: { backgroundColor: colors.surface, borderColor: colors.border },
+  neutral: { backgroundColor: colors.surface },
   text: { flex: 1, paddingVertical: 4 },
 }));

@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '~/hooks/useTheme';
-import { MIN_TOUCH_SIZE } from '~/util/theme';
+import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   onPress: () => void;
+  /** `secondary` is tonal. */
   variant?: 'primary' | 'secondary' | 'text';
   size?: 'regular' | 'small';
   icon?: IconName;
@@ -29,16 +30,16 @@ export const Button = ({
   style,
 }: Props) => {
   const styles = useStyles();
-  const color = variant === 'primary' ? 'onAccent' : 'accent';
+  const color = variant === 'primary' ? 'onControlFill' : 'accent';
 
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[size], styles[variant], style]}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={20} color={color} />}
       <Text
         variant={size === 'small' ? 'secondary' : 'body'}
         weight="semibold"
@@ -55,22 +56,21 @@ export const Button = ({
 
 const useStyles = createThemedStyles(colors => ({
   button: {
-    minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 8,
-    borderRadius: 10,
-  },
-  primary: { backgroundColor: colors.accent },
-  secondary: {
-    backgroundColor: colors.background,
+    borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlOutline,
   },
-  text: { paddingHorizontal: 4 },
+  regular: { minHeight: 48 },
+  small: { minHeight: MIN_TOUCH_SIZE },
+  primary: { backgroundColor: colors.controlFill },
+  secondary: { backgroundColor: colors.accentSurface },
+  text: { paddingHorizontal: 4, borderWidth: 0 },
   label: { flexShrink: 1 },
 }));

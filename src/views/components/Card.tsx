@@ -11,11 +11,9 @@ export const Card = ({ style, ...props }: ViewProps) => {
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    paddingHorizontal: 14,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: CARD_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

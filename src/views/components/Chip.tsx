@@ -19,6 +19,9 @@ interface Props extends Pick<
   label: string;
   icon?: IconName;
   isFilled?: boolean;
+  /** Makes the chip opaque, for use over a map or a photo. */
+  hasBacking?: boolean;
+  maxFontScale?: number;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,27 +30,36 @@ export const Chip = ({
   label,
   icon,
   isFilled = false,
+  hasBacking = false,
+  maxFontScale,
   onPress,
   style,
   ...accessibilityProps
 }: Props) => {
   const styles = useStyles();
-  const color = isFilled ? 'onAccent' : 'accent';
+  const color = isFilled ? 'onChipFill' : 'text';
 
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.touchArea, style]}
       {...accessibilityProps}
     >
-      <View style={[styles.chip, isFilled && styles.filled]}>
-        {icon && <Icon name={icon} size={14} color={color} />}
+      <View
+        style={[
+          styles.chip,
+          hasBacking && styles.backing,
+          isFilled && styles.filled,
+        ]}
+      >
+        {icon && <Icon name={icon} size={15} color={color} />}
         <Text
-          variant="caption"
+          variant="secondary"
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontScale={maxFontScale}
           style={styles.label}
         >
           {label}
@@ -68,14 +80,14 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 10,
+    gap: 6,
+    paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 999,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderColor: colors.chipOutline,
   },
-  filled: { borderColor: colors.accent, backgroundColor: colors.accent },
+  backing: { backgroundColor: colors.surface },
+  filled: { backgroundColor: colors.chipFill },
   label: { flexShrink: 1 },
 }));

@@ -62,8 +62,8 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     borderRadius: 44,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.accentSurface,
   },
   action: { minWidth: 160, marginTop: 12 },
 }));

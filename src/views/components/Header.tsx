@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, PaletteContext, useTheme } from '~/hooks/useTheme';
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { Text } from './Text';
@@ -13,20 +13,24 @@ import type { Action } from './types';
 export const MAX_BAR_FONT_SCALE = 1.2;
 
 interface Props {
-  /** Text, or an element that replaces it. */
-  title: ReactNode;
+  /** Text, or an element that replaces it. Without one, the two sides share the width. */
+  title?: ReactNode;
   left?: ReactNode;
   right?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** Serves tabs and stack scenes alike; the native bar draws light button backings in Night-red. */
-export const Header = ({ title, left, right }: Props) => {
+const HeaderContent = ({ title, left, right, style }: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideStyle = [
+    styles.side,
+    title ? styles.equalSide : styles.flexibleSide,
+  ];
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.side}>{left}</View>
+    <View style={[styles.header, { paddingTop: insets.top }, style]}>
+      <View style={sideStyle}>{left}</View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
           <Text
@@ -42,8 +46,19 @@ export const Header = ({ title, left, right }: Props) => {
           title
         )}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[sideStyle, styles.right]}>{right}</View>
     </View>
+  );
+};
+
+/** Replaces the native bar, which draws light button backings in Night-red. It is black in the media palette. */
+export const Header = (props: Props) => {
+  const { paletteName } = useTheme();
+
+  return (
+    <PaletteContext value={paletteName === 'media' ? 'media' : 'primary'}>
+      <HeaderContent {...props} />
+    </PaletteContext>
   );
 };
 
@@ -51,7 +66,7 @@ export const HeaderTextButton = ({ label, onPress }: Action) => {
   const styles = useStyles();
 
   return (
-    <Touchable onPress={() => onPress()} style={styles.textButton}>
+    <Touchable onPress={onPress} style={styles.textButton}>
       <Text
         color="onPrimary"
         numberOfLines={1}
@@ -71,11 +86,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primary,
   },
   side: {
-    flex: 1,
     height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  equalSide: { flex: 1 },
+  flexibleSide: { flexGrow: 1, flexShrink: 1 },
   right: { justifyContent: 'flex-end' },
   title: { maxWidth: '60%' },
   textButton: {

@@ -1,5 +1,6 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { createThemedStyles } from '~/hooks/useTheme';
 import { MIN_TOUCH_SIZE, type ColorName } from '~/util/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -10,8 +11,11 @@ interface Props {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
+  /** `floating` and `filled` are round, with a backing for use over a map or a photo. */
+  variant?: 'plain' | 'floating' | 'filled';
   color?: ColorName;
   isDisabled?: boolean;
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,25 +23,44 @@ export const IconButton = ({
   icon,
   label,
   onPress,
-  color = 'accent',
+  variant = 'plain',
+  color = variant === 'filled' ? 'onControlFill' : 'accent',
   isDisabled,
+  isSelected,
   style,
-}: Props) => (
-  <Touchable
-    aria-label={label}
-    onPress={() => onPress()}
-    disabled={isDisabled}
-    style={[styles.button, style]}
-  >
-    <Icon name={icon} size={24} color={color} />
-  </Touchable>
-);
+}: Props) => {
+  const styles = useStyles();
 
-const styles = StyleSheet.create({
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[
+        styles.button,
+        variant !== 'plain' && [styles.round, styles[variant]],
+        style,
+      ]}
+    >
+      <Icon name={icon} size={variant === 'plain' ? 24 : 22} color={color} />
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+  round: {
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  floating: { backgroundColor: colors.surface },
+  filled: { backgroundColor: colors.controlFill },
+}));

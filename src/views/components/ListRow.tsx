@@ -11,6 +11,8 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   label: string;
   description?: string;
   value?: string;
+  leadingIcon?: IconName;
+  /** At the trailing edge. */
   icon?: IconName;
   onPress?: () => void;
   /** A control beside the label; it wraps below when the row is too narrow. */
@@ -21,6 +23,7 @@ export const ListRow = ({
   label,
   description,
   value,
+  leadingIcon,
   icon,
   onPress,
   children,
@@ -31,6 +34,8 @@ export const ListRow = ({
 
   const content = (
     <>
+      <View style={styles.divider} />
+      {leadingIcon && <Icon name={leadingIcon} color="accent" />}
       <View style={styles.labels}>
         <Text>{label}</Text>
         {value && hasLargeText && <Text color="textMuted">{value}</Text>}
@@ -66,16 +71,21 @@ export const ListRow = ({
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    minHeight: 56,
+    minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     alignContent: 'center',
     columnGap: 12,
     paddingHorizontal: 16,
-    paddingVertical: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    paddingVertical: 4,
+  },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: 16,
+    right: 16,
+    height: 1,
+    backgroundColor: colors.border,
   },
   wrapping: { flexWrap: 'wrap' },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },

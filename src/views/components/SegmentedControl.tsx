@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { Text } from './Text';
@@ -12,20 +12,34 @@ interface Props<Value extends string> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
+/** The mean width of a label's character at the default text size. */
+const CHARACTER_WIDTH = 7;
+const SEGMENT_PADDING = 3;
+
+/** Segments have equal widths, and wrap where the longest label needs more. */
 export const SegmentedControl = <Value extends string>({
   label,
   options,
   selectedValue,
   onSelect,
+  maxFontScale,
   style,
 }: Props<Value>) => {
   const styles = useStyles();
+  const scale = Math.min(useTheme().fontScale, maxFontScale ?? Infinity);
+  const characterCount = Math.max(...options.map(({ label }) => label.length));
+  const flexBasis = Math.max(
+    MIN_TOUCH_SIZE,
+    characterCount * CHARACTER_WIDTH * scale + 2 * SEGMENT_PADDING,
+  );
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      <View style={styles.track} />
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
@@ -34,13 +48,15 @@ export const SegmentedControl = <Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
-            <View style={[styles.fill, isSelected && styles.selectedFill]}>
+            <View style={[styles.content, isSelected && styles.thumb]}>
               <Text
                 variant="secondary"
-                weight="semibold"
-                color={isSelected ? 'onAccent' : 'textMuted'}
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'accent' : 'text'}
+                align="center"
+                maxFontScale={maxFontScale}
               >
                 {option.label}
               </Text>
@@ -53,19 +69,27 @@ export const SegmentedControl = <Value extends string>({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Shorter than the segments, which keep their full touch height.
+  track: {
+    position: 'absolute',
+    top: 4,
+    bottom: 4,
+    left: 0,
+    right: 0,
     borderRadius: 12,
-    backgroundColor: colors.background,
+    backgroundColor: colors.segmentTrack,
   },
-  segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
-  fill: {
+  segment: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 8,
-    borderRadius: 8,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SEGMENT_PADDING,
+    paddingVertical: 4 + SEGMENT_PADDING,
   },
-  selectedFill: { backgroundColor: colors.accent },
+  content: { flexGrow: 1, justifyContent: 'center', borderRadius: 9 },
+  thumb: {
+    backgroundColor: colors.segmentThumb,
+    boxShadow: `0 0 0 1px ${colors.controlOutline}, 0 1px 3px ${colors.shadow}`,
+  },
 }));

@@ -5,6 +5,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { createThemedStyles } from '~/hooks/useTheme';
+import { TRANSITION_DURATION_MS } from '~/util/theme';
 
 import { ListRow } from './ListRow';
 
@@ -22,7 +23,11 @@ export const SwitchRow = ({ label, description, isOn, onChange }: Props) => {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
+      {
+        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+          duration: TRANSITION_DURATION_MS,
+        }),
+      },
     ],
   }));
 
@@ -45,17 +50,20 @@ export const SwitchRow = ({ label, description, isOn, onChange }: Props) => {
 
 const useStyles = createThemedStyles(colors => ({
   track: {
-    width: 48,
-    padding: 3,
-    borderRadius: 14,
-    backgroundColor: colors.border,
+    width: 50,
+    padding: 2,
+    borderRadius: 15,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.segmentTrack,
   },
-  trackOn: { backgroundColor: colors.accent },
+  trackOn: { backgroundColor: colors.controlFill },
   thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    backgroundColor: colors.textMuted,
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: colors.textMuted,
   },
-  thumbOn: { backgroundColor: colors.onAccent },
+  thumbOn: { borderWidth: 0, backgroundColor: colors.onControlFill },
 }));

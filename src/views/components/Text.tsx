@@ -1,10 +1,7 @@
-import {
-  Text as NativeText,
-  type TextProps,
-  type TextStyle,
-} from 'react-native';
+import { useContext } from 'react';
+import type { TextProps, TextStyle } from 'react-native';
 
-import { useTheme } from '~/hooks/useTheme';
+import { MAX_FONT_SCALE, useTheme } from '~/hooks/useTheme';
 import {
   FONT_FAMILIES,
   TEXT_VARIANTS,
@@ -12,6 +9,8 @@ import {
   type FontWeight,
   type TextVariant,
 } from '~/util/theme';
+
+import { NativeTextContext } from './nativeText';
 
 interface TextAppearance {
   variant?: TextVariant;
@@ -24,24 +23,20 @@ interface TextAppearance {
   maxFontScale?: number;
 }
 
-const MAX_FONT_SCALE = 2;
-
 export const useTextStyle = ({
   variant = 'body',
   color = 'text',
   weight = TEXT_VARIANTS[variant].weight,
   align,
   isTabular = false,
-  maxFontScale = MAX_FONT_SCALE,
 }: TextAppearance): TextStyle => {
-  const { colors, fontScale } = useTheme();
-  const scale = Math.min(fontScale, maxFontScale);
+  const { colors } = useTheme();
 
   return {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight],
-    fontSize: TEXT_VARIANTS[variant].fontSize * scale,
-    lineHeight: TEXT_VARIANTS[variant].lineHeight * scale,
+    fontSize: TEXT_VARIANTS[variant].fontSize,
+    lineHeight: TEXT_VARIANTS[variant].lineHeight,
     fontVariant: isTabular ? ['tabular-nums'] : undefined,
     textAlign: align,
   };
@@ -53,23 +48,16 @@ export const Text = ({
   weight,
   align,
   isTabular,
-  maxFontScale,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...props
 }: TextAppearance & TextProps) => {
-  const textStyle = useTextStyle({
-    variant,
-    color,
-    weight,
-    align,
-    isTabular,
-    maxFontScale,
-  });
+  const Native = useContext(NativeTextContext);
+  const textStyle = useTextStyle({ variant, color, weight, align, isTabular });
 
-  // textStyle already includes the system's factor, the same one by which layouts adapt.
   return (
-    <NativeText
-      allowFontScaling={false}
+    <Native.Text
+      maxFontSizeMultiplier={maxFontScale}
       style={[textStyle, style]}
       {...props}
     />

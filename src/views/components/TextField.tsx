@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { createThemedStyles } from '~/hooks/useTheme';
+import { CONTROL_RADIUS } from '~/util/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -48,11 +49,11 @@ const useStyles = createThemedStyles(colors => ({
   field: { gap: 8 },
   input: {
     minHeight: 48,
-    paddingHorizontal: 12,
+    paddingHorizontal: 16,
     paddingVertical: 12,
-    borderRadius: 10,
+    borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.chipOutline,
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.deviation },

@@ -1,18 +1,27 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { ToastContext, type Toast } from '~/hooks/useToast';
-import { CARD_RADIUS, MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '~/util/theme';
+import {
+  CARD_RADIUS,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  TRANSITION_DURATION_MS,
+} from '~/util/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-const TAB_BAR_CLEARANCE = TAB_BAR_HEIGHT + 12;
+/** Clears the tab bar and a bottom bar of buttons. */
+const BAR_CLEARANCE = 80;
+// A message can contain a name of any length.
+const MAX_LINE_COUNT = 3;
+const MAX_TOAST_FONT_SCALE = 1.3;
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
@@ -38,26 +47,34 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View
+        <Animated.View
+          entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+          exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
           role="alert"
-          style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+          style={[styles.toast, { bottom: insets.bottom + BAR_CLEARANCE }]}
         >
           <Text
             variant="secondary"
             weight="medium"
             color="onPrimary"
+            numberOfLines={MAX_LINE_COUNT}
+            maxFontScale={MAX_TOAST_FONT_SCALE}
             style={styles.message}
           >
             {toast.message}
           </Text>
           {toast.action && (
             <Touchable onPress={runAction} style={styles.action}>
-              <Text weight="semibold" color="onPrimary">
+              <Text
+                weight="semibold"
+                color="onPrimary"
+                maxFontScale={MAX_TOAST_FONT_SCALE}
+              >
                 {toast.action.label}
               </Text>
             </Touchable>
           )}
-        </View>
+        </Animated.View>
       )}
     </ToastContext>
   );
@@ -66,8 +83,8 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
 const useStyles = createThemedStyles(colors => ({
   toast: {
     position: 'absolute',
-    left: 12,
-    right: 12,
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, PaletteContext } from '~/hooks/useTheme';
 import { TAB_BAR_HEIGHT } from '~/util/theme';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
+import { getRoutePalette } from './routePalette';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS = {
@@ -20,7 +22,7 @@ const TAB_ICONS = {
 // iOS has no trait for a tab, so VoiceOver would not announce one as a control.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export const TabBar = ({
+const TabItems = ({
   state,
   descriptors,
   navigation,
@@ -45,12 +47,17 @@ export const TabBar = ({
             onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >
-            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+            <Icon
+              name={isSelected ? icon : `${icon}-outline`}
+              size={24}
+              color={color}
+            />
             <Text
               variant="caption"
               weight={isSelected ? 'semibold' : 'regular'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontScale={1}
             >
               {title}
@@ -62,12 +69,27 @@ export const TabBar = ({
   );
 };
 
+/** `children` show above the tabs. */
+export const TabBar = ({
+  children,
+  ...props
+}: BottomTabBarProps & { children?: ReactNode }) => {
+  const { routes, index } = props.state;
+
+  return (
+    <View>
+      {children}
+      <PaletteContext value={getRoutePalette(routes[index]?.name)}>
+        <TabItems {...props} />
+      </PaletteContext>
+    </View>
+  );
+};
+
 const useStyles = createThemedStyles(colors => ({
   bar: { flexDirection: 'row', backgroundColor: colors.primary },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
+    flex: 1,
     height: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
