@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -18,13 +19,19 @@ export interface MenuAction extends Action {
   icon: IconName;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  description?: string;
+  isSelected?: boolean;
 }
 
-interface Menu {
+export interface Menu {
   title?: string;
   message?: string;
   actions: MenuAction[];
 }
+
+export const ActionMenuContext = createContext<((menu: Menu) => void) | null>(
+  null,
+);
 
 const findIndices = (
   actions: MenuAction[],
