@@ -8,10 +8,13 @@ import {
 
 import { createDeviceServices } from '~/device';
 import { Root } from '~/root';
+import { ensureStartup } from '~/runtime/startup';
 
 void preventAutoHideAsync();
 
 const services = createDeviceServices();
+// A recording can run without a screen, so the runtime does not wait for the root component.
+ensureStartup(services);
 
 registerRootComponent(() =>
   createElement(

@@ -1,59 +1,43 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppFonts } from '~/hooks/useAppFonts';
-import { Router } from '~/views/navigation/router';
-import { createStorageOpener, type AppStorage } from '~/runtime/storage';
+import { getSupportedLanguage } from '~/lib/i18n';
+import { ensureStartup } from '~/runtime/startup';
 import type { Services } from '~/services';
-import { AppProviders } from '~/views/app/AppProviders';
-import { BackgroundTasks } from '~/views/app/BackgroundTasks';
-import { CrashScreen } from '~/views/app/CrashScreen';
+import { ServicesContext } from '~/services/context';
+import { App } from '~/views/app/App';
+import { AppearanceProvider } from '~/views/app/AppearanceProvider';
 import { StorageFailureScreen } from '~/views/app/StorageFailureScreen';
-import { ToastProvider } from '~/views/components/ToastProvider';
 
 /** The app. The entry point supplies its services and the safe area. The splash stays until it renders. */
 export const Root = ({ services }: { services: Services }) => {
   const areFontsReady = useAppFonts();
-  const [openStorage] = useState(() => createStorageOpener(services));
-  const [storage, setStorage] = useState<AppStorage | null>(null);
+  const startup = ensureStartup(services);
+  const state = useSyncExternalStore(startup.watchState, startup.getState);
 
-  useEffect(() => {
-    void openStorage().then(setStorage);
-  }, [openStorage]);
-
-  // The user can continue without saving while a retry is pending, and then stays in the app.
-  const retryOpening = async () => {
-    const retriedStorage = await openStorage();
-    setStorage(current => (current?.failure ? retriedStorage : current));
-  };
-
-  if (storage === null || !areFontsReady) return null;
+  if (state.status === 'opening' || !areFontsReady) return null;
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
-      <AppProviders services={services} storage={storage}>
-        {storage.failure ? (
-          <StorageFailureScreen
-            error={storage.failure.error}
-            onRetry={() => void retryOpening()}
-            onContinue={() => setStorage({ ...storage, failure: null })}
-          />
+      <ServicesContext value={services}>
+        {state.status === 'ready' ? (
+          <App runtime={state.runtime} />
         ) : (
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <ActionSheetProvider useCustomActionSheet>
-              <ToastProvider>
-                <BackgroundTasks />
-                <Router />
-              </ToastProvider>
-            </ActionSheetProvider>
-          </ErrorBoundary>
+          <AppearanceProvider
+            themeName={state.settings.theme}
+            language={
+              state.settings.language ??
+              getSupportedLanguage(services.system.getLanguageCodes())
+            }
+          >
+            <StorageFailureScreen error={state.error} startup={startup} />
+          </AppearanceProvider>
         )}
-      </AppProviders>
+      </ServicesContext>
     </GestureHandlerRootView>
   );
 };

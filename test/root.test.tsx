@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  remountApp,
   startApp,
 } from '~test/support/app';
 import { STORAGE_KEY } from '~test/support/storedState';
@@ -39,11 +40,46 @@ describe('start-up', () => {
     expect(eventLog.getDetails('request')).toEqual([]);
   });
 
-  it('starts with defaults when the stored state is corrupt', async () => {
-    const { services, storedTexts } = createTestPhone();
-    storedTexts.set(STORAGE_KEY, '{"settings":"{\\"the');
-
+  it('keeps one location subscription when the screens are mounted again', async () => {
+    const { services } = createTestPhone();
+    const watchFixes = jest.spyOn(services.location, 'watchFixes');
     await startApp(services);
+
+    await remountApp();
+
+    expect(watchFixes).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('stored settings that are cut short', () => {
+  async function launchWithDamagedSettings() {
+    const phone = createTestPhone({ settings: { stampFields: [] } });
+    const damagedText = phone.storedTexts.get(STORAGE_KEY)?.slice(0, -5) ?? '';
+    phone.storedTexts.set(STORAGE_KEY, damagedText);
+    await startApp(phone.services);
+    return { ...phone, damagedText };
+  }
+
+  it('lead to the storage screen', async () => {
+    await launchWithDamagedSettings();
+
+    expect(screen.getByText(/^Your settings are damaged/)).toBeOnTheScreen();
+  });
+
+  it('stay untouched while the user has not confirmed a fresh start', async () => {
+    const { storedTexts, damagedText } = await launchWithDamagedSettings();
+
+    await pressButton('Start afresh');
+
+    expect(storedTexts.get(STORAGE_KEY)).toBe(damagedText);
+  });
+
+  it('give way to the compass once the user has confirmed', async () => {
+    await launchWithDamagedSettings();
+
+    await pressButton('Start afresh');
+    await pressButton('Reset settings');
+    await advanceTime(400);
 
     expect(screen.getByTestId('heading')).toHaveTextContent('90°');
   });

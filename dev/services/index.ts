@@ -2,6 +2,10 @@ import { createNominatimGeocoder } from '~/lib/geocoding/nominatim';
 import type { Services } from '~/services';
 import type { ImagingService } from '~/services/imaging';
 import { createEventLog } from '~dev/simulator/eventLog';
+import {
+  createSimulatedProcess,
+  type SimulatedProcess,
+} from '~dev/simulator/process';
 import { watchField, type Simulator } from '~dev/simulator/state';
 
 import { createSimulatedArchive } from './archive';
@@ -65,7 +69,21 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
     system: createSimulatedSystem(simulator, eventLog),
   } satisfies Services;
 
-  return { simulator, eventLog, services };
+  let process: SimulatedProcess | null = null;
+  watchField(simulator, 'launchCount', () => {
+    process?.kill();
+    process = null;
+  });
+
+  return {
+    simulator,
+    eventLog,
+    services,
+
+    /** The services of the running app. A change of `launchCount` kills it, and starts another on the same storage. */
+    getProcessServices: () =>
+      (process ??= createSimulatedProcess(services)).services,
+  };
 }
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;

@@ -12,6 +12,8 @@ export function createSimulatedSystem(
 
   return {
     appVersion: version,
+    systemVersion: 'simulator',
+    getRegionCode: () => simulator.getState().deviceRegion,
     getLanguageCodes: () => [simulator.getState().deviceLanguage],
     watchForeground: onChange =>
       watchField(simulator, 'isForeground', onChange),

@@ -67,6 +67,7 @@ export const simulatorStateSchema = z.object({
   timeZone: z.string().default('Europe/London'),
   fontScale: number(1),
   deviceLanguage: z.string().default('en'),
+  deviceRegion: z.string().default('GB'),
 });
 
 export type SimulatorState = z.infer<typeof simulatorStateSchema>;

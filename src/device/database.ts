@@ -6,7 +6,7 @@ import type { SqlDatabase, SqlValue } from '~/services/storage';
 export async function openDatabase(): Promise<SqlDatabase> {
   const database = await openDatabaseAsync('northmark.db');
 
-  // A transaction captures every query that runs on the connection meanwhile, so calls take turns.
+  // A transaction captures every query that runs on the connection meanwhile, so calls are serialized.
   const enqueueTask = createSerialQueue();
 
   return {

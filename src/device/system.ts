@@ -8,9 +8,12 @@ import type { SystemService } from '~/services/system';
 
 export const systemService: SystemService = {
   appVersion: Constants.expoConfig?.version ?? '',
+  systemVersion: `${Platform.OS} ${Platform.Version}`,
 
   getLanguageCodes: () =>
     getLocales().flatMap(locale => locale.languageCode ?? []),
+
+  getRegionCode: () => getLocales()[0].regionCode,
 
   watchForeground(onChange) {
     // iOS is 'inactive' under a permission prompt or the control centre, while the app is still visible.

@@ -17,7 +17,8 @@ import {
   type RequestResult,
 } from '~/lib/weather/request';
 import { selectForecast } from '~/lib/weather/selectForecast';
-import { useDatabase, useServices } from '~/services/context';
+import { useServices } from '~/services/context';
+import { useDatabase } from './useRuntime';
 import { useAppSelector } from '~/store/hooks';
 import { MINUTE_MS } from '~/util/time';
 

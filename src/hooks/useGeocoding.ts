@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import type { Position } from '~/lib/geo/types';
 import { findCachedPlace } from '~/lib/geocoding/cache';
 import { reverseGeocode, searchPlaces } from '~/lib/geocoding/cachedLookups';
-import { useDatabase, useServices } from '~/services/context';
+import { useServices } from '~/services/context';
+import { useDatabase } from './useRuntime';
 import type { Viewport } from '~/services/geocoder';
 
 import { useLanguage } from './useFormatters';

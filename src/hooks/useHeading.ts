@@ -1,34 +1,20 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
-import {
-  createHeadingFeed,
-  type HeadingFeed,
-  type HeadingState,
-} from '~/runtime/headingFeed';
-import { useServices } from '~/services/context';
-import { useAppSelector } from '~/store/hooks';
-import { selectMagneticField } from '~/store/selectors';
+import type { HeadingFeed, HeadingState } from '~/runtime/headingFeed';
 
 import { useIsSceneActive } from './useIsSceneActive';
-import { useSetting } from './useSettings';
+import { useRuntime } from './useRuntime';
 
-/** Runs the motion sensors while the scene is active. A sample never re-renders the caller. */
+/** Returns the app's heading feed, and keeps it running while the scene is active. A sample never re-renders the caller. */
 export const useHeadingFeed = (): HeadingFeed => {
-  const { motion } = useServices();
-  const [feed] = useState(() => createHeadingFeed(motion));
+  const { headingFeed } = useRuntime();
   const isActive = useIsSceneActive();
-  const isGyroscopeEnabled = useSetting('gyroscopeAssist');
-  const expectedField = useAppSelector(selectMagneticField);
 
   useEffect(() => {
-    feed.setExpectedMagneticField(expectedField);
-  }, [feed, expectedField]);
+    if (isActive) return headingFeed.acquire();
+  }, [headingFeed, isActive]);
 
-  useEffect(() => {
-    if (isActive) return feed.start(isGyroscopeEnabled);
-  }, [feed, isActive, isGyroscopeEnabled]);
-
-  return feed;
+  return headingFeed;
 };
 
 /** Re-renders when the selected value changes, at most 10 times a second. */

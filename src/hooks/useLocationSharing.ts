@@ -1,54 +1,77 @@
 import { useTranslation } from 'react-i18next';
 
-import { awaitWithTimeout } from '~/lib/async/timeout';
-import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
+import { logError } from '~/lib/diagnostics/logError';
 import type { Position } from '~/lib/geo/types';
-import { formatShareText } from '~/lib/location/message';
+import { formatLocationMessage } from '~/lib/location/message';
 import { useServices } from '~/services/context';
 
+import { useUnitFormatter } from './useFormatters';
+import { useReadPosition } from './usePositionReading';
+
 import { useSetting } from './useSettings';
+import { useShareText } from './useShareText';
 import { useToast } from './useToast';
 
-const COPY_TIMEOUT_MS = 10_000;
+/** The user's position is read when the message is sent, not when a menu opens. */
+export type SharedLocation = { name?: string | null } & (
+  { kind: 'user' } | { kind: 'point'; position: Position }
+);
 
 /** None of these needs a connection, and each reports its own failure. */
 export const useLocationSharing = () => {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const coordFormat = useSetting('coordFormat');
+  const unitFormatter = useUnitFormatter();
+  const readPosition = useReadPosition();
+  const shareText = useShareText();
   const showToast = useToast();
 
-  const copyCoordinates = (position: Position) => {
-    const text = formatCoordinatesWithFallback(position, coordFormat);
-    awaitWithTimeout(
-      sharing.copyText(text),
-      'sharing.copyText',
-      COPY_TIMEOUT_MS / 1000,
-    ).then(
+  /** Returns null, and says why, if location access was lost after the user chose to send. */
+  const buildText = (
+    location: SharedLocation,
+    destination: 'clipboard' | 'message',
+  ) => {
+    const format = { destination, coordFormat, unitFormatter, t };
+    if (location.kind === 'point') {
+      return formatLocationMessage(location, format);
+    }
+
+    const position = readPosition();
+    if (position === null) showToast({ message: t('Location access is off') });
+    return position && formatLocationMessage({ ...location, position }, format);
+  };
+
+  const copyLocation = (location: SharedLocation) => {
+    const text = buildText(location, 'clipboard');
+    if (text === null) return;
+
+    sharing.copyText(text).then(
       () => showToast({ message: t('Coordinates copied') }),
-      () => showToast({ message: t('The coordinates could not be copied.') }),
+      error => {
+        logError('copyText', error);
+        showToast({ message: t('The coordinates could not be copied.') });
+      },
     );
   };
 
-  const shareLocation = (position: Position, placeName: string | null) => {
-    sharing
-      .shareText(formatShareText(position, placeName, t))
-      .catch(() =>
-        showToast({ message: t('The share sheet could not be opened.') }),
-      );
+  const shareLocation = (location: SharedLocation) => {
+    const text = buildText(location, 'message');
+    if (text !== null) shareText(text);
   };
 
-  const sendSms = (position: Position, placeName: string | null) => {
-    sharing.composeSms(formatShareText(position, placeName, t)).catch(() =>
+  const sendSms = (location: SharedLocation) => {
+    const text = buildText(location, 'message');
+    if (text === null) return;
+
+    sharing.composeSms(text).catch(error => {
+      logError('composeSms', error);
       showToast({
         message: t('This device cannot send SMS.'),
-        action: {
-          label: t('Share'),
-          onPress: () => shareLocation(position, placeName),
-        },
-      }),
-    );
+        action: { label: t('Share'), onPress: () => shareLocation(location) },
+      });
+    });
   };
 
-  return { copyCoordinates, shareLocation, sendSms };
+  return { copyLocation, shareLocation, sendSms };
 };

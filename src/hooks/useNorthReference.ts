@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NorthReference } from '~/lib/geo/types';
 import { useAppSelector } from '~/store/hooks';
-import { selectDisplayNorth } from '~/store/selectors';
+import { selectDisplayNorth, selectLocationStatus } from '~/store/selectors';
 
 import { useChangeSettings, useSetting } from './useSettings';
 
@@ -10,19 +10,21 @@ import { useChangeSettings, useSetting } from './useSettings';
 export const useNorthReference = () => {
   const { t } = useTranslation();
   const north = useAppSelector(selectDisplayNorth);
+  const isDenied = useAppSelector(selectLocationStatus) === 'denied';
   const preferredReference = useSetting('north');
   const changeSettings = useChangeSettings();
+  const isTrueNorthAvailable = north.declinationDeg !== null && !isDenied;
 
   return {
     reference: north.reference,
     labels: { true: t('True'), magnetic: t('Magnetic') },
-    isTrueNorthAvailable: north.declinationDeg !== null,
-    /** True north is the stored choice, and there is no fix yet. */
+    isTrueNorthAvailable,
+    /** True north is the stored choice, and the app has never had a fix. */
     isTrueNorthPending: preferredReference !== north.reference,
 
-    /** Returns false when it refuses true north for lack of a fix. */
+    /** Returns false when it refuses true north for lack of a location. */
     selectReference(reference: NorthReference): boolean {
-      if (reference === 'true' && north.declinationDeg === null) return false;
+      if (reference === 'true' && !isTrueNorthAvailable) return false;
       changeSettings({ north: reference });
       return true;
     },

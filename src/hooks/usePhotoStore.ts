@@ -1,11 +1,5 @@
-import { createContext } from 'react';
+import { useRuntime } from './useRuntime';
 
-import type { PhotoStore } from '~/lib/photos/photoStore';
-import { useRequiredContext } from '~/services/context';
+export { PHOTOS_QUERY_KEY } from '~/runtime/photoQueue';
 
-/** The start of the key of every photo query. Whoever changes a photo invalidates it. */
-export const PHOTOS_QUERY_KEY = ['photos'];
-
-export const PhotoStoreContext = createContext<PhotoStore | null>(null);
-
-export const usePhotoStore = () => useRequiredContext(PhotoStoreContext);
+export const usePhotoStore = () => useRuntime().photoQueue;

@@ -18,6 +18,7 @@ export interface WaypointDraft extends Position {
   /** Without one, the waypoint is named after the time. */
   name?: string | null;
   altM?: number | null;
+  accuracyM?: number | null;
 }
 
 export const useSaveWaypoint = () => {
@@ -36,6 +37,7 @@ export const useSaveWaypoint = () => {
     lon,
     name,
     altM = null,
+    accuracyM = null,
   }: WaypointDraft): Waypoint => {
     const nowMs = clock.getTimeMs();
     const time = `${formatLocalTime(nowMs, 'dayMonth')} ${formatLocalTime(nowMs, 'time')}`;
@@ -45,6 +47,8 @@ export const useSaveWaypoint = () => {
       lat,
       lon,
       altM,
+      note: '',
+      accuracyM,
       createdAt: new Date(nowMs).toISOString(),
     };
   };

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { listWaypoints } from '~/lib/waypoints/repository';
-import { useDatabase } from '~/services/context';
+import { useDatabase } from './useRuntime';
 import type { SqlDatabase } from '~/services/storage';
 
 const WAYPOINTS_QUERY_KEY = ['waypoints'];

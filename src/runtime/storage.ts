@@ -1,12 +1,10 @@
 import { awaitWithTimeout } from '~/lib/async/timeout';
-import { addCallTimeout } from '~/lib/database/addCallTimeout';
 import { migrateDatabase } from '~/lib/database/migrate';
+import { logError } from '~/lib/diagnostics/logError';
 import type { Services } from '~/services';
 import type { KeyValueStorage, SqlDatabase } from '~/services/storage';
 import { createAppStore, STORAGE_KEY, type AppStore } from '~/store';
 import { parseStoredState } from '~/store/storedState';
-
-const OPEN_TIMEOUT_MS = 10_000;
 
 export interface AppStorage {
   store: AppStore;
@@ -31,7 +29,6 @@ async function openStore({ keyValueStorage, clock }: StorageServices) {
   const text = await awaitWithTimeout(
     keyValueStorage.getItem(STORAGE_KEY),
     'keyValueStorage.getItem',
-    OPEN_TIMEOUT_MS / 1000,
   );
   return createAppStore(
     parseStoredState(text, clock.getTimeMs()),
@@ -40,9 +37,9 @@ async function openStore({ keyValueStorage, clock }: StorageServices) {
 }
 
 async function openMigratedDatabase({ openDatabase }: StorageServices) {
-  const database = await openDatabase();
+  const database = await awaitWithTimeout(openDatabase(), 'openDatabase');
   await migrateDatabase(database);
-  return addCallTimeout(database);
+  return database;
 }
 
 function createUnsavedStore({ clock }: StorageServices): AppStore {
@@ -81,11 +78,7 @@ function memoizeUntilRejected<Result>(open: () => Promise<Result>) {
 export function createStorageOpener(services: StorageServices) {
   const getStore = memoizeUntilRejected(() => openStore(services));
   const getDatabase = memoizeUntilRejected(() =>
-    awaitWithTimeout(
-      openMigratedDatabase(services),
-      'openDatabase',
-      OPEN_TIMEOUT_MS / 1000,
-    ),
+    openMigratedDatabase(services),
   );
 
   return async function openStorage(): Promise<AppStorage> {
@@ -93,10 +86,12 @@ export function createStorageOpener(services: StorageServices) {
 
     const [store, database] = await Promise.all([
       getStore().catch((error: unknown) => {
+        logError('openSettings', error);
         failure = { error };
         return createUnsavedStore(services);
       }),
       getDatabase().catch((error: unknown) => {
+        logError('openDatabase', error);
         failure = { error };
         return createUnavailableDatabase(error);
       }),

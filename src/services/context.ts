@@ -1,10 +1,8 @@
 import { createContext, useContext, type Context } from 'react';
 
 import type { Services } from './index';
-import type { SqlDatabase } from './storage';
 
 export const ServicesContext = createContext<Services | null>(null);
-export const DatabaseContext = createContext<SqlDatabase | null>(null);
 
 export const useRequiredContext = <Value>(context: Context<Value | null>) => {
   const value = useContext(context);
@@ -14,6 +12,3 @@ export const useRequiredContext = <Value>(context: Context<Value | null>) => {
 };
 
 export const useServices = () => useRequiredContext(ServicesContext);
-
-/** The database, migrated to the current format. */
-export const useDatabase = () => useRequiredContext(DatabaseContext);

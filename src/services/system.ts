@@ -2,8 +2,12 @@ import type { Unsubscribe } from './types';
 
 export interface SystemService {
   appVersion: string;
+  /** Such as "ios 26.1" or "android 36". */
+  systemVersion: string;
   /** The user's languages in order of preference, such as ['de', 'en']. */
   getLanguageCodes(): string[];
+  /** The ISO 3166 code of the region in the phone's settings, such as 'US'. */
+  getRegionCode(): string | null;
   /** Reports the present state, then every change. */
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
   openAppSettings(): Promise<void>;

@@ -9,6 +9,7 @@ import {
 import { createStatsState, type StatsState } from '~/lib/stats/stats';
 import type { KeyValueStorage } from '~/services/storage';
 
+import { declinationSlice } from './declination';
 import { locationSlice } from './location';
 import { settingsSlice } from './settings';
 import { createStateWriter } from './stateWriter';
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
   settingsSlice,
   targetSlice,
   tripSlice,
+  declinationSlice,
   locationSlice,
   systemSlice,
 );
@@ -36,7 +38,7 @@ const storeOnlyStats = createTransform((trip: StatsState) => trip.stats, null, {
 });
 
 export function createAppStore(
-  { settings, target, stats }: StoredState,
+  { stats, ...storedSlices }: StoredState,
   storage: KeyValueStorage,
 ) {
   const writeState = createStateWriter(storage, hasSaveFailed => {
@@ -49,7 +51,12 @@ export function createAppStore(
     {
       key: PERSIST_KEY,
       version: STORED_FORMAT_VERSION,
-      whitelist: [settingsSlice.name, targetSlice.name, tripSlice.name],
+      whitelist: [
+        settingsSlice.name,
+        targetSlice.name,
+        tripSlice.name,
+        declinationSlice.name,
+      ],
       transforms: [storeOnlyStats],
       storage: {
         getItem: storage.getItem,
@@ -67,7 +74,7 @@ export function createAppStore(
   const trip = { ...createStatsState(new Date(stats.startedAt)), stats };
   const store = configureStore({
     reducer,
-    preloadedState: { settings, target, trip } as ReturnType<typeof reducer>,
+    preloadedState: { ...storedSlices, trip } as ReturnType<typeof reducer>,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         immutableCheck: false,

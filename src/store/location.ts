@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { Fix } from '~/lib/geo/types';
 import type { LocationAccess } from '~/services/location';
@@ -9,22 +10,25 @@ interface LocationState {
   fix: Fix | null;
   /** When `fix` was measured, on the device clock. */
   observedAtMs: number | null;
-  isFixStale: boolean;
+  /** The age of `fix` as screens show it. It advances once a second while no new fix arrives. */
+  ageMs: number;
   /** The last call to the location service failed. */
   hasFailed: boolean;
 }
 
-export interface FixReport {
+interface FixReport {
   fix: Fix;
   observedAtMs: number;
-  isFixStale: boolean;
+  ageMs: number;
+  /** The system's last known position, which can belong to an earlier trip. */
+  isCached: boolean;
 }
 
+const NO_FIX = { fix: null, observedAtMs: null, ageMs: 0 };
+
 const initialState: LocationState = {
+  ...NO_FIX,
   access: null,
-  fix: null,
-  observedAtMs: null,
-  isFixStale: false,
   hasFailed: false,
 };
 
@@ -36,20 +40,21 @@ export const locationSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
-    accessChanged: (
-      state,
-      { payload: access }: PayloadAction<LocationAccess>,
-    ) =>
-      canReceiveFixes(access)
-        ? { ...state, access, hasFailed: false }
-        : { ...initialState, access },
+    accessChanged(state, { payload: access }: PayloadAction<LocationAccess>) {
+      // The fix subscription restarts whenever `access` is a new object.
+      if (shallowEqual(state.access, access)) return;
 
-    fixReceived(state, action: PayloadAction<FixReport>) {
-      Object.assign(state, action.payload, { hasFailed: false });
+      Object.assign(state, { access, hasFailed: false });
+      if (!canReceiveFixes(access)) Object.assign(state, NO_FIX);
     },
 
-    fixExpired(state) {
-      state.isFixStale = true;
+    fixReceived(state, action: PayloadAction<FixReport>) {
+      const { fix, observedAtMs, ageMs } = action.payload;
+      Object.assign(state, { fix, observedAtMs, ageMs, hasFailed: false });
+    },
+
+    fixAged(state, action: PayloadAction<{ ageMs: number }>) {
+      state.ageMs = action.payload.ageMs;
     },
 
     locationFailed(state) {
@@ -58,5 +63,5 @@ export const locationSlice = createSlice({
   },
 });
 
-export const { accessChanged, fixReceived, fixExpired, locationFailed } =
+export const { accessChanged, fixReceived, fixAged, locationFailed } =
   locationSlice.actions;

@@ -1,12 +1,16 @@
 import { getMagneticField } from '~/lib/geo/magneticModel';
 import { getDisplayNorth } from '~/lib/geo/north';
 import type { Position } from '~/lib/geo/types';
+import { getPositionReading } from '~/lib/location/reading';
 import { DAY_MS } from '~/util/time';
 
 import { createLatestSelector } from './createLatestSelector';
 import type { RootState } from './index';
 
 export const selectFix = (state: RootState) => state.location.fix;
+
+export const selectIsForeground = (state: RootState) =>
+  state.system.isForeground;
 
 export const selectLanguage = (state: RootState) =>
   state.settings.language ?? state.system.deviceLanguage;
@@ -25,11 +29,25 @@ export const selectLocationStatus = ({
   return hasFailed ? 'failed' : 'waiting';
 };
 
-export const selectSpeedMs = ({ location, trip }: RootState) =>
-  location.fix === null || location.isFixStale ? null : trip.speedMs;
+export const selectPositionReading = createLatestSelector(
+  [
+    selectFix,
+    (state: RootState) => state.trip.speedMs,
+    (state: RootState) => state.trip.courseDeg,
+    (state: RootState) => state.location.ageMs,
+  ],
+  (fix, speedMs, courseDeg, ageMs) =>
+    fix && getPositionReading(fix, { speedMs, courseDeg }, ageMs),
+);
 
-export const selectCourseDeg = ({ location, trip }: RootState) =>
-  location.fix === null || location.isFixStale ? null : trip.courseDeg;
+export const selectIsFixStale = (state: RootState) =>
+  selectPositionReading(state)?.isStale ?? false;
+
+export const selectSpeedMs = (state: RootState) =>
+  selectPositionReading(state)?.speedMs ?? null;
+
+export const selectCourseDeg = (state: RootState) =>
+  selectPositionReading(state)?.courseDeg ?? null;
 
 const roundToHundredth = (valueDeg: number | undefined) =>
   valueDeg === undefined ? null : Math.round(valueDeg * 100) / 100;
@@ -59,9 +77,21 @@ export const selectMagneticField = createLatestSelector(
 );
 
 export const selectDisplayNorth = createLatestSelector(
-  [(state: RootState) => state.settings.north, selectMagneticField],
-  (north, field) => getDisplayNorth(north, field?.declinationDeg ?? null),
+  [
+    (state: RootState) => state.settings.north,
+    (state: RootState) => state.declination?.declinationDeg ?? null,
+  ],
+  getDisplayNorth,
 );
+
+/** When the declination in use was computed, if that is over a day before `nowMs`. Screens then show the date. */
+export const selectOldDeclinationTimeMs = (
+  { declination }: RootState,
+  nowMs: number,
+) =>
+  declination && nowMs - declination.measuredAtMs > DAY_MS
+    ? declination.measuredAtMs
+    : null;
 
 /** False on a fresh install until the first fix, when zeros would pass for measurements. */
 export const selectHasStats = ({ location, trip: { stats } }: RootState) =>

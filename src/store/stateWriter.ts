@@ -1,7 +1,6 @@
-import { awaitWithTimeout } from '~/lib/async/timeout';
+import { logError } from '~/lib/diagnostics/logError';
 import type { KeyValueStorage } from '~/services/storage';
 
-const WRITE_TIMEOUT_MS = 10_000;
 const RETRY_INTERVAL_MS = 1000;
 
 /**
@@ -13,20 +12,17 @@ export function createStateWriter(
   onResult: (hasSaveFailed: boolean) => void,
 ) {
   let latestText = '';
-  /** null: unknown, because a write that timed out can still be applied. */
+  /** null after a failed write, so that a change that is reverted still clears the failure. */
   let storedText: string | null = null;
   let isWriting = false;
 
   async function writeText(key: string, text: string) {
     try {
-      await awaitWithTimeout(
-        storage.setItem(key, text),
-        'keyValueStorage.setItem',
-        WRITE_TIMEOUT_MS / 1000,
-      );
+      await storage.setItem(key, text);
       storedText = text;
       onResult(false);
-    } catch {
+    } catch (error) {
+      logError('writeSettings', error);
       storedText = null;
       onResult(true);
       await new Promise(resolve => setTimeout(resolve, RETRY_INTERVAL_MS));

@@ -5,7 +5,6 @@ import type { Language } from '~/lib/settings/schema';
 interface SystemState {
   isForeground: boolean;
   isOnline: boolean;
-  fontScale: number;
   deviceLanguage: Language;
   /** The last write of the persisted slices failed. */
   hasSaveFailed: boolean;
@@ -16,7 +15,6 @@ interface SystemState {
 const initialState: SystemState = {
   isForeground: true,
   isOnline: true,
-  fontScale: 1,
   deviceLanguage: 'en',
   hasSaveFailed: false,
   isStartupComplete: false,

@@ -3,7 +3,12 @@ import { getGuidance } from '~/lib/waypoints/guidance';
 
 import { createLatestSelector } from './createLatestSelector';
 import type { RootState } from './index';
-import { selectDisplayNorth, selectFix, selectSpeedMs } from './selectors';
+import {
+  selectDisplayNorth,
+  selectFix,
+  selectIsFixStale,
+  selectSpeedMs,
+} from './selectors';
 
 export const selectTarget = (state: RootState) => state.target;
 
@@ -33,8 +38,8 @@ export const selectBearing = createLatestSelector(
 );
 
 /** The way to the waypoint is known only from a position that the user may have left. */
-export const selectIsGuidanceStale = ({ target, location }: RootState) =>
-  target?.kind === 'waypoint' && location.isFixStale;
+export const selectIsGuidanceStale = (state: RootState) =>
+  state.target?.kind === 'waypoint' && selectIsFixStale(state);
 
 /** null for stale guidance, and for a true bearing on a magnetic dial before the first fix gives the declination. */
 export const selectDrawnBearingDeg = (state: RootState) => {

@@ -13,9 +13,8 @@ export const tripSlice = createSlice({
       createStatsState(new Date(action.payload.timeMs)),
   },
   extraReducers: builder => {
-    // A fix that is stale on arrival is the system's cached one, and belongs to an earlier trip.
     builder.addCase(fixReceived, (state, { payload }) =>
-      payload.isFixStale ? state : applyFix(original(state), payload.fix),
+      payload.isCached ? state : applyFix(original(state), payload.fix),
     );
   },
 });

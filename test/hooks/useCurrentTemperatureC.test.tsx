@@ -1,22 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
-import { useLocationTracking } from '~/hooks/useLocationTracking';
-import { createStorageOpener } from '~/runtime/storage';
+import { RuntimeContext } from '~/hooks/useRuntime';
+import { ServicesContext } from '~/services/context';
 import { selectFix } from '~/store/selectors';
-import { AppProviders } from '~/views/app/AppProviders';
 import { advanceTime, PhoneFrame } from '~test/support/app';
+import { startRuntime } from '~test/support/runtime';
 import { createResponseBody } from '~test/support/weather';
 import { createWeatherPhone } from '~test/support/weatherScene';
 
 const Tab = createBottomTabNavigator();
-
-const LocationTracker = () => {
-  useLocationTracking();
-  return null;
-};
 
 /** Mounts the hook on a walk. No heading arrives, so start-up completes after 3 s. */
 async function renderTemperature() {
@@ -24,7 +21,7 @@ async function renderTemperature() {
     body: createResponseBody(),
     simulator: { speedMs: 1.4 },
   });
-  const storage = await createStorageOpener(services)();
+  const runtime = await startRuntime(services);
   const onRender = jest.fn();
   const Scene = () => {
     onRender(useCurrentTemperatureC());
@@ -32,26 +29,31 @@ async function renderTemperature() {
   };
 
   await renderAsync(
-    <AppProviders services={services} storage={storage}>
-      <LocationTracker />
-      <NavigationContainer>
-        <Tab.Navigator
-          tabBar={() => null}
-          screenOptions={{ headerShown: false }}
-        >
-          <Tab.Screen name="Scene" component={Scene} />
-        </Tab.Navigator>
-      </NavigationContainer>
-    </AppProviders>,
+    <ServicesContext value={services}>
+      <RuntimeContext value={runtime}>
+        <Provider store={runtime.store}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <NavigationContainer>
+              <Tab.Navigator
+                tabBar={() => null}
+                screenOptions={{ headerShown: false }}
+              >
+                <Tab.Screen name="Scene" component={Scene} />
+              </Tab.Navigator>
+            </NavigationContainer>
+          </QueryClientProvider>
+        </Provider>
+      </RuntimeContext>
+    </ServicesContext>,
     { wrapper: PhoneFrame },
   );
-  return { onRender, getFix: () => selectFix(storage.store.getState()) };
+  return { onRender, getFix: () => selectFix(runtime.store.getState()) };
 }
 
 it('waits for the end of start-up', async () => {
   const { onRender } = await renderTemperature();
 
-  await advanceTime(2900);
+  await advanceTime(2500);
   expect(onRender).toHaveBeenLastCalledWith(null);
 
   await advanceTime(1000);

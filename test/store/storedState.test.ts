@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { NewerFormatError } from '~/lib/database/migrate';
-import { parseStoredState } from '~/store/storedState';
+import { CorruptStateError, parseStoredState } from '~/store/storedState';
 
 const NOW_MS = Date.parse('2027-06-12T13:32:08Z');
 
@@ -55,14 +55,35 @@ it('drops a bearing outside 0–359.9', () => {
   expect(parseSlices({ target }).target).toBeNull();
 });
 
-it('keeps the other slices when one is not JSON', () => {
-  const text = JSON.stringify({ trip: '{"dist', settings: '{"tempUnit":"F"}' });
+it.each([
+  ['text that is cut short', '{"settings":"{\\"tempUnit\\":\\"F\\"}'],
+  ['empty text', ''],
+  ['a slice that is not JSON', JSON.stringify({ trip: '{"dist' })],
+  ['settings that are not an object', JSON.stringify({ settings: '7' })],
+])('refuses %s', (_name, text) => {
+  expect(() => parseStoredState(text, NOW_MS)).toThrow(CorruptStateError);
+});
 
-  expect(parseStoredState(text, NOW_MS).settings.tempUnit).toBe('F');
+describe('version 1', () => {
+  const parseStampFields = (stampFields: string[], version = 1) =>
+    parseSlices({ settings: { stampFields }, _persist: { version } }).settings
+      .stampFields;
+
+  it('gains the elevation angle where the heading was on', () => {
+    expect(parseStampFields(['heading'])).toEqual(['heading', 'elevation']);
+  });
+
+  it('leaves the elevation angle off where the heading was off', () => {
+    expect(parseStampFields(['altitude'])).toEqual(['altitude']);
+  });
+
+  it('is the only version that gains the elevation angle', () => {
+    expect(parseStampFields(['heading'], 2)).toEqual(['heading']);
+  });
 });
 
 it('refuses a newer format version', () => {
-  expect(() => parseSlices({ _persist: { version: 2 } })).toThrow(
+  expect(() => parseSlices({ _persist: { version: 3 } })).toThrow(
     NewerFormatError,
   );
 });
@@ -71,8 +92,11 @@ it('gives a theme for any stored value', () => {
   fc.assert(
     fc.property(fc.jsonValue(), value => {
       expect(
-        parseSlices({ settings: value, target: value, trip: value }).settings
-          .theme,
+        parseSlices({
+          settings: { theme: value },
+          target: value,
+          trip: { distanceM: value },
+        }).settings.theme,
       ).toBe('classic');
     }),
   );

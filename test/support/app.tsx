@@ -1,5 +1,6 @@
 import {
   act,
+  cleanupAsync,
   fireEventAsync,
   renderAsync,
   screen,
@@ -10,17 +11,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '~/root';
 import type { Services } from '~/services';
-import { createSimulatedPhone } from '~dev/services';
-import type { SharedFile } from '~dev/services/sharing';
-import { createSimulator, type SimulatorState } from '~dev/simulator/state';
-
-import { nodeImaging } from './imaging';
 import {
-  serializeStoredState,
-  START_TIME,
-  STORAGE_KEY,
-  type LaunchOptions,
-} from './storedState';
+  createSimulatedProcess,
+  type SimulatedProcess,
+} from '~dev/simulator/process';
+import type { SimulatorState } from '~dev/simulator/state';
+
+import { createFakeTimerPhone } from './phone';
+import type { LaunchOptions } from './storedState';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -45,33 +43,12 @@ export async function advanceTime(durationMs: number, stepMs = TIME_STEP_MS) {
   }
 }
 
-/** A simulated phone on fake timers. Its services can be changed before `startApp`. */
+/** Its services can be changed before `startApp`. */
 export function createTestPhone(options: LaunchOptions = {}) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-
-  const storedTexts = new Map([[STORAGE_KEY, serializeStoredState(options)]]);
-  const sharedFiles: SharedFile[] = [];
-  const filesToPick: Uint8Array[] = [];
-
-  const phone = createSimulatedPhone(
-    createSimulator({ time: START_TIME, ...options.simulator }),
-    {
-      textStore: {
-        getItem: key => storedTexts.get(key) ?? null,
-        setItem: (key, text) => storedTexts.set(key, text),
-        removeItem: key => storedTexts.delete(key),
-      },
-      imaging: { ...nodeImaging },
-      chooseFile: async () => filesToPick.shift() ?? null,
-      receiveSharedFile: file => sharedFiles.push(file),
-    },
-  );
+  const phone = createFakeTimerPhone(options);
 
   return {
     ...phone,
-    storedTexts,
-    sharedFiles,
-    filesToPick,
     setSimulator: (changes: Partial<SimulatorState>) =>
       act(async () => phone.simulator.setState(changes)),
   };
@@ -79,10 +56,33 @@ export function createTestPhone(options: LaunchOptions = {}) {
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
-export async function startApp(services: Services) {
+let runningProcess: SimulatedProcess | null = null;
+
+/** Mounts the root component on a running process, as Android does when it recreates the activity. */
+async function mountRoot({ services }: SimulatedProcess) {
   await renderAsync(<Root services={services} />, { wrapper: PhoneFrame });
   await advanceTime(STARTUP_TIME_MS);
 }
+
+/** Starts a new process on the phone's services. */
+export async function startApp(services: Services) {
+  runningProcess?.kill();
+  runningProcess = createSimulatedProcess(services);
+  await mountRoot(runningProcess);
+}
+
+/** Unmounts the screens and mounts them again, in the same process. */
+export async function remountApp() {
+  if (runningProcess === null) throw new Error('startApp has not run');
+  await screen.unmountAsync();
+  await mountRoot(runningProcess);
+}
+
+afterEach(async () => {
+  await cleanupAsync();
+  runningProcess?.kill();
+  runningProcess = null;
+});
 
 /** Starts the real root component on a simulated phone. */
 export async function launchApp(options: LaunchOptions = {}) {

@@ -16,7 +16,7 @@ export interface LaunchOptions {
   stats?: Partial<SessionStats>;
 }
 
-/** Writes stored format 1 without the app's code, so that a change to the format fails the tests. */
+/** Writes stored format 2 without the app's code, so that a change to the format fails the tests. */
 export function serializeStoredState({
   settings,
   target,
@@ -26,7 +26,7 @@ export function serializeStoredState({
     settings: JSON.stringify(settings ?? {}),
     target: JSON.stringify(target ?? null),
     trip: JSON.stringify(stats ?? {}),
-    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+    _persist: JSON.stringify({ version: 2, rehydrated: true }),
   });
 }
 

@@ -7,6 +7,8 @@ export function createWaypoint(overrides: Partial<Waypoint> = {}): Waypoint {
     lat: 47.6,
     lon: -122.33,
     altM: null,
+    note: '',
+    accuracyM: null,
     createdAt: '2026-06-21T12:00:00.000Z',
     ...overrides,
   };

@@ -17,6 +17,7 @@ export const STAMP_FIELDS = [
   'coordinates',
   'altitude',
   'heading',
+  'elevation',
   'localTime',
   'gmt',
   'project',
@@ -45,6 +46,7 @@ export const settingsSchema = z.object({
   /** null follows the device's language. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   projectName: z.string().min(1).nullable().catch(null),
+  reportAuthor: z.string().catch(''),
   updatedAt: z.iso.datetime().nullable().catch(null),
 });
 

@@ -2,7 +2,16 @@ import type { SqlDatabase, SqlStatement } from '~/services/storage';
 
 import type { Waypoint } from './types';
 
-const COLUMNS = ['id', 'name', 'lat', 'lon', 'altM', 'createdAt'] as const;
+const COLUMNS = [
+  'id',
+  'name',
+  'lat',
+  'lon',
+  'altM',
+  'note',
+  'accuracyM',
+  'createdAt',
+] as const;
 const ROW_PLACEHOLDERS = `(${COLUMNS.map(() => '?').join(', ')})`;
 
 // Each statement is a round trip to native code, so a large import sends many rows in one.

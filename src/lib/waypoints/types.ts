@@ -6,6 +6,10 @@ export interface Waypoint extends Position {
   name: string;
   /** Above mean sea level. */
   altM: number | null;
+  /** Empty without a note. */
+  note: string;
+  /** null for a position that was not measured, such as a typed one. */
+  accuracyM: number | null;
   /** ISO 8601, in UTC. */
   createdAt: string;
 }

@@ -7,8 +7,9 @@ import type { Position } from '~/lib/geo/types';
 
 export type TabRoutes = {
   Compass: undefined;
-  Weather: undefined;
-  Map: { center: Position } | undefined;
+  Weather:
+    { point: Position & { name: string; altM: number | null } } | undefined;
+  Map: { center: Position; name?: string; waypointId?: string } | undefined;
   Camera: undefined;
   Settings: undefined;
 };

@@ -11,6 +11,9 @@ import {
 
 export { expect };
 
+/** Playwright taps faster than a person, and the app takes a quicker tap on the same spot for a double tap. */
+const TAP_INTERVAL_MS = 500;
+
 /** Fails a test in which the page throws, or tries to reach anything but the preview's own server. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -51,7 +54,7 @@ export async function setSimulator(
   await page.evaluate(state => window.phone.simulator.setState(state), changes);
 }
 
-/** Remounts the app on the same storage. */
+/** Kills the app and starts it on the same storage. */
 export async function restartApp(page: Page) {
   // Leaves time for the store's asynchronous write.
   await page.waitForTimeout(200);
@@ -73,10 +76,12 @@ export function getEventDetails(page: Page, type: EventType) {
 }
 
 export async function openTab(page: Page, name: string) {
+  await page.waitForTimeout(TAP_INTERVAL_MS);
   await page.getByRole('tab', { name }).tap();
 }
 
 export async function tapButton(page: Page, name: string | RegExp) {
+  await page.waitForTimeout(TAP_INTERVAL_MS);
   await page.getByRole('button', { name, exact: true }).tap();
 }
 
@@ -86,7 +91,7 @@ export async function chooseMenuAction(page: Page, name: string) {
     .getByRole('button', { name: 'Cancel', exact: true })
     .last();
   await cancelRow.waitFor();
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(TAP_INTERVAL_MS);
   const sheet = cancelRow.locator('..');
   await sheet.getByRole('button', { name, exact: true }).tap();
 }

@@ -9,6 +9,8 @@ import { ListSection } from '~/views/components/ListSection';
 import { NightTint } from '~/views/components/NightTint';
 import { Text } from '~/views/components/Text';
 
+import { useShareDiagnostics } from './useShareDiagnostics';
+
 const useCredits = () => {
   const { t } = useTranslation();
 
@@ -52,6 +54,7 @@ export const AboutScene = () => {
   const insets = useSafeAreaInsets();
   const openUrl = useOpenUrl();
   const credits = useCredits();
+  const shareDiagnostics = useShareDiagnostics();
 
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}>
@@ -73,8 +76,18 @@ export const AboutScene = () => {
         <ListRow
           label={t('No account, no tracking')}
           description={t(
-            'Photos, places and settings are stored on this phone. An iPhone’s backup includes your photos and places. Open-Meteo receives your position to about 1 km, the search server receives your searches and the positions to name, and the map provider sees the area on screen.',
+            'Photos, places, tracks and settings are stored on this phone. An iPhone’s backup includes your photos, places and tracks. Your way is stored only while you record it. Open-Meteo receives your position, or that of a place or track that you choose, to about 1 km, the search server receives your searches and the positions to name, and the map provider sees the area on screen.',
           )}
+        />
+      </ListSection>
+      <ListSection title={t('Help')}>
+        <ListRow
+          label={t('Share diagnostics')}
+          description={t(
+            'Versions, sensor rates and recent errors. No positions, names or notes.',
+          )}
+          icon="share-outline"
+          onPress={shareDiagnostics}
         />
       </ListSection>
       <ListSection title={t('Data and credits')}>

@@ -12,10 +12,8 @@ import { useTimeMs } from '~/hooks/useTimeMs';
 import { formatCoordinates } from '~/lib/geo/formatCoordinates';
 import type { Fix } from '~/lib/geo/types';
 import { getFixAgeMs } from '~/lib/location/fixAge';
-import { toUsableFix } from '~/lib/stats/plausibility';
-import { useServices } from '~/services/context';
 import { useAppSelector } from '~/store/hooks';
-import { selectFix } from '~/store/selectors';
+import { selectFix, selectIsFixStale } from '~/store/selectors';
 import { formatDuration } from '~/util/duration';
 import { SECOND_MS } from '~/util/time';
 import { MISSING_VALUE } from '~/util/units';
@@ -49,16 +47,14 @@ const FixAge = () => {
 
 const FixDetails = ({ fix }: { fix: Fix }) => {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const formatFixAge = useFixAgeFormatter();
   const { formatAccuracy } = useUnitFormatter();
   const coordFormat = useSetting('coordFormat');
-  const isStale = useAppSelector(state => state.location.isFixStale);
+  const isStale = useAppSelector(selectIsFixStale);
   const isApproximate = useAppSelector(
     state => state.location.access?.isPrecise === false,
   );
   const grantAccess = useGrantLocationAccess();
-  const { copyCoordinates, sendSms, shareLocation } = useLocationSharing();
+  const { copyLocation, sendSms, shareLocation } = useLocationSharing();
   const showMenu = useActionMenu();
 
   const coordinates = formatCoordinates(fix, coordFormat);
@@ -66,15 +62,6 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
   const label = isApproximate
     ? t('Approximate position · {{accuracy}}', { accuracy })
     : t('Position · {{accuracy}}', { accuracy });
-
-  // Without these, the recipient would take six decimals for an exact, present position.
-  const formatCaveats = () =>
-    [
-      isStale && formatFixAge(clock.getTimeMs()),
-      toUsableFix(fix) === null && accuracy,
-    ]
-      .filter(Boolean)
-      .join(', ');
 
   const openShareMenu = () =>
     showMenu({
@@ -84,17 +71,17 @@ const FixDetails = ({ fix }: { fix: Fix }) => {
         {
           label: t('Copy'),
           icon: 'copy-outline',
-          onPress: () => copyCoordinates(fix),
+          onPress: () => copyLocation({ kind: 'user' }),
         },
         {
           label: t('SMS'),
           icon: 'chatbubble-outline',
-          onPress: () => sendSms(fix, formatCaveats()),
+          onPress: () => sendSms({ kind: 'user' }),
         },
         {
           label: t('Share'),
           icon: 'share-outline',
-          onPress: () => shareLocation(fix, formatCaveats()),
+          onPress: () => shareLocation({ kind: 'user' }),
         },
       ],
     });

@@ -10,12 +10,10 @@ import { PositionCard } from './PositionCard';
 import { SpeedCard } from './SpeedCard';
 import { TripSummary } from './TripSummary';
 import { useKeepAwake } from './useKeepAwake';
-import { useStartupCompletion } from './useStartupCompletion';
 
 export const CompassScene = () => {
   const feed = useHeadingFeed();
   useKeepAwake();
-  useStartupCompletion(feed);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -99,14 +99,16 @@ export const CrossCard = ({ point, waypoint, isDocked }: Props) => {
           variant="secondary"
           icon={hasButtonIcons ? 'chatbubble-outline' : undefined}
           label={t('SMS')}
-          onPress={() => sendSms(point, name)}
+          onPress={() => sendSms({ kind: 'point', position: point, name })}
         />
         <Button
           {...buttonProps}
           variant="secondary"
           icon={hasButtonIcons ? 'share-outline' : undefined}
           label={t('Share')}
-          onPress={() => shareLocation(point, name)}
+          onPress={() =>
+            shareLocation({ kind: 'point', position: point, name })
+          }
         />
         <Button
           {...buttonProps}

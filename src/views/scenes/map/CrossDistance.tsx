@@ -7,7 +7,11 @@ import type { Position } from '~/lib/geo/types';
 import { toUsableFix } from '~/lib/stats/plausibility';
 import { getGuidance } from '~/lib/waypoints/guidance';
 import { useAppSelector } from '~/store/hooks';
-import { selectDisplayNorth, selectFix } from '~/store/selectors';
+import {
+  selectDisplayNorth,
+  selectFix,
+  selectIsFixStale,
+} from '~/store/selectors';
 import { formatDirection } from '~/util/direction';
 import { joinMeasurement } from '~/util/units';
 import { Text } from '~/views/components/Text';
@@ -20,7 +24,7 @@ export const CrossDistance = ({ position }: { position: Position }) => {
   const { formatAccuracy, formatDistance } = useUnitFormatter();
   const isActive = useIsSceneActive();
   const fix = useAppSelector(state => (isActive ? selectFix(state) : null));
-  const isStale = useAppSelector(state => state.location.isFixStale);
+  const isStale = useAppSelector(selectIsFixStale);
   const north = useAppSelector(selectDisplayNorth);
   if (fix === null) return null;
 

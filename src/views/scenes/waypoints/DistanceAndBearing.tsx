@@ -9,7 +9,7 @@ import type { Position } from '~/lib/geo/types';
 import { toUsableFix } from '~/lib/stats/plausibility';
 import { getGuidance } from '~/lib/waypoints/guidance';
 import { useAppSelector } from '~/store/hooks';
-import { selectDisplayNorth } from '~/store/selectors';
+import { selectDisplayNorth, selectIsFixStale } from '~/store/selectors';
 import { formatCompassPoint, formatDirection } from '~/util/direction';
 import { joinMeasurement, MISSING_VALUE } from '~/util/units';
 import { Text } from '~/views/components/Text';
@@ -23,7 +23,8 @@ const useReading = (position: Position) => {
   const { formatDistance } = useUnitFormatter();
 
   return useAppSelector(state => {
-    const { fix, isFixStale } = state.location;
+    const { fix } = state.location;
+    const isFixStale = selectIsFixStale(state);
     const guidance = fix && getGuidance(fix, null, position);
     const isReliable = fix !== null && !isFixStale && toUsableFix(fix) !== null;
     const isHere = isReliable && guidance?.status === 'arrived';

@@ -7,6 +7,7 @@ import { useTimeMs } from '~/hooks/useTimeMs';
 import { getFixAgeMs } from '~/lib/location/fixAge';
 import { toUsableFix } from '~/lib/stats/plausibility';
 import { useAppSelector } from '~/store/hooks';
+import { selectIsFixStale } from '~/store/selectors';
 import { formatDuration } from '~/util/duration';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { SECOND_MS } from '~/util/time';
@@ -54,9 +55,8 @@ const StaleFixStatus = ({ observedAtMs }: { observedAtMs: number }) => {
 const FixStatus = () => {
   const { t } = useTranslation();
   const { formatAccuracy } = useUnitFormatter();
-  const { fix, observedAtMs, isFixStale } = useAppSelector(
-    state => state.location,
-  );
+  const isFixStale = useAppSelector(selectIsFixStale);
+  const { fix, observedAtMs } = useAppSelector(state => state.location);
   if (fix === null || observedAtMs === null) return null;
   if (isFixStale) return <StaleFixStatus observedAtMs={observedAtMs} />;
 

@@ -10,6 +10,7 @@ import { getFixAgeMs } from '~/lib/location/fixAge';
 import { toUsableFix } from '~/lib/stats/plausibility';
 import { useServices } from '~/services/context';
 import { useAppStore } from '~/store/hooks';
+import { selectIsFixStale } from '~/store/selectors';
 import { formatDuration } from '~/util/duration';
 import { SECOND_MS } from '~/util/time';
 
@@ -60,7 +61,8 @@ export const useSavePosition = ({ onSaved, alternative }: Options) => {
     });
 
   const savePosition = () => {
-    const { fix, observedAtMs, isFixStale } = store.getState().location;
+    const { fix, observedAtMs } = store.getState().location;
+    const isFixStale = selectIsFixStale(store.getState());
     if (fix === null || observedAtMs === null) return explainMissingFix();
     const accuracy = formatAccuracy(fix.accuracyM);
 

@@ -4,18 +4,15 @@ import { useActionMenu } from '~/hooks/useActionMenu';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { useEditWaypoint } from '~/hooks/useEditWaypoint';
 import { useSaveWaypoint } from '~/hooks/useSaveWaypoint';
-import { useToast } from '~/hooks/useToast';
-import { formatWaypointShareText } from '~/lib/waypoints/shareText';
+import { useLocationSharing } from '~/hooks/useLocationSharing';
 import type { Waypoint } from '~/lib/waypoints/types';
-import { useServices } from '~/services/context';
 
 /** Returns a function that opens the action sheet of a waypoint. */
 export const useWaypointMenu = () => {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { shareLocation } = useLocationSharing();
   const navigation = useAppNavigation();
   const showMenu = useActionMenu();
-  const showToast = useToast();
   const { goToWaypoint } = useSaveWaypoint();
   const { deleteWaypoint } = useEditWaypoint();
 
@@ -25,13 +22,6 @@ export const useWaypointMenu = () => {
       { screen: 'Map', params: { center: { lat, lon } } },
       { pop: true },
     );
-
-  const shareWaypoint = (waypoint: Waypoint) =>
-    sharing
-      .shareText(formatWaypointShareText(waypoint))
-      .catch(() =>
-        showToast({ message: t('The share sheet could not be opened.') }),
-      );
 
   return (waypoint: Waypoint) =>
     showMenu({
@@ -56,7 +46,12 @@ export const useWaypointMenu = () => {
         {
           label: t('Share'),
           icon: 'share-outline',
-          onPress: () => void shareWaypoint(waypoint),
+          onPress: () =>
+            shareLocation({
+              kind: 'point',
+              position: waypoint,
+              name: waypoint.name,
+            }),
         },
         {
           label: t('Delete'),

@@ -1,0 +1,40 @@
+import type { Services } from '~/services';
+
+import type { RuntimeContext } from './context';
+import type { ErrorLog } from './errorLog';
+import { createFixPipeline } from './fixPipeline';
+import { createHeadingFeed } from './headingFeed';
+import { createLocationAccess } from './locationAccess';
+import { createPhotoQueue } from './photoQueue';
+import { createQueryClient } from './queryClient';
+import type { AppStorage } from './storage';
+import { startSystemTracking, trackStartupCompletion } from './systemTracking';
+
+/** Builds and starts everything that lives as long as the process. React only subscribes to it. */
+export function createRuntime(
+  services: Services,
+  { store, database }: AppStorage,
+  errorLog: ErrorLog,
+) {
+  const queryClient = createQueryClient();
+  const context: RuntimeContext = { services, store, database, queryClient };
+
+  // This comes first, because the other parts read from the store whether the app is in the foreground.
+  startSystemTracking(context);
+  const locationAccess = createLocationAccess(context);
+  const fixPipeline = createFixPipeline(context);
+  const headingFeed = createHeadingFeed(context);
+  const photoQueue = createPhotoQueue(context);
+  trackStartupCompletion(context, headingFeed);
+
+  return {
+    ...context,
+    errorLog,
+    locationAccess,
+    fixPipeline,
+    headingFeed,
+    photoQueue,
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;
