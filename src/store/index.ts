@@ -32,10 +32,18 @@ const rootReducer = combineSlices(
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-/** The rest of the trip slice holds recent positions, which are not stored. */
-const storeOnlyStats = createTransform((trip: StatsState) => trip.stats, null, {
-  whitelist: [tripSlice.name],
-});
+/**
+ * The rest of the trip slice holds recent positions, which are not stored. The counted time is stored in whole minutes,
+ * so that a phone at rest does not write on every fix.
+ */
+const storeOnlyStats = createTransform(
+  ({ stats }: StatsState) => ({
+    ...stats,
+    countedSeconds: Math.floor(stats.countedSeconds / 60) * 60,
+  }),
+  null,
+  { whitelist: [tripSlice.name] },
+);
 
 export function createAppStore(
   { stats, ...storedSlices }: StoredState,

@@ -106,7 +106,7 @@ describe('position', () => {
     await chooseMenuAction('SMS');
 
     expect(phone.eventLog.getDetails('sms')[0]).toMatch(
-      /^My location: 2 min ago, 51.500000, -0.120000 – /,
+      /^My location: 51.500000, -0.120000 \(±4\sm · 2 min ago\) – /,
     );
   });
 
@@ -117,7 +117,7 @@ describe('position', () => {
     await chooseMenuAction('Share');
 
     expect(phone.eventLog.getDetails('share')[0]).toMatch(
-      /^My location: ±2000\sm, 51.500000, -0.120000 – /,
+      /^My location: 51.500000, -0.120000 \(±2000\sm\) – /,
     );
   });
 });
