@@ -1,0 +1,22 @@
+import type { Position } from '~/lib/geo/types';
+
+// Tracks are stored at the precision of the GPX export, about 1 cm, so that an export imports unchanged.
+export const COORDINATE_DECIMAL_COUNT = 7;
+export const COORDINATE_SCALE = 10 ** COORDINATE_DECIMAL_COUNT;
+
+// Adding 0 turns -0 into 0.
+const roundDegrees = (angleDeg: number) =>
+  Math.round(angleDeg * COORDINATE_SCALE) / COORDINATE_SCALE + 0;
+
+/** The GPX schema excludes longitude 180. */
+export function roundPosition({ lat, lon }: Position): Position {
+  const roundedLon = roundDegrees(lon);
+  return {
+    lat: roundDegrees(lat),
+    lon: roundedLon === 180 ? -180 : roundedLon,
+  };
+}
+
+export function roundMetres(lengthM: number): number {
+  return Math.round(lengthM * 100) / 100 + 0;
+}
