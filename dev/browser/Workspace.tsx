@@ -42,7 +42,7 @@ export const Workspace = ({ phone }: { phone: SimulatedPhone }) => {
             }
           >
             <NativeTextContext value={SCALED_TEXT_COMPONENTS}>
-              <Root key={launchCount} services={phone.services} />
+              <Root key={launchCount} services={phone.getProcessServices()} />
             </NativeTextContext>
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>
