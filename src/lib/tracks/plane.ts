@@ -11,9 +11,7 @@ export interface PlanePoint {
 
 /** An equirectangular projection, within 0.1% up to about 10 km from `origin`. It is continuous across the antimeridian. */
 export function createPlane(origin: Position) {
-  const ruler = new CheapRuler(origin.lat, 'meters');
-  const metresPerLonDeg = ruler.distance([0, 0], [1, 0]);
-  const metresPerLatDeg = ruler.distance([0, 0], [0, 1]);
+  const { kx: metresPerLonDeg, ky: metresPerLatDeg } = new CheapRuler(origin.lat, 'meters');
 
   return {
     metresPerLonDeg,
@@ -24,8 +22,6 @@ export function createPlane(origin: Position) {
     }),
   };
 }
-
-export type Plane = ReturnType<typeof createPlane>;
 
 export function getPlaneDistanceM(from: PlanePoint, to: PlanePoint): number {
   return Math.hypot(to.x - from.x, to.y - from.y);

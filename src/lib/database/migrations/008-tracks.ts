@@ -18,9 +18,7 @@ export const CREATE_TRACKS = [
   `CREATE TABLE trackProgress (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     targetKey TEXT NOT NULL,
-    distanceM REAL NOT NULL,
-    timeMs REAL NOT NULL,
-    hasLeftStart INTEGER NOT NULL,
-    isFinished INTEGER NOT NULL
+    pointCount INTEGER NOT NULL,
+    checkpoint TEXT NOT NULL
   )`,
 ];
