@@ -11,7 +11,10 @@ export interface PlanePoint {
 
 /** An equirectangular projection, within 0.1% up to about 10 km from `origin`. It is continuous across the antimeridian. */
 export function createPlane(origin: Position) {
-  const { kx: metresPerLonDeg, ky: metresPerLatDeg } = new CheapRuler(origin.lat, 'meters');
+  const { kx: metresPerLonDeg, ky: metresPerLatDeg } = new CheapRuler(
+    origin.lat,
+    'meters',
+  );
 
   return {
     metresPerLonDeg,

@@ -5,6 +5,9 @@ import type { Position } from '~/lib/geo/types';
 
 import { createPlane } from './plane';
 
+/** The map rebuilds a whole line at each change. */
+export const MAP_LINE_LIMITS = { maxLineCount: 100, maxVertexCount: 3000 };
+
 const BATCH_VERTEX_COUNT = 128;
 const FIRST_TOLERANCE_M = 4;
 

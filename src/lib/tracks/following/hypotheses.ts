@@ -8,7 +8,7 @@ const MAX_HYPOTHESIS_COUNT = 6;
 const JUMP_COST = 12;
 
 /** The cost of treating one fix as an outlier. */
-const OUTLIER_COST = 6;
+const OUTLIER_COST = 7;
 
 /** Prefers the earlier of two passes that fit equally. Walking 10 m outweighs it. */
 const LATE_JOIN_COST = 0.5;

@@ -42,7 +42,10 @@ export function findPointAhead(
   let farthest = interpolateVertex(vertices, endM);
   let maxOffsetM = getOffsetM(farthest);
 
-  for (const vertex of vertices.slice(nextIndex, nextIndex + MAX_VERTEX_COUNT)) {
+  for (const vertex of vertices.slice(
+    nextIndex,
+    nextIndex + MAX_VERTEX_COUNT,
+  )) {
     if (vertex.distanceM > endM && maxOffsetM >= MIN_OFFSET_M) break;
 
     const offsetM = getOffsetM(vertex);
