@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { normalizeDeg } from '~/lib/geo/angles';
 import type { Direction } from '~/lib/geo/north';
-import type { Target } from '~/lib/settings/target';
+import { createWaypointTarget, type Target } from '~/lib/settings/target';
+import type { Track } from '~/lib/tracks/types';
 import type { Waypoint } from '~/lib/waypoints/types';
 import { useServices } from '~/services/context';
 import { useAppStore } from '~/store/hooks';
 import { targetChanged } from '~/store/target';
+import { roundDirectionDeg } from '~/util/direction';
 
 import { useToast } from './useToast';
 
@@ -38,18 +39,26 @@ export const useTargetActions = () => {
     setBearing: ({ angleDeg, reference }: Direction) =>
       replaceWithUndo({
         kind: 'bearing',
-        bearingDeg: normalizeDeg(Math.round(angleDeg * 10) / 10),
+        bearingDeg: roundDirectionDeg(angleDeg, 1),
         reference,
         setAt: getTimestamp(),
       }),
 
     clearTarget: () => replaceWithUndo(null),
 
-    setWaypointTarget({ id, name, lat, lon }: Waypoint) {
-      const setAt = getTimestamp();
-      store.dispatch(
-        targetChanged({ kind: 'waypoint', id, name, lat, lon, setAt }),
-      );
-    },
+    setWaypointTarget: (waypoint: Waypoint) =>
+      replaceWithUndo(createWaypointTarget(waypoint, getTimestamp())),
+
+    setTrackTarget: (
+      { id, name }: Pick<Track, 'id' | 'name'>,
+      isReversed: boolean,
+    ) =>
+      replaceWithUndo({
+        kind: 'track',
+        id,
+        name,
+        isReversed,
+        setAt: getTimestamp(),
+      }),
   };
 };

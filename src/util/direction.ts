@@ -1,11 +1,20 @@
 import type { TFunction } from 'i18next';
 
-import { normalizeDeg, roundDirectionDeg } from '~/lib/geo/angles';
+import { normalizeDeg } from '~/lib/geo/angles';
 import type { Direction } from '~/lib/geo/north';
 import type { NorthReference } from '~/lib/geo/types';
 import type { Language } from '~/lib/settings/schema';
 
 import { formatNumber } from './units';
+
+/** Rounds a direction into [0, 360), so that 359.6 becomes 0. */
+export function roundDirectionDeg(
+  directionDeg: number,
+  fractionDigits = 0,
+): number {
+  const scale = 10 ** fractionDigits;
+  return (Math.round(normalizeDeg(directionDeg) * scale) / scale) % 360;
+}
 
 /** Returns the nearest of the 16 compass points, such as "WSW". */
 export function formatCompassPoint(angleDeg: number, t: TFunction): string {
@@ -28,8 +37,12 @@ export function formatDirection({ angleDeg, reference }: Direction): string {
 
 /** Returns a direction's number, with the tenths where there are any: "247" or "247.5". */
 export function formatAngle(angleDeg: number, language: Language): string {
-  const tenths = Math.round(normalizeDeg(angleDeg) * 10) % 3600;
-  return formatNumber(tenths / 10, tenths % 10 === 0 ? 0 : 1, language);
+  const roundedDeg = roundDirectionDeg(angleDeg, 1);
+  return formatNumber(
+    roundedDeg,
+    Number.isInteger(roundedDeg) ? 0 : 1,
+    language,
+  );
 }
 
 export function formatExactDirection(
@@ -37,4 +50,16 @@ export function formatExactDirection(
   language: Language,
 ): string {
   return `${formatAngle(angleDeg, language)}° ${formatNorthSuffix(reference)}`;
+}
+
+/** From this accuracy on, a heading is shown in the warning colour. */
+const POOR_ACCURACY_DEG = 15;
+
+/** Returns a heading's accuracy, such as "±5°". It rounds up, so that the text never claims more than the estimate. */
+export function formatHeadingAccuracy(accuracyDeg: number): string {
+  return `±${Math.ceil(accuracyDeg)}°`;
+}
+
+export function isHeadingAccuracyPoor(accuracyDeg: number): boolean {
+  return Math.ceil(accuracyDeg) >= POOR_ACCURACY_DEG;
 }

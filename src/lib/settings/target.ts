@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { NORTH_REFERENCES } from '~/lib/geo/types';
+import type { Waypoint } from '~/lib/waypoints/types';
 
-/** What the dial guides to: a fixed bearing, or a waypoint whose bearing follows the fix. */
+/** What the dial guides to: a fixed bearing, a waypoint whose bearing follows the fix, or a track. */
 export const targetSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('bearing'),
@@ -16,9 +17,38 @@ export const targetSchema = z.discriminatedUnion('kind', [
     name: z.string(),
     lat: z.number().min(-90).max(90),
     lon: z.number().min(-180).max(180),
+    // Version 1 of the stored state lacks these three fields.
+    altM: z.number().nullish(),
+    accuracyM: z.number().nullish(),
+    createdAt: z.string().optional(),
+    setAt: z.iso.datetime(),
+  }),
+  z.object({
+    kind: z.literal('track'),
+    id: z.string(),
+    name: z.string(),
+    isReversed: z.boolean(),
     setAt: z.iso.datetime(),
   }),
 ]);
 
 export type Target = z.infer<typeof targetSchema>;
 export type WaypointTarget = Extract<Target, { kind: 'waypoint' }>;
+export type TrackTarget = Extract<Target, { kind: 'track' }>;
+
+export function createWaypointTarget(
+  { id, name, lat, lon, altM, accuracyM, createdAt }: Waypoint,
+  setAt: string,
+): WaypointTarget {
+  return {
+    kind: 'waypoint',
+    id,
+    name,
+    lat,
+    lon,
+    altM,
+    accuracyM,
+    createdAt,
+    setAt,
+  };
+}

@@ -1,3 +1,5 @@
+import { roundDirectionDeg } from '~/util/direction';
+
 export type BearingParseResult =
   | { status: 'valid'; bearingDeg: number }
   | { status: 'empty' | 'outOfRange' | 'unrecognized' };
@@ -19,6 +21,6 @@ export function parseBearing(text: string): BearingParseResult {
 
   return {
     status: 'valid',
-    bearingDeg: (Math.round(angleDeg * 10) % 3600) / 10,
+    bearingDeg: roundDirectionDeg(angleDeg, 1),
   };
 }

@@ -79,7 +79,7 @@ export const TargetSummary = ({ target }: { target: Target }) => {
 
   return (
     <View style={hasLargeText ? styles.below : styles.beside}>
-      {target.kind === 'waypoint' ? (
+      {target.kind !== 'bearing' ? (
         <WaypointSummary name={target.name} />
       ) : (
         <BearingSummary target={target} />

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useHeadingFeed } from '~/hooks/useHeading';
+import { useKeepAwake } from '~/hooks/useKeepAwake';
 
 import { AltitudeCard } from './AltitudeCard';
 import { DialSection } from './DialSection';
@@ -9,7 +10,6 @@ import { InstrumentsCard } from './InstrumentsCard';
 import { PositionCard } from './PositionCard';
 import { SpeedCard } from './SpeedCard';
 import { TripSummary } from './TripSummary';
-import { useKeepAwake } from './useKeepAwake';
 
 export const CompassScene = () => {
   const feed = useHeadingFeed();
