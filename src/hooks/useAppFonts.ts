@@ -3,8 +3,11 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 
-/** Returns true once loading has ended. After a failure the system font serves. */
+import { logError } from '~/lib/diagnostics/logError';
+
+/** Returns true once loading has ended. After a failure the system font is used. */
 export const useAppFonts = () => {
   const [isLoaded, error] = useFonts({
     Inter_300Light,
@@ -13,6 +16,10 @@ export const useAppFonts = () => {
     Inter_600SemiBold,
     Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
   });
+
+  useEffect(() => {
+    if (error) logError('loadFonts', error);
+  }, [error]);
 
   return isLoaded || error !== null;
 };

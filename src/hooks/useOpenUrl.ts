@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '~/lib/diagnostics/logError';
 import { useServices } from '~/services/context';
 
 import { useToast } from './useToast';
@@ -10,10 +11,9 @@ export const useOpenUrl = () => {
   const showToast = useToast();
 
   return (url: string) => {
-    system
-      .openUrl(url)
-      .catch(() =>
-        showToast({ message: t('No app could open {{url}}', { url }) }),
-      );
+    system.openUrl(url).catch(error => {
+      logError('openUrl', error);
+      showToast({ message: t('No app could open {{url}}', { url }) });
+    });
   };
 };

@@ -16,8 +16,6 @@ const CLASSIC_COLORS = {
   accent: '#0B6A92',
   onAccent: '#FFFFFF',
   shadow: '#10202A29',
-  /** Dims the screen behind a sheet. */
-  backdrop: '#00000066',
 
   /** The fill of a tonal button or an icon's badge. It backs `accent` and `text`. */
   accentSurface: '#E2EEF4',
@@ -76,7 +74,6 @@ const DARK_COLORS: Colors = {
   accent: '#5CC2EE',
   onAccent: '#06212D',
   shadow: '#00000066',
-  backdrop: '#00000099',
   accentSurface: '#1A323F',
   controlFill: '#5CC2EE',
   onControlFill: '#06212D',
@@ -110,7 +107,6 @@ const NIGHT_RED_COLORS: Colors = {
   accent: '#FF2A1A',
   onAccent: '#000000',
   shadow: '#00000066',
-  backdrop: '#00000099',
   accentSurface: '#0D0000',
   controlFill: '#360400',
   onControlFill: '#FF2A1A',

@@ -11,9 +11,9 @@ import type { LaunchOptions } from '~test/support/storedState';
 const SETTLE_TIME_MS = 600;
 
 export interface ScreenState extends LaunchOptions {
-  /** Brings the app from its first screen into the state, and waits for proof of it. */
+  /** Brings the app from its first screen into the state, and waits until it shows. */
   prepare: (page: Page) => Promise<unknown>;
-  /** A main screen is also captured on a small phone and with 200% text. */
+  /** A main screen is also captured on a small phone, with 200% text, and with both. */
   isMain?: boolean;
 }
 
@@ -29,9 +29,17 @@ const THEME_VARIANTS: Variant[] = THEME_NAMES.map(theme => ({
   theme,
 }));
 
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
 const SIZE_VARIANTS: Variant[] = [
-  { name: 'small', theme: 'classic', viewport: { width: 320, height: 568 } },
+  { name: 'small', theme: 'classic', viewport: SMALL_VIEWPORT },
   { name: 'largeText', theme: 'classic', fontScale: 2 },
+  {
+    name: 'smallLargeText',
+    theme: 'classic',
+    viewport: SMALL_VIEWPORT,
+    fontScale: 2,
+  },
 ];
 
 /** Saves build/screenshots/SCENE/STATE.VARIANT.png for every state, and audits it. */

@@ -1,5 +1,5 @@
 import { THEME_NAMES } from '~/lib/settings/schema';
-import { THEME_COLORS, type ColorName } from '~/util/theme';
+import { PALETTES, type ColorName } from '~/util/theme';
 
 const TEXT_PAIRS: [text: ColorName, backing: ColorName][] = [
   ['text', 'background'],
@@ -13,6 +13,15 @@ const TEXT_PAIRS: [text: ColorName, backing: ColorName][] = [
   ['onPrimary', 'primaryGradientEnd'],
   ['onPrimaryMuted', 'primary'],
   ['onPrimaryMuted', 'primaryGradientEnd'],
+  ['accent', 'accentSurface'],
+  ['text', 'accentSurface'],
+  ['onControlFill', 'controlFill'],
+  ['text', 'segmentTrack'],
+  ['accent', 'segmentThumb'],
+  ['onChipFill', 'chipFill'],
+  ['text', 'dangerSurface'],
+  ['text', 'warningSurface'],
+  ['warning', 'background'],
   ['deviation', 'surface'],
   ['bearingAligned', 'surface'],
   ['warning', 'surface'],
@@ -22,6 +31,23 @@ const TEXT_PAIRS: [text: ColorName, backing: ColorName][] = [
   ['onMedia', 'mediaSurface'],
   ['onMediaAccent', 'mediaAccent'],
 ];
+
+const GRAPHIC_COLOR_NAMES: ColorName[] = [
+  'sun',
+  'moon',
+  'deviationArc',
+  'track',
+  'userDot',
+];
+
+const PALETTE_CASES = Object.entries(PALETTES).flatMap(
+  ([paletteName, themes]) =>
+    THEME_NAMES.map(themeName => ({
+      paletteName,
+      themeName,
+      colors: themes[themeName],
+    })),
+);
 
 function getChannels(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map(
@@ -47,32 +73,36 @@ function getContrast(first: string, second: string): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(THEME_NAMES)('%s', themeName => {
-  const colors = THEME_COLORS[themeName];
+describe.each(PALETTE_CASES)(
+  'the $paletteName palette of $themeName',
+  ({ colors }) => {
+    it.each(TEXT_PAIRS)('gives %s on %s a contrast of 4.5', (text, backing) => {
+      expect(getContrast(colors[text], colors[backing])).toBeGreaterThanOrEqual(
+        4.5,
+      );
+    });
 
-  it.each(TEXT_PAIRS)('gives %s on %s a contrast of 4.5', (text, backing) => {
-    expect(getContrast(colors[text], colors[backing])).toBeGreaterThanOrEqual(
-      4.5,
+    it.each(GRAPHIC_COLOR_NAMES)(
+      'gives the %s marker a contrast of 3',
+      marker => {
+        expect(
+          getContrast(colors[marker], colors.surface),
+        ).toBeGreaterThanOrEqual(3);
+      },
     );
-  });
+  },
+);
 
-  it.each(['sun', 'moon'] as const)(
-    'gives the %s marker a contrast of 3',
-    marker => {
-      expect(
-        getContrast(colors[marker], colors.surface),
-      ).toBeGreaterThanOrEqual(3);
-    },
-  );
-});
+it.each(Object.entries(PALETTES))(
+  'has only red, black and the on-bearing green in the %s palette of Night-red',
+  (_paletteName, { nightRed }) => {
+    const otherColorNames = Object.entries(nightRed)
+      .filter(
+        ([, color]) =>
+          Math.max(getChannels(color).green, getChannels(color).blue) > 0.2,
+      )
+      .map(([name]) => name);
 
-it('has only red and black in Night-red, apart from the on-bearing green', () => {
-  const otherColorNames = Object.entries(THEME_COLORS.nightRed)
-    .filter(
-      ([, color]) =>
-        Math.max(getChannels(color).green, getChannels(color).blue) > 0.2,
-    )
-    .map(([name]) => name);
-
-  expect(otherColorNames).toEqual(['bearingAligned']);
-});
+    expect(otherColorNames).toEqual(['bearingAligned']);
+  },
+);

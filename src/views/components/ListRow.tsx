@@ -89,5 +89,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   wrapping: { flexWrap: 'wrap' },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '55%' },
 }));

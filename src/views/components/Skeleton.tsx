@@ -22,7 +22,7 @@ export const Skeleton = ({ width = '100%', height, style }: Props) => {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  // A tab that the user has left stays mounted, and would go on animating unseen.
+  // An inactive tab stays mounted, so its animation must be stopped.
   useEffect(() => {
     if (!isSceneActive) return;
     opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));

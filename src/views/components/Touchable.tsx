@@ -16,9 +16,10 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-function shouldHandlePress(
+/** Returns false for the second tap of a double tap. */
+export function shouldHandlePress(
   event: GestureResponderEvent | undefined,
-  isRepeatable: boolean,
+  isRepeatable = false,
 ) {
   // A press from a screen reader or a keyboard has no coordinates.
   if (event?.nativeEvent.pageX === undefined) return true;
@@ -30,7 +31,7 @@ function shouldHandlePress(
 /** The base of every control: a button by default, dimmed while pressed or disabled. A double tap acts once. */
 export const Touchable = ({
   onPress,
-  isRepeatable = false,
+  isRepeatable,
   style,
   disabled,
   ...props

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createThemedStyles, PaletteContext } from '~/hooks/useTheme';
-import { TAB_BAR_HEIGHT } from '~/util/theme';
+import { TAB_BAR_HEIGHT, TEXT_VARIANTS } from '~/util/theme';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
@@ -22,6 +23,20 @@ const TAB_ICONS = {
 // iOS has no trait for a tab, so VoiceOver would not announce one as a control.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** The mean width of a label's character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.53;
+
+/** One size for all labels, at which the longest fits its tab. */
+const useLabelFontSize = (titles: string[]) => {
+  const tabWidth = useSafeAreaFrame().width / titles.length;
+  const characterCount = Math.max(...titles.map(title => title.length));
+
+  return Math.min(
+    TEXT_VARIANTS.caption.fontSize,
+    tabWidth / (characterCount * CHARACTER_WIDTH_RATIO),
+  );
+};
+
 const TabItems = ({
   state,
   descriptors,
@@ -29,12 +44,16 @@ const TabItems = ({
   insets,
 }: BottomTabBarProps) => {
   const styles = useStyles();
+  const titles = state.routes.map(
+    route => descriptors[route.key]?.options.title ?? route.name,
+  );
+  const fontSize = useLabelFontSize(titles);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
-        const title = descriptors[route.key]?.options.title;
+        const title = titles[index];
         const icon = TAB_ICONS[route.name as keyof TabRoutes];
         const color = isSelected ? 'onPrimary' : 'onPrimaryMuted';
 
@@ -57,7 +76,7 @@ const TabItems = ({
               weight={isSelected ? 'semibold' : 'regular'}
               color={color}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              style={{ fontSize }}
               maxFontScale={1}
             >
               {title}

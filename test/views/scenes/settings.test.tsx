@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
+  chooseMenuAction,
   launchApp,
   openTab,
   pressButton,
@@ -15,7 +16,7 @@ async function openSettings(options?: LaunchOptions) {
   return phone;
 }
 
-it.each(['Night-red', 'Nautical', '°F', 'True', 'MGRS'])(
+it.each(['Night-red', 'Nautical', '°F', 'True'])(
   'keeps the choice %s over a restart',
   async name => {
     const phone = await openSettings();
@@ -28,7 +29,7 @@ it.each(['Night-red', 'Nautical', '°F', 'True', 'MGRS'])(
   },
 );
 
-it.each([/^Gyroscope assist/, 'Altitude'])(
+it.each([/^Gyroscope assist/, 'Elevation angle'])(
   'keeps the switch %s off over a restart',
   async name => {
     const phone = await openSettings();
@@ -52,9 +53,29 @@ it('colours the window behind the app with the theme', async () => {
 it('shows the present position as the sample of the chosen format', async () => {
   await openSettings({ simulator: { lat: 61.296661, lon: 5.015308 } });
 
-  await pressControl('radio', 'UTM');
+  await pressButton(/^Coordinates/);
+  await chooseMenuAction('UTM');
 
   expect(screen.getByText(/^32V /)).toBeOnTheScreen();
+});
+
+it('keeps the national grid over a restart', async () => {
+  const phone = await openSettings();
+  await pressButton(/^Coordinates/);
+  await chooseMenuAction('National grid');
+
+  await restartApp(phone);
+  await openTab('Settings');
+
+  expect(
+    screen.getByRole('button', { name: /^Coordinates, National grid, TQ / }),
+  ).toBeOnTheScreen();
+});
+
+it('shows an example instead of a coarse position', async () => {
+  await openSettings({ simulator: { accuracyM: 2000 } });
+
+  expect(screen.getByText(/^Example: 51\.500000/)).toBeOnTheScreen();
 });
 
 it('stays magnetic, with a note, when true north is chosen without location', async () => {
@@ -70,6 +91,23 @@ it('shows a western declination with its direction', async () => {
   await openSettings({ simulator: { lat: 40.71, lon: -74.01 } });
 
   expect(screen.getByText(/^12\.\d° W$/)).toBeOnTheScreen();
+});
+
+it('dates a declination that is over a day old', async () => {
+  const phone = await openSettings();
+  await phone.setSimulator({ locationPermission: 'blocked' });
+  await phone.setSimulator({ time: '2027-06-14T13:32:08Z' });
+
+  await restartApp(phone);
+  await openTab('Settings');
+
+  expect(screen.getByText('At your position on 12 Jun 2027')).toBeOnTheScreen();
+});
+
+it('says that the stamp fields apply to new photos', async () => {
+  await openSettings();
+
+  expect(screen.getByText(/^Applies to new photos/)).toBeOnTheScreen();
 });
 
 it('offers no gyroscope switch on a device without a gyroscope', async () => {
@@ -113,7 +151,7 @@ describe('search server', () => {
     await submitAddress('http://geocoder.example.org');
 
     expect(
-      screen.getByText('Type a web address that starts with https://.'),
+      screen.getByText('Type an address like https://nominatim.example.org.'),
     ).toBeOnTheScreen();
   });
 });

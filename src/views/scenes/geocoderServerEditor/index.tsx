@@ -33,7 +33,7 @@ export const GeocoderServerEditorScene = () => {
         )}
         error={
           isErrorShown && url === null
-            ? t('Type a web address that starts with https://.')
+            ? t('Type an address like https://nominatim.example.org.')
             : null
         }
         value={text}

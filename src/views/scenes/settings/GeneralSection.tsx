@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useActionMenu } from '~/hooks/useActionMenu';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { useChangeSettings, useSetting } from '~/hooks/useSettings';
 import {
@@ -10,6 +9,8 @@ import {
 } from '~/lib/settings/schema';
 import { ListRow } from '~/views/components/ListRow';
 import { ListSection } from '~/views/components/ListSection';
+
+import { MenuRow } from './MenuRow';
 
 /** Each language is named in itself, so that its speakers can find it. */
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -22,34 +23,20 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export const GeneralSection = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const showMenu = useActionMenu();
   const selectedLanguage = useSetting('language');
   const geocoderUrl = useSetting('geocoderUrl');
   const changeSettings = useChangeSettings();
 
-  const getLanguageLabel = (language: Language | null) =>
-    language === null ? t('Device language') : LANGUAGE_NAMES[language];
-
-  const openLanguageMenu = () =>
-    showMenu({
-      title: t('Language'),
-      actions: [null, ...LANGUAGES].map(language => ({
-        label: getLanguageLabel(language),
-        icon:
-          language === selectedLanguage
-            ? 'radio-button-on'
-            : 'radio-button-off',
-        onPress: () => changeSettings({ language }),
-      })),
-    });
-
   return (
     <ListSection title={t('General')}>
-      <ListRow
+      <MenuRow
         label={t('Language')}
-        value={getLanguageLabel(selectedLanguage)}
-        icon="chevron-forward"
-        onPress={openLanguageMenu}
+        options={[
+          { value: null, label: t('Device language') },
+          ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
+        ]}
+        selectedValue={selectedLanguage}
+        onSelect={language => changeSettings({ language })}
       />
       <ListRow
         label={t('Search server')}

@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useNorthReference } from '~/hooks/useNorthReference';
 import { useChangeSettings, useSetting } from '~/hooks/useSettings';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
-import { COORDINATE_FORMATS, NORTH_REFERENCES } from '~/lib/geo/types';
+import { NORTH_REFERENCES } from '~/lib/geo/types';
 import { TEMPERATURE_UNITS, UNIT_SYSTEMS } from '~/lib/settings/schema';
-import { useAppSelector } from '~/store/hooks';
 import { ListSection } from '~/views/components/ListSection';
 
 import { ChoiceRow } from './ChoiceRow';
-
-const SAMPLE_POSITION = { lat: 51.5, lon: -0.12 };
+import { CoordinateFormatRow } from './CoordinateFormatRow';
 
 const NorthRow = () => {
   const { t } = useTranslation();
@@ -33,26 +30,6 @@ const NorthRow = () => {
       }))}
       selectedValue={north.reference}
       onSelect={reference => setIsRefused(!north.selectReference(reference))}
-    />
-  );
-};
-
-const CoordinateFormatRow = () => {
-  const { t } = useTranslation();
-  const coordFormat = useSetting('coordFormat');
-  const changeSettings = useChangeSettings();
-  const fix = useAppSelector(state => state.location.fix);
-  const coordinates = formatCoordinates(fix ?? SAMPLE_POSITION, coordFormat);
-
-  return (
-    <ChoiceRow
-      label={t('Coordinates')}
-      description={
-        fix ? coordinates : t('Example: {{coordinates}}', { coordinates })
-      }
-      options={COORDINATE_FORMATS.map(value => ({ value, label: value }))}
-      selectedValue={coordFormat}
-      onSelect={value => changeSettings({ coordFormat: value })}
     />
   );
 };

@@ -16,6 +16,7 @@ export const StampSection = () => {
     coordinates: t('Coordinates'),
     altitude: t('Altitude'),
     heading: t('Heading'),
+    elevation: t('Elevation angle'),
     localTime: t('Local date and time'),
     gmt: t('GMT time'),
     project: t('Project and number'),
@@ -32,7 +33,7 @@ export const StampSection = () => {
     <ListSection
       title={t('Photo stamp')}
       footer={t(
-        'A field that is off is also left out of the photo’s file data and of exports.',
+        'Applies to new photos: a field that is off is left out of their stamp, file data and exports. Earlier photos keep theirs.',
       )}
     >
       {STAMP_FIELDS.filter(

@@ -27,7 +27,7 @@ export const ThemeSection = () => {
       <View role="radiogroup" aria-label={t('Theme')} style={styles.group}>
         {THEME_NAMES.map(name => {
           const isSelected = name === selectedName;
-          const { background, accent } = THEME_COLORS[name];
+          const { primary, onPrimary, surface } = THEME_COLORS[name];
 
           return (
             <Touchable
@@ -39,19 +39,24 @@ export const ThemeSection = () => {
               style={styles.option}
             >
               <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-                <View style={[styles.swatch, { backgroundColor: background }]}>
-                  <Ionicons
-                    name={isSelected ? 'compass' : 'compass-outline'}
-                    size={32}
-                    color={accent}
-                    aria-hidden
-                  />
+                <View style={[styles.swatch, { backgroundColor: surface }]}>
+                  <View
+                    style={[styles.swatchHeader, { backgroundColor: primary }]}
+                  >
+                    <Ionicons
+                      name="compass-outline"
+                      size={32}
+                      color={onPrimary}
+                      aria-hidden
+                    />
+                  </View>
                   {!isSelected && <NightTint />}
                 </View>
               </View>
               <Text
                 variant="secondary"
                 weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? 'text' : 'textMuted'}
                 align="center"
                 maxFontScale={1.4}
               >
@@ -68,28 +73,24 @@ export const ThemeSection = () => {
 const useStyles = createThemedStyles(colors => ({
   group: {
     flexDirection: 'row',
-    gap: 4,
     paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    paddingTop: 12,
+    paddingBottom: 8,
   },
-  option: { flex: 1, gap: 4 },
+  option: { flex: 1, gap: 2 },
   frame: {
     padding: 2,
-    borderRadius: CARD_RADIUS + 4,
+    borderRadius: CARD_RADIUS,
     borderWidth: 2,
     borderColor: 'transparent',
   },
   selectedFrame: { borderColor: colors.accent },
   swatch: {
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CARD_RADIUS,
+    height: 72,
+    borderRadius: CARD_RADIUS - 4,
     borderWidth: 1,
     borderColor: colors.border,
     overflow: 'hidden',
   },
+  swatchHeader: { height: 52, alignItems: 'center', justifyContent: 'center' },
 }));

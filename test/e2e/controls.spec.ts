@@ -1,0 +1,73 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { DOUBLE_TAP_WINDOW_MS } from '~/views/components/doubleTapGuard';
+
+import { expect, openApp, openTab, tapButton, test } from './support/preview';
+
+/** Longer than the sheet's animations, during which the library ignores taps by itself. */
+const TAP_INTERVAL_MS = 280;
+
+async function doubleTap(page: Page, control: Locator) {
+  await page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  await control.scrollIntoViewIfNeeded();
+  const { x, y } = await control.evaluate(element => {
+    const { left, top, width, height } = element.getBoundingClientRect();
+    return { x: left + width / 2, y: top + height / 2 };
+  });
+
+  // Paused timers keep the interval exact on a busy machine.
+  await page.clock.pauseAt((await page.evaluate(Date.now)) + 1000);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(TAP_INTERVAL_MS);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(DOUBLE_TAP_WINDOW_MS);
+}
+
+async function openSettings(page: Page) {
+  await page.clock.install();
+  await openApp(page, { simulator: { hasMagnetometer: false } });
+  await openTab(page, 'Settings');
+}
+
+test('a double tap toggles a switch once', async ({ page }) => {
+  await openSettings(page);
+  const control = page.getByRole('switch', { name: /^Gyroscope assist/ });
+
+  await doubleTap(page, control);
+
+  await expect(control).not.toBeChecked();
+});
+
+test('a double tap leaves the sheet that it opened on screen', async ({
+  page,
+}) => {
+  await openSettings(page);
+
+  await doubleTap(page, page.getByRole('button', { name: /^Language/ }));
+
+  await expect(page.getByRole('button', { name: 'Deutsch' })).toBeVisible();
+});
+
+test('a sheet does not slide with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openSettings(page);
+  await page
+    .getByRole('button', { name: /^Language/ })
+    .scrollIntoViewIfNeeded();
+  await page.clock.pauseAt((await page.evaluate(Date.now)) + 1000);
+  const row = page.getByRole('button', { name: 'Deutsch' });
+
+  await tapButton(page, /^Language/);
+  const firstBox = await row.boundingBox();
+  await page.clock.runFor(DOUBLE_TAP_WINDOW_MS);
+
+  expect(await row.boundingBox()).toEqual(firstBox);
+});
+
+test('the preview doubles text at 200%', async ({ page }) => {
+  await openApp(page, { simulator: { fontScale: 2 } });
+
+  await openTab(page, 'Settings');
+
+  await expect(page.getByText('Units')).toHaveCSS('font-size', '32px');
+});
