@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { CoordinateField } from '~/lib/geo/parsing/result';
+import type { CoordinateField, ParseFailure } from '~/lib/geo/parsing/result';
 
 /** Tells the user which part of typed coordinates is out of range. */
 export function describeOutOfRange(
@@ -19,4 +19,23 @@ export function describeOutOfRange(
     gridSquare: t('The square letters do not match this grid zone.'),
   };
   return messages[field];
+}
+
+/** Tells the user why text gave no position, and what to do. */
+export function describeCoordinateError(
+  failure: ParseFailure,
+  t: TFunction,
+): string {
+  switch (failure.status) {
+    case 'outOfRange':
+      return describeOutOfRange(failure.field, t);
+    case 'unreadableLink':
+      return t(
+        'This link has no position that Northmark can read. Open it, then copy the coordinates and paste them here.',
+      );
+    case 'unrecognized':
+      return t(
+        'These coordinates are not recognised. Type the latitude, then the longitude.',
+      );
+  }
 }

@@ -1,6 +1,7 @@
 import { forward as toMgrs } from 'mgrs';
 import { fromLatLon as toUtm } from 'utm';
 
+import { formatNationalGrid } from './nationalGrid';
 import { wrapLongitude } from './position';
 import type { CoordinateFormat, Position } from './types';
 
@@ -81,7 +82,7 @@ function formatMgrs(position: Position): string {
   return toMgrs([grid.lon, grid.lat]).padStart(MGRS_LENGTH, '0');
 }
 
-/** UTM and MGRS are truncated to metres, and are "n/a" outside 80°S–84°N. */
+/** UTM and MGRS are truncated to metres, and are "n/a" outside 80°S–84°N. NATIONAL is UTM where no national grid applies. */
 export function formatCoordinates(
   { lat, lon }: Position,
   format: CoordinateFormat,
@@ -99,6 +100,8 @@ export function formatCoordinates(
       return formatUtm(position);
     case 'MGRS':
       return formatMgrs(position);
+    case 'NATIONAL':
+      return formatNationalGrid(position) ?? formatUtm(position);
   }
 }
 
@@ -109,4 +112,15 @@ export function formatCoordinatesWithFallback(
 ): string {
   const text = formatCoordinates(position, format);
   return text === NOT_AVAILABLE ? formatCoordinates(position, 'DD') : text;
+}
+
+/** For a screen: where the chosen grid ends, it says so and adds decimal degrees. */
+export function formatCoordinatesForDisplay(
+  position: Position,
+  format: CoordinateFormat,
+): string {
+  const text = formatCoordinates(position, format);
+  return text === NOT_AVAILABLE
+    ? `${text} · ${formatCoordinates(position, 'DD')}`
+    : text;
 }

@@ -1,66 +1,66 @@
-import { parseAnglePair } from './parsing/anglePair';
-import { parseMgrs, parseUtm } from './parsing/gridReference';
-import { extractLinkCoordinates } from './parsing/mapLink';
-import type { ParseResult } from './parsing/result';
+import { findAnglePairs } from './parsing/angleSearch';
+import { extractGridReferences } from './parsing/gridReference';
+import { extractLinks } from './parsing/linkText';
+import { getLinkCoordinateTexts } from './parsing/mapLink';
+import { mergeFindings } from './parsing/mergeFindings';
+import { normalizeText } from './parsing/normalizeText';
+import type { Finding, ParseOptions, ParseResult } from './parsing/result';
 
 export type { ParseResult } from './parsing/result';
 
 /** Allows for a long map link. */
 const MAX_TEXT_LENGTH = 2000;
+/** More are a table or a track, not a choice to offer. */
+const MAX_FINDING_COUNT = 6;
 
-/** A shared location without its link: "My location: Pier 39, 37.808674, -122.409821". */
-const SHARED_LOCATION =
-  /^[^\d:,/]+: (?:.*, )?(-?\d+\.\d{6}, -?\d+\.\d{6})(?: -)?$/;
-const AXIS_LABEL_BEFORE_COLON = /^[^:]*\b(?:LAT|LON|LNG|X\b)/;
-
-/** Reduces what keyboards and web pages substitute to upper-case ASCII and "°". */
-function normalizeText(text: string): string {
-  return (
-    text
-      // These precede NFKC, which would turn º into "o" and ´ into a combining accent.
-      .replace(/[º˚]/g, '°')
-      .replace(/[′‘’´`ʹʼ]/g, "'")
-      .replace(/[″“”ʺ]|''/g, '"')
-      .normalize('NFKC')
-      .replace(/[\u2010-\u2015\u2212]/g, '-')
-      // Zero-width characters and direction marks.
-      .replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
-      .replace(/[()[\]{}<>\s]+/g, ' ')
-      .replace(/[ .,;!?]{1,8}$/, '')
-      .trim()
-      .replace(/^(["'])([^"']*)\1$/, '$2')
-      .toUpperCase()
+function findInText(text: string, options: ParseOptions): Finding[] {
+  const { findings, remainingText } = extractGridReferences(
+    normalizeText(text),
+    options,
   );
+  return [...findings, ...findAnglePairs(remainingText, options)];
 }
 
-function parseSharedLocation(text: string): ParseResult | null {
-  const pair = SHARED_LOCATION.exec(text)?.[1];
-  // A prefix such as "lon, lat:" would change the meaning of the numbers.
-  return pair && !AXIS_LABEL_BEFORE_COLON.test(text)
-    ? parseAnglePair(pair)
-    : null;
-}
-
-function parseNotation(rawText: string): ParseResult | null {
-  const text = normalizeText(rawText);
+function findInLink(link: string, options: ParseOptions): Finding[] {
   return (
-    parseUtm(text) ??
-    parseMgrs(text) ??
-    parseAnglePair(text) ??
-    parseSharedLocation(text)
+    getLinkCoordinateTexts(link)
+      .map(text => findInText(text, options))
+      .find(findings => findings.length > 0) ?? []
   );
 }
 
 /**
- * Reads a typed or pasted position: DD, DDM, DMS, UTM, MGRS, a geo: URI, a map link or the app's share text.
- * Text that has more than one reading is unrecognized.
+ * Reads a typed or pasted position, on its own or within other text: DD, DDM, DMS, UTM, MGRS, a British, Irish or
+ * Swiss grid reference, a geo: URI or a map link.
  */
-export function parseCoordinates(text: string): ParseResult {
-  if (text.length > MAX_TEXT_LENGTH) return { status: 'unrecognized' };
+export function parseCoordinates(
+  text: string,
+  options: ParseOptions = {},
+): ParseResult {
+  const { links, remainingText } = extractLinks(text.slice(0, MAX_TEXT_LENGTH));
+  const failure: ParseResult = {
+    status: links.length > 0 ? 'unreadableLink' : 'unrecognized',
+  };
+  if (text.length > MAX_TEXT_LENGTH) return failure;
 
-  for (const candidate of [...extractLinkCoordinates(text), text]) {
-    const result = parseNotation(candidate);
-    if (result) return result;
-  }
-  return { status: 'unrecognized' };
+  const findings = [
+    ...links.flatMap(link => findInLink(link, options)),
+    ...findInText(remainingText, options),
+  ];
+  if (findings.length > MAX_FINDING_COUNT) return failure;
+
+  // Ignoring a mistyped pair would choose the other one without a question.
+  const invalid = findings.find(finding => 'invalidField' in finding);
+  if (invalid) return { status: 'outOfRange', field: invalid.invalidField };
+
+  const positions = mergeFindings(
+    findings.filter(finding => 'positions' in finding),
+  );
+  if (positions.length > 1) return { status: 'ambiguous', positions };
+  return positions[0] ? { status: 'valid', position: positions[0] } : failure;
+}
+
+/** Text with a link is never sent to the search server, whatever `parseCoordinates` makes of it. */
+export function containsLink(text: string): boolean {
+  return extractLinks(text.slice(0, MAX_TEXT_LENGTH)).links.length > 0;
 }

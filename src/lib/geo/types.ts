@@ -16,7 +16,14 @@ export interface Fix extends Position {
   time: number;
 }
 
-export const COORDINATE_FORMATS = ['DD', 'DMS', 'DDM', 'UTM', 'MGRS'] as const;
+export const COORDINATE_FORMATS = [
+  'DD',
+  'DMS',
+  'DDM',
+  'UTM',
+  'MGRS',
+  'NATIONAL',
+] as const;
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
 export const NORTH_REFERENCES = ['true', 'magnetic'] as const;

@@ -1,128 +1,206 @@
 // Each reader returns the parts of a link that can hold coordinates. The centre of the view can be
 // kilometres from the place that a link marks or names, so it counts only in a link without one.
+import { decodeComponent, getParameter } from './linkText';
 
 type CoordinateText = string | undefined;
 
-const LINK = /\b(?:geo:|https?:\/\/|www\.|maps\.(?:google|apple)\.)\S+/gi;
-const PUNCTUATION_AT_END = /[.,;:!?)\]>"']{1,8}$/;
-
-function decodeComponent(text: string): string | undefined {
-  try {
-    return decodeURIComponent(text.replace(/\+/g, ' '));
-  } catch {
-    // A malformed escape: the link was cut off.
-    return undefined;
-  }
+interface LinkParts {
+  places: CoordinateText[];
+  views?: CoordinateText[];
 }
 
-function getParameter(link: string, name: string): string | undefined {
-  const value = new RegExp(`[?&]${name}=([^&#]+)`).exec(link)?.[1];
-  return value === undefined ? undefined : decodeComponent(value);
+/** Removes the labels of "loc:lat,lon", "label@lat,lon" and "lat,lon(label)". */
+function removeLabel(text?: string): CoordinateText {
+  return text?.replace(/^(?:loc:|ll\.|.*@)/, '').replace(/\(.*/, '');
 }
 
-/** Reads "lat,lon" with Google's optional "loc:" prefix and "(label)" suffix. */
-function getPointParameter(link: string, name: string): CoordinateText {
-  return getParameter(link, name)?.replace(/^loc:/, '').replace(/\(.*/, '');
+function getPoints(link: string, ...names: string[]): CoordinateText[] {
+  return names.map(name => removeLabel(getParameter(link, name)));
 }
 
+/** Half of a pair is returned too: it shows that the link marks a place, although it cannot be read. */
 function joinPair(lat?: string, lon?: string): CoordinateText {
-  return lat && lon ? `${lat},${lon}` : undefined;
+  return lat || lon ? `${lat ?? '?'},${lon ?? '?'}` : undefined;
 }
 
-function choosePlaceOrView(
-  placeTexts: CoordinateText[],
-  viewTexts: CoordinateText[],
-): CoordinateText[] {
-  return placeTexts.some(text => text !== undefined) ? placeTexts : viewTexts;
+function joinParameters(link: string, latName: string, lonName: string) {
+  return joinPair(getParameter(link, latName), getParameter(link, lonName));
 }
 
-function readGeoUri(link: string): CoordinateText[] {
-  if (/;crs=(?!wgs84\b)/i.test(link)) return [];
+/** `pattern` captures the latitude, then the longitude. */
+function matchPair(text: string | undefined, pattern: RegExp): CoordinateText {
+  const [, lat, lon] = pattern.exec(text ?? '') ?? [];
+  return joinPair(lat, lon);
+}
 
-  const [, lat, lon] = /^geo:([^,;?]+),([^,;?]+)/i.exec(link) ?? [];
-  // Android writes a search as geo:0,0?q=text.
-  const isSearch =
-    Number(lat) === 0 && Number(lon) === 0 && /[?&]q=/.test(link);
+function swapAxes(text: CoordinateText): CoordinateText {
+  const [lon, lat] = text?.split(',') ?? [];
+  return joinPair(lat, lon);
+}
+
+function getLatLonParameters(link: string): CoordinateText[] {
   return [
-    getPointParameter(link, 'q'),
-    isSearch ? undefined : joinPair(lat, lon),
+    joinParameters(link, 'mlat', 'mlon'),
+    joinParameters(link, 'lat(?:itude)?', '(?:lon|lng|long|longitude)'),
   ];
 }
 
-function readOpenStreetMapLink(link: string): CoordinateText[] {
-  if (link.includes('/directions')) return [];
+function readGeoUri(link: string): LinkParts {
+  if (/;crs=(?!wgs84\b)/i.test(link)) return { places: [] };
 
-  const objectPath = /\/(?:node|way|relation|note)\/\d+/.exec(link)?.[0];
-  const [, viewLat, viewLon] =
-    /[#&]map=[\d.]+\/([^/&]+)\/([^/&]+)/.exec(link) ?? [];
-  return choosePlaceOrView(
-    [
-      joinPair(getParameter(link, 'mlat'), getParameter(link, 'mlon')),
-      getParameter(link, 'query'),
-      joinPair(getParameter(link, 'lat'), getParameter(link, 'lon')),
-      objectPath,
+  const [, lat, lon] = /^geo:([^,;?]+),([^,;?(]+)/i.exec(link) ?? [];
+  // Android writes a search as geo:0,0?q=text.
+  const isSearch =
+    Number(lat) === 0 && Number(lon) === 0 && /[?&]q=/.test(link);
+  return {
+    places: [
+      ...getPoints(link, 'q'),
+      isSearch ? undefined : joinPair(lat, lon),
     ],
-    [joinPair(viewLat, viewLon)],
-  );
+  };
 }
 
-function readGoogleLink(link: string): CoordinateText[] {
-  // The other coordinates of a route are its origin and its view.
-  if (/\/dir\/|[?&]daddr=/.test(link)) {
-    return ['destination', 'daddr'].map(name => getPointParameter(link, name));
+/** Also reads OsmAnd and the other maps that write their view as #zoom/lat/lon. */
+function readOpenStreetMapLink(link: string): LinkParts {
+  if (link.includes('/directions')) {
+    const destination = getParameter(link, 'route')?.split(';')[1];
+    return { places: [destination, getParameter(link, 'to')] };
   }
+  return {
+    places: [
+      ...getPoints(link, 'pin', 'finish', 'end'),
+      ...getLatLonParameters(link),
+      getParameter(link, 'query'),
+      /\/(?:node|way|relation|note)\/\d+/.exec(link)?.[0],
+    ],
+    views: [matchPair(link, /(?:[#&]map=|#)[\d.]+\/([^/&]+)\/([^/&]+)/)],
+  };
+}
 
-  // Earlier pins belong to places that were open before this one.
-  const [, pinLat, pinLon] = /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/.exec(link) ?? [];
+/** The other coordinates of a route are its origin, its stops and its view. */
+function readGoogleRoute(link: string): LinkParts {
+  const path = /\/dir\/(.*?)\/?(?:\/@|\/data=|\?|$)/.exec(link)?.[1] ?? '';
+  const lastStop = path.split('/').slice(1).at(-1);
+  // "!1m" starts a stop, so none may follow the destination.
+  const [, lon, lat] =
+    /!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)(?![\d.]|.*!1m)/.exec(link) ?? [];
+  return {
+    places: [
+      ...getPoints(link, 'destination'),
+      removeLabel(getParameter(link, 'daddr')?.split(' to:').at(-1)),
+      lastStop && decodeComponent(lastStop),
+      joinPair(lat, lon),
+    ],
+  };
+}
+
+function readGoogleLink(link: string): LinkParts {
+  if (/\/dir\/|[?&]daddr=/.test(link)) return readGoogleRoute(link);
+
   const pathSegment = /\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1];
-  const [, viewLat, viewLon] = /\/@(-?[\d.]+),(-?[\d.]+)/.exec(link) ?? [];
-  return choosePlaceOrView(
-    [
-      joinPair(pinLat, pinLon),
+  return {
+    places: [
+      // Earlier pins belong to places that were open before this one.
+      matchPair(link, /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/),
       pathSegment && decodeComponent(pathSegment),
-      ...['q', 'query'].map(name => getPointParameter(link, name)),
+      ...getPoints(link, 'q', 'query', 'viewpoint', 'cid', 'ftid'),
     ],
-    [
-      ...['ll', 'center'].map(name => getPointParameter(link, name)),
-      joinPair(viewLat, viewLon),
+    views: [
+      ...getPoints(link, 'll', 'center'),
+      matchPair(link, /\/@(-?[\d.]+),(-?[\d.]+)/),
     ],
-  );
+  };
 }
 
-function readAppleLink(link: string): CoordinateText[] {
+function readAppleLink(link: string): LinkParts {
   // Beside `q`, which is then its label, `ll` is the pin. In a route it is the view.
-  const placeNames = /[?&](?:daddr|destination)=/.test(link)
-    ? ['daddr', 'destination']
-    : ['coordinate', 'll', 'q', 'query'];
-  return choosePlaceOrView(
-    placeNames.map(name => getParameter(link, name)),
-    [getParameter(link, 'center')],
-  );
+  return {
+    places: /[?&](?:daddr|destination)=/.test(link)
+      ? getPoints(link, 'daddr', 'destination')
+      : getPoints(link, 'coordinate', 'll', 'q', 'query', 'address'),
+    views: getPoints(link, 'center'),
+  };
 }
 
-function readLink(link: string): CoordinateText[] {
-  if (/^geo:/i.test(link)) return readGeoUri(link);
-
-  const host = link.replace(/^https?:\/\//i, '').split(/[/?#]/)[0] ?? '';
-  if (/(^|\.)(openstreetmap|osm)\.org$/i.test(host))
-    return readOpenStreetMapLink(link);
-  if (/(^|\.)google(\.[a-z]{2,3}){1,2}$/i.test(host))
-    return readGoogleLink(link);
-  if (/^maps\.apple\.com$/i.test(host)) return readAppleLink(link);
-  return [];
+function readWazeLink(link: string): LinkParts {
+  return { places: getPoints(link, 'to', 'll', 'latlng') };
 }
 
-/**
- * Returns the texts that may be coordinates in the geo: URIs and the OpenStreetMap, Google and Apple links of `text`.
- * The last link comes first, because a shared message ends with its link.
- */
-export function extractLinkCoordinates(text: string): string[] {
-  return (
-    (text.match(LINK) ?? [])
-      .reverse()
-      .flatMap(link => readLink(link.replace(PUNCTUATION_AT_END, '')))
-      .filter(candidate => candidate !== undefined)
-      // In a link, a comma is never a decimal separator.
-      .map(candidate => candidate.replace(',', ', '))
+function readBingLink(link: string): LinkParts {
+  const destination = getParameter(link, 'rtp')?.split('~').at(-1);
+  const pins = [destination, getParameter(link, 'sp')].map(
+    pin => matchPair(pin, /^(?:pos|point)\.(-?[\d.]+)_(-?[\d.]+)/) ?? pin,
   );
+  return {
+    places: [...pins, ...getPoints(link, 'where1', 'q')],
+    views: [getParameter(link, 'cp')?.replace('~', ',')],
+  };
+}
+
+function readHereLink(link: string): LinkParts {
+  const placePath = /\/(?:[lpr]|directions|search|location)\//.exec(link)?.[0];
+  return {
+    places: [matchPair(link, /\/l\/(-?[\d.]+),(-?[\d.]+)/), placePath],
+    views: [matchPair(getParameter(link, 'map'), /^([^,]+),([^,]+)/)],
+  };
+}
+
+/** Yandex writes the longitude first, except in a route. */
+function readYandexLink(link: string): LinkParts {
+  const pins = getPoints(
+    link,
+    'pt',
+    String.raw`whatshere(?:\[|%5B)point(?:\]|%5D)`,
+  );
+  return {
+    places: [
+      getParameter(link, 'rtext')?.split('~').at(-1),
+      ...pins.map(swapAxes),
+      getParameter(link, 'text'),
+      /\/(?:org|house|geo)\//.exec(link)?.[0],
+    ],
+    views: getPoints(link, 'll').map(swapAxes),
+  };
+}
+
+const READERS: [prefix: RegExp, read: (link: string) => LinkParts][] = [
+  [/^geo:/, readGeoUri],
+  [
+    /(?:^|\.)(?:openstreetmap|osm|osmand|opentopomap)\.[a-z]{2,3}$/,
+    readOpenStreetMapLink,
+  ],
+  [/(?:^|\.)google(?:\.[a-z]{2,3}){1,2}$|^google\.navigation:/, readGoogleLink],
+  [/^maps\.apple(?:\.com)?$/, readAppleLink],
+  [/(?:^|\.)waze\.com$/, readWazeLink],
+  [/(?:^|\.)bing\.com$/, readBingLink],
+  [/(?:^|\.)here\.com$/, readHereLink],
+  [/(?:^|\.)yandex(?:\.[a-z]{2,3}){1,2}$/, readYandexLink],
+];
+
+function readLink(link: string): LinkParts {
+  const host = link
+    .toLowerCase()
+    .replace(/^https?:\/\//, '')
+    .split(/[/?#]/)[0];
+  const read = READERS.find(([prefix]) => prefix.test(host ?? ''))?.[1];
+  // On an unknown site, only named parameters show the order of the axes.
+  return read ? read(link) : { places: getLatLonParameters(link) };
+}
+
+/** Returns the texts in a geo: URI or a map link that may be its coordinates, the most reliable first. */
+export function getLinkCoordinateTexts(link: string): string[] {
+  const { places, views = [] } = readLink(link);
+  const hasPlace = places.some(text => text !== undefined);
+
+  return (hasPlace ? places : views)
+    .filter(text => text !== undefined)
+    .map(text =>
+      text
+        // Java prints values under 0.001 with an exponent.
+        .replace(/\b\d(?:\.\d+)?E-\d\d?(?=,|$)/gi, value =>
+          Number(value).toFixed(9),
+        )
+        // In a link, a comma is never a decimal separator.
+        .replace(/,/g, ', '),
+    );
 }

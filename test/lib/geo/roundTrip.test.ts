@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+
+import {
+  formatCoordinatesForDisplay,
+  formatCoordinatesWithFallback,
+} from '~/lib/geo/formatCoordinates';
+import { getDistanceAndBearing } from '~/lib/geo/geodesic';
+import { parseCoordinates } from '~/lib/geo/parseCoordinates';
+import { COORDINATE_FORMATS, type Position } from '~/lib/geo/types';
+import { createI18n } from '~/lib/i18n';
+import { formatMapUrl } from '~/lib/location/message';
+import { LANGUAGES } from '~/lib/settings/schema';
+import { formatCompassPoint } from '~/util/direction';
+import { formatTime } from '~/util/time';
+
+import { getErrorM } from './parseHelpers';
+import { createPositionArbitrary } from './positionArbitrary';
+
+/** Half of the diagonal of each format's last digit. */
+const MAX_ERROR_M = {
+  DD: 0.08,
+  DMS: 2.2,
+  DDM: 1.4,
+  UTM: 0.8,
+  MGRS: 0.9,
+  NATIONAL: 7.2,
+};
+
+function createBoxArbitrary(southWest: Position, northEast: Position) {
+  const createAxis = (axis: keyof Position) =>
+    fc
+      .noBias(
+        fc.integer({ min: southWest[axis] * 1e6, max: northEast[axis] * 1e6 }),
+      )
+      .map(steps => steps / 1e6);
+  return fc.record({ lat: createAxis('lat'), lon: createAxis('lon') });
+}
+
+const positions = fc.oneof(
+  { arbitrary: createPositionArbitrary(), weight: 2 },
+  createBoxArbitrary({ lat: 49, lon: -11 }, { lat: 62, lon: 3 }),
+  createBoxArbitrary({ lat: 45, lon: 5 }, { lat: 48, lon: 11 }),
+);
+
+const names = fc.constantFrom(
+  'Alpiglen, Grindelwald',
+  'Mill Lane #7',
+  '10, Downing Street',
+  'Pier 39',
+  'BM 1.2',
+  'Long Beach',
+  'Car park S',
+  'North',
+  'A9 km 12.5',
+);
+
+const stampDetails = fc.record({
+  name: names,
+  headingDeg: fc.integer({ min: 0, max: 359 }),
+  timeMs: fc.noBias(fc.integer({ min: 1.7e12, max: 1.9e12 })),
+});
+
+/** Only UTM's band S, which can also mean south, has a second reading. The nearer one is first. */
+function getNearestErrorM(text: string, position: Position): number {
+  const result = parseCoordinates(text, { near: position });
+  const [nearest] =
+    result.status === 'ambiguous' && /\dS \d{6} /.test(text)
+      ? result.positions
+      : [];
+  return nearest
+    ? getDistanceAndBearing(nearest, position).distanceM
+    : getErrorM(text, position);
+}
+
+describe.each(COORDINATE_FORMATS)('a position in %s', format => {
+  it.each(['', ' ±4 m', ' ±14 ft', ' · 2061 m', ' ±4 m · 2061 m'])(
+    'parses back when "%s" follows it',
+    suffix => {
+      fc.assert(
+        fc.property(positions, position => {
+          const text = formatCoordinatesForDisplay(position, format) + suffix;
+
+          expect(getNearestErrorM(text, position)).toBeLessThan(
+            MAX_ERROR_M[format],
+          );
+        }),
+        { numRuns: 400 },
+      );
+    },
+  );
+
+  describe.each(LANGUAGES)('in %s', language => {
+    const { t } = createI18n(language);
+
+    it('parses back from a whole stamp', () => {
+      fc.assert(
+        fc.property(
+          positions,
+          stampDetails,
+          (position, { name, headingDeg, timeMs }) => {
+            const date = formatTime(
+              { timeMs, utcOffsetMinutes: 120 },
+              'date',
+              language,
+            );
+            const text = [
+              name,
+              `${formatCoordinatesWithFallback(position, format)} ±4 m · 2061 m`,
+              `${headingDeg}° ${formatCompassPoint(headingDeg, t)} T ±5° · Tilt +12.4°`,
+              `${date} 15:32:16 +02:00 · 13:32:16 GMT`,
+            ].join('\n');
+
+            expect(getNearestErrorM(text, position)).toBeLessThan(
+              MAX_ERROR_M[format],
+            );
+          },
+        ),
+      );
+    });
+
+    const messages = fc
+      .record({ position: positions, name: names, hasAge: fc.boolean() })
+      .map(({ position, name, hasAge }) => {
+        const location = `${name}, ${formatCoordinatesWithFallback(position, format)}`;
+        const age = t('{{duration}} ago', { duration: '3 h' });
+        const text = t('My location: {{location}}', { location });
+        return {
+          position,
+          text: hasAge ? text.replace(':', ` (±4 m, ${age}):`) : text,
+        };
+      });
+
+    it('parses back from a message with its link', () => {
+      fc.assert(
+        fc.property(messages, ({ position, text }) => {
+          expect(
+            getErrorM(`${text} – ${formatMapUrl(position)}`, position),
+          ).toBeLessThan(MAX_ERROR_M.DD);
+        }),
+      );
+    });
+
+    it('parses back from a message without its link', () => {
+      fc.assert(
+        fc.property(messages, ({ position, text }) => {
+          expect(getNearestErrorM(text, position)).toBeLessThan(
+            MAX_ERROR_M[format],
+          );
+        }),
+      );
+    });
+  });
+});
