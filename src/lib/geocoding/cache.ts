@@ -1,22 +1,19 @@
 import type { ZodType } from 'zod';
 
-import { awaitWithTimeout } from '~/lib/async/timeout';
+import { logError } from '~/lib/diagnostics/logError';
+import { findNearest } from '~/lib/geo/findNearest';
 import type { Position } from '~/lib/geo/types';
 import type { ReverseResult } from '~/services/geocoder';
-import type { SqlDatabase, SqlValue } from '~/services/storage';
+import type { SqlDatabase } from '~/services/storage';
 import { DAY_MS } from '~/util/time';
-
-import { findNearest } from '~/lib/geo/findNearest';
-
-// The cache is disposable, so no function here rejects: a failed read is a miss, and a failed write is dropped.
 
 const MAX_ENTRY_COUNT = 2000;
 const MAX_AGE_MS = 30 * DAY_MS;
-const READ_TIMEOUT_MS = 1000;
 // Rounded down, so that the latitude filter keeps every row within the radius.
 const METRES_PER_DEGREE = 110_000;
 
-export interface CachedPlace {
+/** The names that a reverse lookup returned, and the position that it was made for. */
+export interface CachedPlace extends Position {
   placeName: string;
   locality: string | null;
 }
@@ -30,15 +27,6 @@ interface CacheEntry {
   place?: Position & Partial<ReverseResult>;
 }
 
-function queryCache<Row>(
-  database: SqlDatabase,
-  sql: string,
-  parameters: SqlValue[],
-): Promise<Row[]> {
-  const query = database.query<Row>(sql, parameters);
-  return awaitWithTimeout(query, 'geocoder cache read', READ_TIMEOUT_MS / 1000);
-}
-
 /** Returns undefined for an entry that is absent, expired or unreadable. */
 export async function readCachedResult<Result>(
   database: SqlDatabase,
@@ -48,18 +36,18 @@ export async function readCachedResult<Result>(
 ): Promise<Result | undefined> {
   try {
     // abs() expires an entry that was written while the clock was far ahead.
-    const [row] = await queryCache<{ resultJson: string }>(
-      database,
+    const [row] = await database.query<{ resultJson: string }>(
       'SELECT resultJson FROM geocoderCache WHERE requestKey = ? AND abs(? - fetchedAtMs) < ?',
       [requestKey, nowMs, MAX_AGE_MS],
     );
     return row && schema.parse(JSON.parse(row.resultJson));
-  } catch {
+  } catch (error) {
+    logError('readGeocoderCache', error);
     return undefined;
   }
 }
 
-/** Keeps the entries of the last `MAX_ENTRY_COUNT` writes. */
+/** Keeps the entries of the last `MAX_ENTRY_COUNT` writes. A failure is logged, because the lookup has succeeded. */
 export async function writeCacheEntry(
   database: SqlDatabase,
   { requestKey, language, fetchedAtMs, result, place }: CacheEntry,
@@ -86,23 +74,21 @@ export async function writeCacheEntry(
 
   await database
     .executeTransaction([insertEntry, evictOldEntries])
-    .catch(() => undefined);
+    .catch(error => logError('writeGeocoderCache', error));
 }
 
-/** Returns the names of the nearest named reverse lookup within `radiusM`, of any age. It sends no request. */
+/** Returns the nearest named reverse lookup within `radiusM`, of any age. It sends no request. */
 export async function findCachedPlace(
   database: SqlDatabase,
   position: Position,
   { radiusM, language }: { radiusM: number; language: string },
 ): Promise<CachedPlace | null> {
   const radiusDeg = radiusM / METRES_PER_DEGREE;
-  const rows = await queryCache<Position & CachedPlace>(
-    database,
+  const rows = await database.query<CachedPlace>(
     `SELECT lat, lon, placeName, locality FROM geocoderCache
       WHERE placeName IS NOT NULL AND language = ? AND lat BETWEEN ? AND ? ORDER BY id`,
     [language, position.lat - radiusDeg, position.lat + radiusDeg],
-  ).catch(() => []);
+  );
 
-  const row = findNearest(rows, position, radiusM);
-  return row && { placeName: row.placeName, locality: row.locality };
+  return findNearest(rows, position, radiusM);
 }

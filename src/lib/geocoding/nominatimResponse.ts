@@ -92,9 +92,16 @@ function toReverseResult(record: ParsedRecord): ReverseResult {
   };
 }
 
-export const searchResponseSchema = z.array(
-  recordSchema.transform(toSearchResult),
-);
+/** Drops invalid records. A list of nothing else fails, so that it is not cached as "no results". */
+export const searchResponseSchema = z
+  .array(recordSchema.nullable().catch(null))
+  .refine(
+    records => records.length === 0 || records.some(Boolean),
+    'expected at least one valid record',
+  )
+  .transform(records =>
+    records.filter(record => record !== null).map(toSearchResult),
+  );
 
 /** "No result" arrives with status 200. Any other error body fails the schema, so it is not cached as one. */
 export const reverseResponseSchema = z.union([

@@ -7,6 +7,15 @@ const REQUEST_INTERVAL_MS = 1100;
 const PAUSE_DURATION_MS = 60_000;
 const TOO_MANY_REQUESTS = 429;
 
+/** The server answered with status 429, to this request or a recent one. */
+export class RateLimitError extends Error {
+  /** `pauseEndMs` is on the clock of `performance.now()`. */
+  constructor(readonly pauseEndMs: number) {
+    super('requests are paused after status 429');
+    this.name = 'RateLimitError';
+  }
+}
+
 /**
  * Returns a function that starts requests in call order, `REQUEST_INTERVAL_MS` apart. It rejects without
  * sending if `signal` is aborted, or if the server answered 429 within `PAUSE_DURATION_MS`.
@@ -22,9 +31,7 @@ export function createRateLimiter() {
     if (signal.aborted) throw new Error('request was aborted before sending');
 
     const pauseEndMs = pauseEndMsByServerUrl.get(serverUrl) ?? -Infinity;
-    if (performance.now() < pauseEndMs) {
-      throw new Error(`requests to ${serverUrl} are paused after status 429`);
-    }
+    if (performance.now() < pauseEndMs) throw new RateLimitError(pauseEndMs);
   }
 
   async function acquireSlot(options: GeocoderOptions): Promise<void> {
@@ -46,16 +53,13 @@ export function createRateLimiter() {
     try {
       return await sendRequest();
     } catch (error) {
-      if (
-        error instanceof HttpStatusError &&
-        error.status === TOO_MANY_REQUESTS
-      ) {
-        pauseEndMsByServerUrl.set(
-          options.serverUrl,
-          performance.now() + PAUSE_DURATION_MS,
-        );
-      }
-      throw error;
+      const isRateLimited =
+        error instanceof HttpStatusError && error.status === TOO_MANY_REQUESTS;
+      if (!isRateLimited) throw error;
+
+      const pauseEndMs = performance.now() + PAUSE_DURATION_MS;
+      pauseEndMsByServerUrl.set(options.serverUrl, pauseEndMs);
+      throw new RateLimitError(pauseEndMs);
     }
   };
 }

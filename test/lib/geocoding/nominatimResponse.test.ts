@@ -53,8 +53,23 @@ describe('search response', () => {
     );
   });
 
-  it.each(['', 'north', '91'])('rejects the latitude %p', lat => {
-    expect(() => parseSearchRecord({ lat })).toThrow('lat');
+  it.each([{ lat: '' }, { lat: 'north' }, { lat: '91' }, { display_name: '' }])(
+    'drops a record with %p and keeps the valid one',
+    fields => {
+      const records = [{ ...RECORD, name: 'Invalid', ...fields }, RECORD];
+
+      expect(searchResponseSchema.parse(records)).toMatchObject([
+        { name: 'London' },
+      ]);
+    },
+  );
+
+  it('rejects a list of only invalid records', () => {
+    expect(() => parseSearchRecord({ lat: '91' })).toThrow('valid record');
+  });
+
+  it('accepts an empty list', () => {
+    expect(searchResponseSchema.parse([])).toEqual([]);
   });
 });
 

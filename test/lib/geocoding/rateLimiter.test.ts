@@ -96,6 +96,22 @@ describe('pause', () => {
     await expect(limitRequest(OPTIONS, sendRequest)).rejects.toThrow('paused');
   });
 
+  it('is reported with its end by the request that caused it', async () => {
+    const request = createRateLimiter()(OPTIONS, () =>
+      Promise.reject(new HttpStatusError(429)),
+    );
+
+    await expect(request).rejects.toMatchObject({ pauseEndMs: 60_000 });
+  });
+
+  it('is not extended by a rejected request', async () => {
+    const limitRequest = await createLimiterAfterStatus(429, 20_000);
+
+    await expect(limitRequest(OPTIONS, sendRequest)).rejects.toMatchObject({
+      pauseEndMs: 60_000,
+    });
+  });
+
   it('ends after a minute', async () => {
     const limitRequest = await createLimiterAfterStatus(429, 60_000);
 
