@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 import permissionPrompts from './assets/permissionPrompts.json';
 import { version } from './package.json';
@@ -8,6 +12,44 @@ const APP_ID = 'app.northmark';
 const SPLASH_COLOR = '#070C10';
 
 const ENGLISH_PROMPTS = permissionPrompts.en;
+
+// Mail clients and file apps label a GPX file with any of these. The import checks the content.
+const GPX_MIME_TYPES = [
+  'application/gpx+xml',
+  'application/gpx',
+  'application/octet-stream',
+  'application/xml',
+  'text/xml',
+];
+
+const ANDROID_INTENT_FILTERS = [
+  [{ scheme: 'geo' }],
+  GPX_MIME_TYPES.map(mimeType => ({ scheme: 'content', mimeType })),
+].map(data => ({ action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data }));
+
+const IOS_GPX_DOCUMENTS = {
+  // The app receives a copy, and deletes it after the import.
+  LSSupportsOpeningDocumentsInPlace: false,
+  CFBundleDocumentTypes: [
+    {
+      CFBundleTypeName: 'GPX',
+      CFBundleTypeRole: 'Viewer',
+      LSHandlerRank: 'Alternate',
+      LSItemContentTypes: ['com.topografix.gpx'],
+    },
+  ],
+  UTImportedTypeDeclarations: [
+    {
+      UTTypeIdentifier: 'com.topografix.gpx',
+      UTTypeDescription: 'GPS Exchange Format',
+      UTTypeConformsTo: ['public.xml'],
+      UTTypeTagSpecification: {
+        'public.filename-extension': ['gpx'],
+        'public.mime-type': ['application/gpx+xml'],
+      },
+    },
+  ],
+};
 
 function readMapKey(variableName: string): string | undefined {
   const key = process.env[variableName]?.trim() || undefined;
@@ -38,11 +80,19 @@ function withLargeScreenPortraitLock(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** expo-task-manager adds the "fetch" mode, which the app does not use and App Review would question. */
+function withLocationAsOnlyBackgroundMode(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, mod => {
+    mod.modResults.UIBackgroundModes = ['location'];
+    return mod;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   const iosGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_IOS_API_KEY');
   const androidGoogleMapsApiKey = readMapKey('GOOGLE_MAPS_ANDROID_API_KEY');
 
-  return withLargeScreenPortraitLock({
+  const config: ExpoConfig = {
     name: 'Northmark',
     slug: 'northmark',
     scheme: 'northmark',
@@ -61,14 +111,17 @@ export default function createConfig(): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: APP_ID,
+      scheme: 'geo',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSCameraUsageDescription: ENGLISH_PROMPTS.NSCameraUsageDescription,
+        ...IOS_GPX_DOCUMENTS,
       },
     },
     android: {
       package: APP_ID,
       allowBackup: false,
+      intentFilters: ANDROID_INTENT_FILTERS,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/adaptive-icon.png',
@@ -78,6 +131,10 @@ export default function createConfig(): ExpoConfig {
         'android.permission.CAMERA',
         // Without it, Android 12 and later deliver about 5 motion samples a second.
         'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+        // Android 13 and later hide the recording's notification without it.
+        'android.permission.POST_NOTIFICATIONS',
+        // expo-task-manager delivers a recording's fixes through persisted jobs, which crash without it.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
       ],
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
@@ -119,6 +176,10 @@ export default function createConfig(): ExpoConfig {
             ENGLISH_PROMPTS.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          // A recording continues with the screen off under the while-in-use permission.
+          isAndroidForegroundServiceEnabled: true,
+          isIosBackgroundLocationEnabled: true,
+          androidForegroundServiceIcon: './assets/images/adaptive-icon.png',
           motionUsagePermission: ENGLISH_PROMPTS.NSMotionUsageDescription,
         },
       ],
@@ -144,5 +205,6 @@ export default function createConfig(): ExpoConfig {
         android: androidGoogleMapsApiKey !== undefined,
       },
     },
-  });
+  };
+  return withLocationAsOnlyBackgroundMode(withLargeScreenPortraitLock(config));
 }

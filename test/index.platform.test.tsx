@@ -29,6 +29,7 @@ jest.mock(
 );
 
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
@@ -49,6 +50,7 @@ jest.mock('expo-sensors', () => {
 jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   getForegroundPermissionsAsync: async () => ({ granted: true }),
+  hasStartedLocationUpdatesAsync: async () => false,
   hasServicesEnabledAsync: async () => true,
   watchHeadingAsync: async () => ({ remove() {} }),
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
@@ -62,6 +64,9 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+// The tests share one process, as the mounts of a phone's activity do.
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../index');
 
@@ -70,7 +75,6 @@ const runPendingWork = () =>
   act(async () => jest.advanceTimersByTimeAsync(500));
 
 async function startPhoneApp() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const App = registerComponent.mock.lastCall?.[1]();
   if (!App) throw new Error('index.ts registered no component');
 

@@ -13,6 +13,7 @@ import {
 import { STORAGE_KEY } from '~test/support/storedState';
 
 const STORAGE_FAILURE = 'Your saved data could not be opened';
+const UNSAVED_NOTICE = 'Your changes are not saved yet';
 
 describe('start-up', () => {
   it('keeps the splash until storage has opened', async () => {
@@ -149,19 +150,30 @@ describe('storage that cannot be opened', () => {
 
 describe('a failed save', () => {
   async function changeUnitsOnFullDisk() {
-    const phone = await launchApp({ simulator: { hasGpsSignal: false } });
+    const phone = await launchApp({
+      simulator: { hasGpsSignal: false, hasMagnetometer: false },
+    });
     await openTab('Settings');
     await phone.setSimulator({ isDiskFull: true });
     await pressControl('radio', 'Nautical');
     return phone;
   }
 
-  it('is reported', async () => {
+  it('keeps a notice up while the disk is full', async () => {
     await changeUnitsOnFullDisk();
 
-    expect(
-      screen.getByText(/Settings and statistics could not be saved/),
-    ).toBeOnTheScreen();
+    await advanceTime(10_000, 1000);
+
+    expect(screen.getByText(UNSAVED_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('removes the notice once the change is stored', async () => {
+    const phone = await changeUnitsOnFullDisk();
+
+    await phone.setSimulator({ isDiskFull: false });
+    await advanceTime(1500);
+
+    expect(screen.queryByText(UNSAVED_NOTICE)).toBeNull();
   });
 
   it('is retried without a further change', async () => {
@@ -174,9 +186,9 @@ describe('a failed save', () => {
   });
 });
 
-it('recovers from a rendering error', async () => {
+async function launchWithRenderingError() {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const { services } = createTestPhone();
+  const { services, eventLog } = createTestPhone();
   const getOffset = jest
     .spyOn(services.clock, 'getUtcOffsetMinutes')
     .mockImplementation(() => {
@@ -185,8 +197,28 @@ it('recovers from a rendering error', async () => {
   await startApp(services);
   getOffset.mockRestore();
   consoleError.mockRestore();
+  return eventLog;
+}
+
+it('recovers from a rendering error', async () => {
+  await launchWithRenderingError();
 
   await pressButton('Back to the compass');
 
   expect(screen.getByTestId('heading')).toHaveTextContent('90°');
+});
+
+it('lists a rendering error in the shared diagnostics', async () => {
+  const eventLog = await launchWithRenderingError();
+  await pressButton('Back to the compass');
+  await openTab('Settings');
+  await pressButton(/^About/);
+
+  await pressButton(/^Share diagnostics/);
+
+  expect(eventLog.getDetails('shareText')).toEqual([
+    expect.stringMatching(
+      /^Northmark .* on simulator\nMotion: 50.0 Hz\n[^]* render ×1 Error/,
+    ),
+  ]);
 });

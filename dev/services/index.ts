@@ -18,6 +18,7 @@ import { createSimulatedLocation } from './location';
 import { createSimulatedMap } from './map';
 import { createSimulatedMediaLibrary } from './mediaLibrary';
 import { createSimulatedBarometer, createSimulatedMotion } from './motion';
+import { createSimulatedRecording } from './recording';
 import { createSimulatedSharing, type SharedFile } from './sharing';
 import { createSimulatedStorage, type TextStore } from './storage';
 import { createSimulatedDisplay, createSimulatedSystem } from './system';
@@ -35,6 +36,7 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
   const eventLog = createEventLog();
   const clock = createSimulatedClock(simulator);
   const files = createSimulatedFiles(simulator);
+  const location = createSimulatedLocation(simulator, clock);
   const fetch = createSimulatedFetch(simulator, clock, eventLog);
 
   const services = {
@@ -56,10 +58,11 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
     }),
     haptics: { playPulse: () => eventLog.record('haptic') },
     imaging,
-    location: createSimulatedLocation(simulator, clock),
+    location,
     map: createSimulatedMap({ simulator }),
     mediaLibrary: createSimulatedMediaLibrary(simulator),
     motion: createSimulatedMotion(simulator, clock),
+    recording: createSimulatedRecording(simulator, location),
     sharing: createSimulatedSharing({
       simulator,
       eventLog,

@@ -23,6 +23,9 @@ export function createSimulatedLocation(
 ): SimulatedLocation {
   let replay: { pendingFixes: Fix[]; startTimeMs: number } | null = null;
 
+  const listeners = new Set<(fix: Fix) => void>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
   function takeDueReplayFixes({
     pendingFixes,
     startTimeMs,
@@ -65,6 +68,14 @@ export function createSimulatedLocation(
     return replay ? takeDueReplayFixes(replay) : [advancePosition()];
   }
 
+  /** One receiver serves every subscriber, so that the position advances once a second. */
+  function emitFixes() {
+    timer = setTimeout(emitFixes, FIX_INTERVAL_MS);
+    for (const fix of getDueFixes()) {
+      [...listeners].forEach(listener => listener(fix));
+    }
+  }
+
   return {
     getAccess: async () => ({
       permission: getPermissionStatus(simulator, 'locationPermission'),
@@ -76,12 +87,15 @@ export function createSimulatedLocation(
       answerPermissionPrompt(simulator, 'locationPermission'),
 
     watchFixes({ onFix }) {
-      const emitFixes = () => {
-        timer = setTimeout(emitFixes, FIX_INTERVAL_MS);
-        getDueFixes().forEach(onFix);
+      if (listeners.size === 0) {
+        timer = setTimeout(emitFixes, FIRST_FIX_DELAY_MS);
+      }
+      listeners.add(onFix);
+
+      return () => {
+        listeners.delete(onFix);
+        if (listeners.size === 0) clearTimeout(timer);
       };
-      let timer = setTimeout(emitFixes, FIRST_FIX_DELAY_MS);
-      return () => clearTimeout(timer);
     },
 
     watchCompassCalibration: onChange =>

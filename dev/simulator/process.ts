@@ -47,6 +47,7 @@ export function createSimulatedProcess(phoneServices: Services) {
     connectivity: wrapMethods(phoneServices.connectivity, unsubscribeAtKill),
     location: wrapMethods(phoneServices.location, unsubscribeAtKill),
     motion: wrapMethods(phoneServices.motion, unsubscribeAtKill),
+    recording: wrapMethods(phoneServices.recording, unsubscribeAtKill),
     system: {
       ...phoneServices.system,
       watchForeground(onChange) {

@@ -20,6 +20,7 @@ import { locationService } from './location';
 import { mapService } from './map';
 import { mediaLibraryService } from './mediaLibrary';
 import { motionService } from './motion';
+import { recordingService } from './recording';
 import { sharingService } from './sharing';
 import { systemService } from './system';
 
@@ -48,6 +49,7 @@ export function createDeviceServices(): Services {
     mediaLibrary: mediaLibraryService,
     motion: motionService,
     openDatabase,
+    recording: recordingService,
     sharing: sharingService,
     system: systemService,
   };

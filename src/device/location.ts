@@ -1,14 +1,14 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import { getGeoidHeightM } from '~/lib/geo/geoid';
-import type { Fix } from '~/lib/geo/types';
+import { logError } from '~/lib/diagnostics/logError';
 import type { LocationService } from '~/services/location';
 import type { Unsubscribe } from '~/services/types';
 
+import { toFix } from './fix';
 import { toPermissionStatus } from './permissions';
 
-const WATCH_OPTIONS: Location.LocationOptions = {
+export const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   // Android's accuracy presets otherwise set their own minimum distance and interval.
   distanceInterval: 0,
@@ -20,56 +20,6 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 // expo-location's compass accuracy: 0 none, 1 low, 2 medium, 3 high.
 const COMPASS_ACCURACY_NONE = 0;
 const COMPASS_ACCURACY_MEDIUM = 2;
-
-type OptionalValues = Pick<Fix, 'altM' | 'speedMs' | 'courseDeg'>;
-
-/** Core Location marks an invalid value with a negative number. */
-function readIosValues({
-  altitude,
-  altitudeAccuracy,
-  speed,
-  heading,
-}: Location.LocationObjectCoords): OptionalValues {
-  return {
-    // Above sea level in SDK 57. SDK 59 reports the ellipsoidal height, which needs Android's correction.
-    altM: altitudeAccuracy !== null && altitudeAccuracy > 0 ? altitude : null,
-    speedMs: speed !== null && speed >= 0 ? speed : null,
-    courseDeg: heading !== null && heading >= 0 ? heading : null,
-  };
-}
-
-/** Android reports an absent value as 0, and altitude above the ellipsoid. */
-function readAndroidValues({
-  latitude,
-  longitude,
-  altitude,
-  speed,
-  heading,
-}: Location.LocationObjectCoords): OptionalValues {
-  return {
-    altM: altitude
-      ? altitude - getGeoidHeightM({ lat: latitude, lon: longitude })
-      : null,
-    speedMs: speed || null,
-    courseDeg: heading || null,
-  };
-}
-
-/** null: the position is invalid (negative accuracy on iOS) or has no accuracy (0 on Android). */
-function toFix({ coords, timestamp }: Location.LocationObject): Fix | null {
-  if (coords.accuracy === null || coords.accuracy <= 0) return null;
-
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    accuracyM: coords.accuracy,
-    // iOS reports fractions of a millisecond.
-    time: Math.round(timestamp),
-    ...(Platform.OS === 'ios'
-      ? readIosValues(coords)
-      : readAndroidValues(coords)),
-  };
-}
 
 /** Gives an asynchronous native subscription a synchronous unsubscribe, after which no callback runs. */
 function subscribe<Value>(
@@ -154,8 +104,11 @@ export const locationService: LocationService = {
           accuracy === COMPASS_ACCURACY_NONE;
         if (!isStatusPending) reportChange(accuracy < COMPASS_ACCURACY_MEDIUM);
       },
-      // No later event would clear the warning. The field-strength warning still applies.
-      () => reportChange(false),
+      error => {
+        logError('watchCompassCalibration', error);
+        // No later event would clear the warning. The field-strength warning still applies.
+        reportChange(false);
+      },
     );
   },
 };

@@ -19,7 +19,11 @@ import {
   fixReceived,
   locationFailed,
 } from '~/store/location';
-import { selectIsForeground, selectMagneticField } from '~/store/selectors';
+import {
+  selectIsForeground,
+  selectIsRecording,
+  selectMagneticField,
+} from '~/store/selectors';
 import { watchSelector } from '~/store/watchSelector';
 
 import type { RuntimeContext } from './context';
@@ -29,6 +33,9 @@ const AGE_INTERVAL_MS = 1000;
 
 /** Fixes arrive once a second. Screens show a younger fix as current, so that its accuracy does not flicker. */
 const MIN_SHOWN_AGE_MS = 2000;
+
+/** On return to the foreground, a recording first delivers what the system held back. A newer fix would supersede all of it. */
+const RECORDING_BACKLOG_MS = 10_000;
 
 /** Changes whenever the foreground subscription must restart, and is null while it cannot run. */
 const selectUsableAccess = (state: RootState) =>
@@ -55,7 +62,7 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
 
     // Both sources can report one fix, and the recording's can come late.
     const intervalMs = fix.time - (previousTiming?.fixTimeMs ?? -Infinity);
-    if (source === 'recording' && intervalMs <= 0) return fixEmitter.emit(fix);
+    if (source === 'recording' && intervalMs <= 0) return;
 
     const timing = { fixTimeMs: fix.time, receivedAtMs: clock.getTimeMs() };
     const observedAtMs = getObservationTimeMs(timing, previousTiming);
@@ -77,30 +84,29 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
     if (!isCached) fixEmitter.emit(fix);
   }
 
-  function subscribeWithRetry(): Unsubscribe {
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    let unsubscribe = subscribe();
+  function subscribeWithRetry(delayMs: number): Unsubscribe {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let unsubscribe: Unsubscribe | undefined;
 
     function subscribe() {
-      return location.watchFixes({
+      timer = undefined;
+      unsubscribe?.();
+      unsubscribe = location.watchFixes({
         onFix: fix => addFix(fix, 'foreground'),
         onError(error) {
           logError('watchFixes', error);
           store.dispatch(locationFailed());
-          retryTimer ??= setTimeout(resubscribe, RETRY_INTERVAL_MS);
+          timer ??= setTimeout(subscribe, RETRY_INTERVAL_MS);
         },
       });
     }
 
-    function resubscribe() {
-      retryTimer = undefined;
-      unsubscribe();
-      unsubscribe = subscribe();
-    }
+    if (delayMs > 0) timer = setTimeout(subscribe, delayMs);
+    else subscribe();
 
     return () => {
-      clearTimeout(retryTimer);
-      unsubscribe();
+      clearTimeout(timer);
+      unsubscribe?.();
     };
   }
 
@@ -110,7 +116,9 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
   }
 
   watchSelector(store, selectUsableAccess, access => {
-    if (access) return subscribeWithRetry();
+    if (access === null) return;
+    const isRecording = selectIsRecording(store.getState());
+    return subscribeWithRetry(isRecording ? RECORDING_BACKLOG_MS : 0);
   });
 
   watchSelector(store, selectIsForeground, isForeground => {
@@ -147,7 +155,7 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
         .forEach(fix => addFix(fix, 'recording'));
     },
 
-    /** Reports each measured fix after the store has it. While recording, that includes duplicate and late ones. */
+    /** Reports each measured fix after the store has it. */
     watchFixes: fixEmitter.subscribe,
 
     getRateHz: rateMeter.getRateHz,

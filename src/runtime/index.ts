@@ -7,6 +7,7 @@ import { createHeadingFeed } from './headingFeed';
 import { createLocationAccess } from './locationAccess';
 import { createPhotoQueue } from './photoQueue';
 import { createQueryClient } from './queryClient';
+import { createRecorder } from './recorder';
 import type { AppStorage } from './storage';
 import { startSystemTracking, trackStartupCompletion } from './systemTracking';
 
@@ -23,6 +24,7 @@ export function createRuntime(
   startSystemTracking(context);
   const locationAccess = createLocationAccess(context);
   const fixPipeline = createFixPipeline(context);
+  const recorder = createRecorder(context, fixPipeline, locationAccess);
   const headingFeed = createHeadingFeed(context);
   const photoQueue = createPhotoQueue(context);
   trackStartupCompletion(context, headingFeed);
@@ -34,6 +36,7 @@ export function createRuntime(
     fixPipeline,
     headingFeed,
     photoQueue,
+    recorder,
   };
 }
 

@@ -9,6 +9,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { MediaLibraryService } from './mediaLibrary';
 import type { ConnectivityService, Fetch } from './network';
+import type { RecordingService } from './recording';
 import type { BarometerService, MotionService } from './sensors';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage, SqlDatabase } from './storage';
@@ -34,6 +35,7 @@ export interface Services {
   mediaLibrary: MediaLibraryService;
   motion: MotionService;
   openDatabase: () => Promise<SqlDatabase>;
+  recording: RecordingService;
   sharing: SharingService;
   system: SystemService;
 }

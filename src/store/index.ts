@@ -11,6 +11,7 @@ import type { KeyValueStorage } from '~/services/storage';
 
 import { declinationSlice } from './declination';
 import { locationSlice } from './location';
+import { recordingSlice } from './recording';
 import { settingsSlice } from './settings';
 import { createStateWriter } from './stateWriter';
 import { STORED_FORMAT_VERSION, type StoredState } from './storedState';
@@ -27,6 +28,7 @@ const rootReducer = combineSlices(
   tripSlice,
   declinationSlice,
   locationSlice,
+  recordingSlice,
   systemSlice,
 );
 

@@ -12,6 +12,9 @@ export const selectFix = (state: RootState) => state.location.fix;
 export const selectIsForeground = (state: RootState) =>
   state.system.isForeground;
 
+export const selectIsRecording = (state: RootState) =>
+  state.recording.status === 'running';
+
 export const selectLanguage = (state: RootState) =>
   state.settings.language ?? state.system.deviceLanguage;
 

@@ -90,8 +90,12 @@ test('Android asks for exactly the permissions in use', () => {
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
     'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
     'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -112,6 +116,30 @@ test('iOS explains exactly the permissions in use', () => {
     // Never shown, but App Store Connect requires it.
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test('iOS runs in the background for location only', () => {
+  expect(readInfoPlist()).toMatch(
+    /UIBackgroundModes<\/key>\s*<array>\s*<string>location<\/string>\s*<\/array>/,
+  );
+});
+
+test('Android offers the app for geo: links', () => {
+  expect(readAppManifest()).toContain('<data android:scheme="geo"/>');
+});
+
+test('Android offers the app for GPX files', () => {
+  expect(readAppManifest()).toContain('android:mimeType="application/gpx+xml"');
+});
+
+test('iOS offers the app for geo: links', () => {
+  expect(readInfoPlist()).toContain('<string>geo</string>');
+});
+
+test('iOS offers the app for GPX files', () => {
+  expect(readInfoPlist()).toMatch(
+    /LSItemContentTypes<\/key>\s*<array>\s*<string>com\.topografix\.gpx</,
+  );
 });
 
 test('the iOS permission prompts are translated', () => {

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '~/hooks/useTheme';
+import { AppNotices } from '~/views/app/AppNotices';
 import { CompassScene } from '~/views/scenes/compass';
 import {
   BearingEditorButton,
@@ -23,7 +24,11 @@ const Tabs = () => {
 
   return (
     <Tab.Navigator
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => (
+        <TabBar {...props}>
+          <AppNotices isCompass={props.state.index === 0} />
+        </TabBar>
+      )}
       screenOptions={{ header: props => <TabHeader {...props} /> }}
     >
       <Tab.Screen

@@ -20,6 +20,7 @@ export type StackRoutes = {
   /** Swiping moves through the photos of `projectName`, or through all of them. */
   Photo: { photoId: string; projectName: string | null };
   Waypoints: undefined;
+  Track: { trackId: string };
   About: undefined;
   BearingEditor: undefined;
   /** Without a `waypointId` it adds a waypoint from typed coordinates. */

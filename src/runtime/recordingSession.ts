@@ -1,0 +1,76 @@
+import { logError } from '~/lib/diagnostics/logError';
+import type { Fix } from '~/lib/geo/types';
+import { createPointSelector } from '~/lib/recording/pointSelector';
+import { writeRecording } from '~/lib/recording/repository';
+import type { RecordedPoint, RecordingTotals } from '~/lib/recording/types';
+import { recordingChanged } from '~/store/recording';
+
+import type { RuntimeContext } from './context';
+
+/** One recording, from its start to its end, across interruptions. `stored` is null for a new one. */
+export function createRecordingSession(
+  { services, database, store }: RuntimeContext,
+  stored: { totals: RecordingTotals; points: RecordedPoint[] } | null,
+) {
+  const points = stored?.points ?? [];
+  let selector = createPointSelector(
+    stored?.totals ?? {
+      startedAtMs: services.clock.getTimeMs(),
+      distanceM: 0,
+      durationS: 0,
+    },
+  );
+  let isStored = stored !== null;
+  let storedPointCount = points.length;
+
+  function publishTotals() {
+    store.dispatch(
+      recordingChanged({
+        ...selector.getTotals(),
+        hasPoints: points.length > 0,
+      }),
+    );
+  }
+
+  publishTotals();
+
+  return {
+    points: points as readonly RecordedPoint[],
+
+    /** Returns the new point, if the fix gave one. */
+    addFix(fix: Fix): RecordedPoint | null {
+      const point = selector.addFix(fix);
+      if (point) points.push(point);
+      publishTotals();
+      return point;
+    },
+
+    /** The next point starts a segment, and the way to it is not counted. */
+    endSegment() {
+      selector = createPointSelector(selector.getTotals());
+    },
+
+    /** Calls must not overlap. After a failure, the next call writes these points too. */
+    async storeChanges() {
+      const newPoints = points.slice(storedPointCount);
+      if (isStored && newPoints.length === 0) return;
+
+      try {
+        await writeRecording(
+          database,
+          selector.getTotals(),
+          newPoints,
+          storedPointCount,
+        );
+        isStored = true;
+        storedPointCount += newPoints.length;
+        store.dispatch(recordingChanged({ hasSaveFailed: false }));
+      } catch (error) {
+        logError('writeRecording', error);
+        store.dispatch(recordingChanged({ hasSaveFailed: true }));
+      }
+    },
+  };
+}
+
+export type RecordingSession = ReturnType<typeof createRecordingSession>;
