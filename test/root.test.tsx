@@ -216,7 +216,7 @@ it('lists a rendering error in the shared diagnostics', async () => {
 
   await pressButton(/^Share diagnostics/);
 
-  expect(eventLog.getDetails('shareText')).toEqual([
+  expect(eventLog.getDetails('share')).toEqual([
     expect.stringMatching(
       /^Northmark .* on simulator\nMotion: 50.0 Hz\n[^]* render ×1 Error/,
     ),

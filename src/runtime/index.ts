@@ -1,3 +1,5 @@
+import { RECORDING_TRACK_ID } from '~/lib/recording/types';
+import { readTrackSegments } from '~/lib/tracks/repository';
 import type { Services } from '~/services';
 
 import type { RuntimeContext } from './context';
@@ -10,6 +12,7 @@ import { createQueryClient } from './queryClient';
 import { createRecorder } from './recorder';
 import type { AppStorage } from './storage';
 import { startSystemTracking, trackStartupCompletion } from './systemTracking';
+import { startTrackFollowing } from './trackFollowing';
 
 /** Builds and starts everything that lives as long as the process. React only subscribes to it. */
 export function createRuntime(
@@ -27,6 +30,11 @@ export function createRuntime(
   const recorder = createRecorder(context, fixPipeline, locationAccess);
   const headingFeed = createHeadingFeed(context);
   const photoQueue = createPhotoQueue(context);
+  startTrackFollowing(context, id =>
+    id === RECORDING_TRACK_ID
+      ? recorder.readSegments()
+      : readTrackSegments(database, id),
+  );
   trackStartupCompletion(context, headingFeed);
 
   return {

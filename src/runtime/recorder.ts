@@ -21,7 +21,7 @@ import {
   selectIsRecording,
   selectLanguage,
 } from '~/store/selectors';
-import { targetChanged } from '~/store/target';
+import { destinationsDeleted, targetChanged } from '~/store/target';
 import { watchSelector } from '~/store/watchSelector';
 
 import type { RuntimeContext } from './context';
@@ -106,13 +106,15 @@ export function createRecorder(
   /** Guidance along the recording carries on along `savedTrack`, or ends without one. */
   async function endSession(savedTrack: Track | null) {
     const { target } = store.getState();
-    if (target?.kind === 'track' && target.id === RECORDING_TRACK_ID) {
-      store.dispatch(
-        targetChanged(
-          savedTrack && { ...target, id: savedTrack.id, name: savedTrack.name },
-        ),
-      );
+    if (
+      savedTrack &&
+      target?.kind === 'track' &&
+      target.id === RECORDING_TRACK_ID
+    ) {
+      const { id, name } = savedTrack;
+      store.dispatch(targetChanged({ ...target, id, name }));
     }
+    store.dispatch(destinationsDeleted({ ids: [RECORDING_TRACK_ID] }));
     session = null;
     lines.setState([]);
     store.dispatch(recordingEnded());

@@ -16,7 +16,8 @@ import { settingsSlice } from './settings';
 import { createStateWriter } from './stateWriter';
 import { STORED_FORMAT_VERSION, type StoredState } from './storedState';
 import { systemChanged, systemSlice } from './system';
-import { targetSlice } from './target';
+import { replacedTargetSlice, targetSlice } from './target';
+import { trackProgressSlice } from './trackProgress';
 import { tripSlice } from './trip';
 
 const PERSIST_KEY = 'northmark';
@@ -29,6 +30,8 @@ const rootReducer = combineSlices(
   declinationSlice,
   locationSlice,
   recordingSlice,
+  replacedTargetSlice,
+  trackProgressSlice,
   systemSlice,
 );
 

@@ -44,3 +44,11 @@ export function createWaypointTarget(
 ): Target {
   return { kind: 'waypoint', id: 'target', name, lat, lon, setAt: START_TIME };
 }
+
+export function createTrackTarget(
+  id: string,
+  name: string,
+  isReversed = false,
+): Target {
+  return { kind: 'track', id, name, isReversed, setAt: START_TIME };
+}

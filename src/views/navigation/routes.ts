@@ -9,7 +9,11 @@ export type TabRoutes = {
   Compass: undefined;
   Weather:
     { point: Position & { name: string; altM: number | null } } | undefined;
-  Map: { center: Position; name?: string; waypointId?: string } | undefined;
+  Map:
+    | { center: Position; name?: string; waypointId?: string }
+    | { trackId: string }
+    | { query: string }
+    | undefined;
   Camera: undefined;
   Settings: undefined;
 };
