@@ -1,0 +1,89 @@
+import { createObservable } from '~/lib/async/observable';
+import { logError } from '~/lib/diagnostics/logError';
+import {
+  listPressureSamples,
+  writePressureSample,
+} from '~/lib/pressure/repository';
+import {
+  addSample,
+  getSite,
+  shouldAddSample,
+  type PressureSample,
+} from '~/lib/pressure/samples';
+import type { RootState } from '~/store';
+import { selectIsForeground } from '~/store/selectors';
+import { watchSelector } from '~/store/watchSelector';
+
+import type { RuntimeContext } from './context';
+import type { FixPipeline } from './fixPipeline';
+
+/** In hPa, to a tenth, or null until the first one. */
+type BarometerReading = number | 'unavailable' | null;
+
+/**
+ * Both systems stop the sensor in the background. On iOS the first subscription opens the motion permission prompt,
+ * so it waits for the answer to the location prompt.
+ */
+const selectCanReadBarometer = (state: RootState) =>
+  selectIsForeground(state) && state.location.access !== null;
+
+/** Reads the barometer on every tab, and keeps its history. */
+export function createPressureFeed(
+  { services: { barometer, clock }, store, database }: RuntimeContext,
+  fixPipeline: FixPipeline,
+) {
+  const reading = createObservable<BarometerReading>(null);
+  const history = createObservable<readonly PressureSample[]>([]);
+  let isHistoryLoaded = false;
+
+  function recordSample() {
+    const pressureHpa = reading.getState();
+    if (!isHistoryLoaded || typeof pressureHpa !== 'number') return;
+
+    const sample = {
+      timeMs: clock.getTimeMs(),
+      pressureHpa,
+      site: getSite(fixPipeline.readPosition()),
+    };
+    if (!shouldAddSample(history.getState(), sample)) return;
+
+    history.setState(addSample(history.getState(), sample));
+    writePressureSample(database, sample).catch(error =>
+      logError('writePressureSample', error),
+    );
+  }
+
+  listPressureSamples(database)
+    .then(history.setState)
+    .catch(error => logError('listPressureSamples', error))
+    .finally(() => {
+      isHistoryLoaded = true;
+    });
+
+  watchSelector(store, selectCanReadBarometer, canReadBarometer => {
+    if (!canReadBarometer) return;
+
+    const unsubscribe = barometer.watchPressure({
+      onPressure(pressureHpa) {
+        reading.setState(Math.round(pressureHpa * 10) / 10);
+        recordSample();
+      },
+      onUnavailable: () => reading.setState('unavailable'),
+    });
+    return () => {
+      unsubscribe();
+      reading.setState(null);
+    };
+  });
+
+  // After a return to the foreground, the first fix follows the first pressure.
+  fixPipeline.watchFixes(recordSample);
+
+  return {
+    getReading: reading.getState,
+    watchReading: reading.watchState,
+    /** Oldest first. */
+    getSamples: history.getState,
+    watchSamples: history.watchState,
+  };
+}
