@@ -7,6 +7,12 @@ import { expect, openApp, openTab, tapButton, test } from './support/preview';
 /** Longer than the sheet's animations, during which the library ignores taps by itself. */
 const TAP_INTERVAL_MS = 280;
 
+/** Makes intervals exact on a busy machine. */
+async function pauseClock(page: Page) {
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.pauseAt(nowMs + 1000);
+}
+
 async function doubleTap(page: Page, control: Locator) {
   await page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
   await control.scrollIntoViewIfNeeded();
@@ -15,8 +21,7 @@ async function doubleTap(page: Page, control: Locator) {
     return { x: left + width / 2, y: top + height / 2 };
   });
 
-  // Paused timers keep the interval exact on a busy machine.
-  await page.clock.pauseAt((await page.evaluate(Date.now)) + 1000);
+  await pauseClock(page);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(TAP_INTERVAL_MS);
   await page.touchscreen.tap(x, y);
@@ -54,7 +59,7 @@ test('a sheet does not slide with reduced motion', async ({ page }) => {
   await page
     .getByRole('button', { name: /^Language/ })
     .scrollIntoViewIfNeeded();
-  await page.clock.pauseAt((await page.evaluate(Date.now)) + 1000);
+  await pauseClock(page);
   const row = page.getByRole('button', { name: 'Deutsch' });
 
   await tapButton(page, /^Language/);

@@ -38,7 +38,11 @@ export const ListRow = ({
       {leadingIcon && <Icon name={leadingIcon} color="accent" />}
       <View style={styles.labels}>
         <Text>{label}</Text>
-        {value && hasLargeText && <Text color="textMuted">{value}</Text>}
+        {value && hasLargeText && (
+          <Text variant="secondary" color="textMuted">
+            {value}
+          </Text>
+        )}
         {description && (
           <Text variant="secondary" color="textMuted">
             {description}

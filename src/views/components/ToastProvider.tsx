@@ -20,7 +20,7 @@ const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and a bottom bar of buttons. */
 const BAR_CLEARANCE = 80;
 // A message can contain a name of any length.
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 const MAX_TOAST_FONT_SCALE = 1.3;
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {

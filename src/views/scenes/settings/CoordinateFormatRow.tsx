@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChangeSettings, useSetting } from '~/hooks/useSettings';
-import { formatCoordinates } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
 import { COORDINATE_FORMATS } from '~/lib/geo/types';
 import { useAppSelector } from '~/store/hooks';
 import { selectPositionReading } from '~/store/selectors';
@@ -19,9 +19,12 @@ export const CoordinateFormatRow = () => {
   // A stale or coarse fix would pass for the user's position, since the row shows no age or accuracy.
   const sample =
     reading && !reading.isStale && !reading.isCoarse
-      ? formatCoordinates(reading, coordFormat)
+      ? formatCoordinatesForDisplay(reading, coordFormat)
       : t('Example: {{coordinates}}', {
-          coordinates: formatCoordinates(SAMPLE_POSITION, coordFormat),
+          coordinates: formatCoordinatesForDisplay(
+            SAMPLE_POSITION,
+            coordFormat,
+          ),
         });
 
   return (

@@ -7,15 +7,32 @@ import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { THEME_NAMES } from '~/lib/settings/schema';
 import { CARD_RADIUS, THEME_COLORS } from '~/util/theme';
 import { ListSection } from '~/views/components/ListSection';
-import { NightTint } from '~/views/components/NightTint';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
+
+const { nightRed } = THEME_COLORS;
+
+/** Shades of red that represent the themes in Night-red, where their own colours must not show. */
+const NIGHT_SWATCHES = {
+  classic: {
+    ...nightRed,
+    primary: nightRed.border,
+    surface: nightRed.chipOutline,
+  },
+  dark: {
+    ...nightRed,
+    primary: nightRed.warningSurface,
+    surface: nightRed.border,
+  },
+  nightRed,
+};
 
 export const ThemeSection = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { themeName: selectedName } = useTheme();
   const changeSettings = useChangeSettings();
+  const swatches = selectedName === 'nightRed' ? NIGHT_SWATCHES : THEME_COLORS;
   const labels = {
     classic: t('Classic'),
     dark: t('Dark'),
@@ -27,7 +44,7 @@ export const ThemeSection = () => {
       <View role="radiogroup" aria-label={t('Theme')} style={styles.group}>
         {THEME_NAMES.map(name => {
           const isSelected = name === selectedName;
-          const { primary, onPrimary, surface } = THEME_COLORS[name];
+          const { primary, onPrimary, surface } = swatches[name];
 
           return (
             <Touchable
@@ -39,7 +56,7 @@ export const ThemeSection = () => {
               style={styles.option}
             >
               <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-                <View style={[styles.swatch, { backgroundColor: surface }]}>
+                <View style={styles.swatch}>
                   <View
                     style={[styles.swatchHeader, { backgroundColor: primary }]}
                   >
@@ -50,7 +67,9 @@ export const ThemeSection = () => {
                       aria-hidden
                     />
                   </View>
-                  {!isSelected && <NightTint />}
+                  <View
+                    style={[styles.swatchBody, { backgroundColor: surface }]}
+                  />
                 </View>
               </View>
               <Text
@@ -86,11 +105,11 @@ const useStyles = createThemedStyles(colors => ({
   },
   selectedFrame: { borderColor: colors.accent },
   swatch: {
-    height: 72,
     borderRadius: CARD_RADIUS - 4,
     borderWidth: 1,
     borderColor: colors.border,
     overflow: 'hidden',
   },
+  swatchBody: { height: 20 },
   swatchHeader: { height: 52, alignItems: 'center', justifyContent: 'center' },
 }));
