@@ -8,6 +8,7 @@ import { createFixPipeline } from './fixPipeline';
 import { createHeadingFeed } from './headingFeed';
 import { createLocationAccess } from './locationAccess';
 import { createPhotoQueue } from './photoQueue';
+import { createPressureFeed } from './pressureFeed';
 import { createQueryClient } from './queryClient';
 import { createRecorder } from './recorder';
 import type { AppStorage } from './storage';
@@ -29,6 +30,7 @@ export function createRuntime(
   const fixPipeline = createFixPipeline(context);
   const recorder = createRecorder(context, fixPipeline, locationAccess);
   const headingFeed = createHeadingFeed(context);
+  const pressureFeed = createPressureFeed(context, fixPipeline);
   const photoQueue = createPhotoQueue(context);
   startTrackFollowing(context, id =>
     id === RECORDING_TRACK_ID
@@ -43,6 +45,7 @@ export function createRuntime(
     locationAccess,
     fixPipeline,
     headingFeed,
+    pressureFeed,
     photoQueue,
     recorder,
   };

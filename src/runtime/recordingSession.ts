@@ -27,7 +27,7 @@ export function createRecordingSession(
     store.dispatch(
       recordingChanged({
         ...selector.getTotals(),
-        hasPoints: points.length > 0,
+        hasLine: points.length > 1,
       }),
     );
   }

@@ -5,7 +5,8 @@ import type { RecordingTotals } from '~/lib/recording/types';
 export interface RecordingState extends RecordingTotals {
   /** 'interrupted': the app was killed or lost its location access. The points are kept until the user decides. */
   status: 'idle' | 'running' | 'interrupted';
-  hasPoints: boolean;
+  /** There are enough points for a line. */
+  hasLine: boolean;
   /** The newest points are only in memory. */
   hasSaveFailed: boolean;
 }
@@ -15,7 +16,7 @@ const initialState: RecordingState = {
   startedAtMs: 0,
   distanceM: 0,
   durationS: 0,
-  hasPoints: false,
+  hasLine: false,
   hasSaveFailed: false,
 };
 

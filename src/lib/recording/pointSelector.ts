@@ -10,8 +10,8 @@ const POINT_SPACING_M = 5;
 const MAX_GAP_MS = 60_000;
 
 /**
- * Selects a point for every 5 m that the statistics count. They count neither the drift of a phone at rest, nor a
- * position jump, nor a coarse fix, so none of those reaches the track. The first point starts a segment.
+ * Selects a point at each segment's start and for every 5 m that the statistics count. They count neither the drift of a phone at rest, nor a
+ * position jump, nor a coarse fix, so none of those reaches the track.
  */
 export function createPointSelector(earlierTotals: RecordingTotals) {
   let statsState = createStatsState(new Date(earlierTotals.startedAtMs));
@@ -28,7 +28,8 @@ export function createPointSelector(earlierTotals: RecordingTotals) {
 
       isSegmentStart ||= Math.abs(fix.time - lastCountedTime) > MAX_GAP_MS;
       lastCountedTime = fix.time;
-      if (totalDistanceM - distanceAtLastPointM < POINT_SPACING_M) return null;
+      const isDue = totalDistanceM - distanceAtLastPointM >= POINT_SPACING_M;
+      if (!isSegmentStart && !isDue) return null;
 
       const { lat, lon, altM, time } = fix;
       const point = { lat, lon, altM, time, isSegmentStart };

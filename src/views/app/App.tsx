@@ -13,7 +13,6 @@ import { Router } from '~/views/navigation/router';
 import { ActionSheetHost } from './ActionSheetHost';
 import { AppearanceProvider } from './AppearanceProvider';
 import { CrashScreen } from './CrashScreen';
-import { PhotoNotice } from './PhotoNotice';
 
 const Screens = () => (
   <AppearanceProvider themeName={useSetting('theme')} language={useLanguage()}>
@@ -23,7 +22,6 @@ const Screens = () => (
     >
       <ActionSheetHost>
         <ToastProvider>
-          <PhotoNotice />
           <Router />
         </ToastProvider>
       </ActionSheetHost>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '~/hooks/useTheme';
 import { AppNotices } from '~/views/app/AppNotices';
+import { PhotoNotice } from '~/views/app/PhotoNotice';
 import { CompassScene } from '~/views/scenes/compass';
 import {
   BearingEditorButton,
@@ -88,6 +89,7 @@ export const Router = () => {
 
   return (
     <NavigationContainer theme={theme}>
+      <PhotoNotice />
       <Stack.Navigator
         screenOptions={{ header: props => <StackHeader {...props} /> }}
       >

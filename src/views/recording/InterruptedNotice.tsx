@@ -9,7 +9,7 @@ import { useRecordingTotals } from './useRecordingTotals';
 export const InterruptedNotice = () => {
   const { t } = useTranslation();
   const totals = useRecordingTotals();
-  const hasPoints = useAppSelector(state => state.recording.hasPoints);
+  const hasLine = useAppSelector(state => state.recording.hasLine);
   const { startRecording, saveRecording, discardRecording } =
     useRecordingActions();
 
@@ -20,7 +20,7 @@ export const InterruptedNotice = () => {
       message={totals}
       actions={[
         { label: t('Resume'), onPress: startRecording },
-        hasPoints
+        hasLine
           ? { label: t('Save'), onPress: saveRecording }
           : { label: t('Discard'), onPress: discardRecording },
       ]}

@@ -53,7 +53,7 @@ export const useRecordingActions = () => {
 
   const openMenu = () =>
     showMenu(
-      store.getState().recording.hasPoints
+      store.getState().recording.hasLine
         ? {
             title: t('Your recording'),
             actions: [
