@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: 24,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: colors.controlOutline,
+    borderColor: colors.chipOutline,
     backgroundColor: colors.surface,
   },
   title: {
