@@ -1,4 +1,10 @@
-import { openApp, setSimulator, test } from '~test/e2e/support/preview';
+import {
+  openApp,
+  setSimulator,
+  tapButton,
+  test,
+} from '~test/e2e/support/preview';
+import { STORAGE_KEY } from '~test/support/storedState';
 
 import { captureStates, waitForText } from './captureStates';
 
@@ -7,6 +13,10 @@ captureStates('app', {
     simulator: { isStorageReadable: false },
     prepare: page => waitForText(page, 'could not be opened'),
     isMain: true,
+  },
+  unsavedChanges: {
+    simulator: { isDiskFull: true },
+    prepare: page => waitForText(page, 'not saved yet'),
   },
   errorBoundary: {
     async prepare(page) {
@@ -18,6 +28,19 @@ captureStates('app', {
       await waitForText(page, 'Something went wrong');
     },
   },
+});
+
+test('app damaged settings', async ({ page }) => {
+  await page.addInitScript(
+    key => localStorage.setItem(key, '{"set'),
+    STORAGE_KEY,
+  );
+  await page.goto('/');
+  await waitForText(page, 'Your settings are damaged');
+  await page.screenshot({ path: 'build/screenshots/app/damagedSettings.png' });
+  await tapButton(page, 'Start afresh');
+  await waitForText(page, 'Start afresh?');
+  await page.screenshot({ path: 'build/screenshots/app/startAfresh.png' });
 });
 
 // The native splash cannot run here. The preview shows the same image on the same colour while storage opens.
