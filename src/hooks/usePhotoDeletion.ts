@@ -1,43 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeletePhotos } from './data/photos';
 import { useActionMenu } from './useActionMenu';
-import { PHOTOS_QUERY_KEY, usePhotoStore } from './usePhotoStore';
-import { useStorageErrorToast } from './useStorageErrorToast';
 
-/** Deletes photos after one confirmation. `onDeleted` receives the ids that are gone, also after a failure. */
-export const usePhotoDeletion = (onDeleted?: (ids: string[]) => void) => {
+/** Deletes photos after one confirmation. `onSettled` receives the ids that are gone, also after a failure. */
+export const usePhotoDeletion = (onSettled?: (ids: string[]) => void) => {
   const { t } = useTranslation();
-  const photoStore = usePhotoStore();
-  const queryClient = useQueryClient();
   const showMenu = useActionMenu();
-  const showStorageError = useStorageErrorToast();
-  /** From 0 to 1 while deleting. */
-  const [progress, setProgress] = useState<number | null>(null);
-
-  const deletePhotos = async (ids: string[]) => {
-    const deletedIds: string[] = [];
-    setProgress(0);
-    try {
-      for (const id of ids) {
-        await photoStore.deletePhotos([id]);
-        deletedIds.push(id);
-        // Whole percentages limit the number of renders.
-        setProgress(Math.floor((deletedIds.length / ids.length) * 100) / 100);
-      }
-    } catch (error) {
-      showStorageError(
-        t('{{count}} photos could not be deleted.', {
-          count: ids.length - deletedIds.length,
-        }),
-        error,
-      );
-    }
-    await queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY });
-    setProgress(null);
-    onDeleted?.(deletedIds);
-  };
+  const { deletePhotos, isPending, progress } = useDeletePhotos(onSettled);
 
   const confirmDeletion = (ids: string[]) =>
     showMenu({
@@ -52,10 +22,10 @@ export const usePhotoDeletion = (onDeleted?: (ids: string[]) => void) => {
           label: t('Delete'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => void deletePhotos(ids),
+          onPress: () => deletePhotos(ids),
         },
       ],
     });
 
-  return { confirmDeletion, deletionProgress: progress };
+  return { confirmDeletion, isDeleting: isPending, progress };
 };

@@ -1,11 +1,14 @@
 import { SHARE_ROOT_DIRECTORY } from '~/lib/photos/paths';
-import type { FilePath } from '~/services/files';
+import type { FilePath, FileService } from '~/services/files';
 import { MINUTE_MS } from '~/util/time';
 
 import type { ExportServices } from './types';
 
 // Android's share sheet resolves before the receiving app has read the file.
 const RETENTION_MS = 10 * MINUTE_MS;
+
+/** Lists the stored file names of the photos that a share contains, one a line. */
+const MANIFEST_NAME = 'manifest.txt';
 
 export type ShareServices = Pick<
   ExportServices,
@@ -27,4 +30,24 @@ export async function prepareShareDirectory({
     }
   }
   return `${SHARE_ROOT_DIRECTORY}/${nowMs}_${createUuid()}`;
+}
+
+/** Deletes the prepared files that contain the photo stored as `fileName`. Another app may be reading the others. */
+export async function deleteSharesOfPhoto(
+  files: Pick<
+    FileService,
+    'listNames' | 'getInfo' | 'readText' | 'deleteDirectory'
+  >,
+  fileName: string,
+): Promise<void> {
+  for (const name of await files.listNames(SHARE_ROOT_DIRECTORY)) {
+    const directory: FilePath = `${SHARE_ROOT_DIRECTORY}/${name}`;
+    const manifestPath: FilePath = `${directory}/${MANIFEST_NAME}`;
+    if ((await files.getInfo(manifestPath)) === null) continue;
+
+    const manifest = await files.readText(manifestPath);
+    if (manifest.split('\n').includes(fileName)) {
+      await files.deleteDirectory(directory);
+    }
+  }
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { PhotoPages } from '~/hooks/usePhotoPages';
+import type { PhotoPages } from '~/hooks/data/photos';
 import type { Photo } from '~/lib/photos/types';
 
 import { DayHeader } from './DayHeader';

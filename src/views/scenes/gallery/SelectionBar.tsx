@@ -17,17 +17,18 @@ interface Props {
 export const SelectionBar = ({ selection, onExport }: Props) => {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const { confirmDeletion, deletionProgress } = usePhotoDeletion(deletedIds =>
-    deletedIds.length === selection.selectedCount
-      ? selection.stopSelecting()
-      : selection.deselectPhotos(deletedIds),
+  const { confirmDeletion, isDeleting, progress } = usePhotoDeletion(
+    deletedIds =>
+      deletedIds.length === selection.selectedCount
+        ? selection.stopSelecting()
+        : selection.deselectPhotos(deletedIds),
   );
   const isEmpty = selection.selectedCount === 0;
 
-  if (deletionProgress !== null) {
+  if (isDeleting) {
     return (
       <BottomBar style={styles.progress}>
-        <ProgressBar label={t('Deleting…')} fraction={deletionProgress} />
+        <ProgressBar label={t('Deleting…')} fraction={progress} />
       </BottomBar>
     );
   }

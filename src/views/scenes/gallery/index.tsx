@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { usePhotoPages } from '~/hooks/usePhotoPages';
+import { usePhotoPages } from '~/hooks/data/photos';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
 import { Banner } from '~/views/components/Banner';
 import { EmptyState } from '~/views/components/EmptyState';

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import type { PhotoPages } from '~/hooks/usePhotoPages';
+import type { PhotoPages } from '~/hooks/data/photos';
 import { HeaderTextButton } from '~/views/components/Header';
 import { IconButton } from '~/views/components/IconButton';
 

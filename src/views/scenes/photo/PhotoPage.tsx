@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { useIsPhotoFileMissing } from '~/hooks/data/photos';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { getPhotoPath, getThumbnailPath } from '~/lib/photos/paths';
 import type { Photo } from '~/lib/photos/types';
@@ -14,7 +15,6 @@ import { NightTint } from '~/views/components/NightTint';
 import { PhotoImage } from '~/views/components/PhotoImage';
 import { Text } from '~/views/components/Text';
 
-import { useIsFileMissing } from './useIsFileMissing';
 import { NO_ZOOM, type Zoom } from './zoomGeometry';
 
 const PAGE_GAP = 16;
@@ -38,7 +38,7 @@ export const PhotoPage = ({
 }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isMissing = useIsFileMissing(photo);
+  const isMissing = useIsPhotoFileMissing(photo);
   const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
 
   const pageStyle = useAnimatedStyle(() => ({

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsPhotoFileMissing } from '~/hooks/data/photos';
 import type { MenuAction } from '~/hooks/useActionMenu';
 import { usePhotoDeletion } from '~/hooks/usePhotoDeletion';
 import { useSaveWaypoint } from '~/hooks/useSaveWaypoint';
@@ -12,7 +13,6 @@ import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
-import { useIsFileMissing } from './useIsFileMissing';
 import { useSharePhoto } from './useSharePhoto';
 
 const ToolbarButton = ({
@@ -46,10 +46,10 @@ const ToolbarButton = ({
 
 export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
   const { t } = useTranslation();
-  const isMissing = useIsFileMissing(photo);
+  const isMissing = useIsPhotoFileMissing(photo);
   const { sharePhoto, isPreparing } = useSharePhoto();
   const { saveWaypoint, goToPosition } = useSaveWaypoint();
-  const { confirmDeletion, deletionProgress } = usePhotoDeletion();
+  const { confirmDeletion, isDeleting } = usePhotoDeletion();
 
   const { lat, lon, altM } = photo;
   const name = formatProjectPhoto(photo) ?? photo.placeName;
@@ -79,7 +79,7 @@ export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
         icon="trash-outline"
         label={t('Delete')}
         isDestructive
-        isDisabled={deletionProgress !== null}
+        isDisabled={isDeleting}
         onPress={() => confirmDeletion([photo.id])}
       />
     </BottomBar>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { usePhotoPages } from '~/hooks/usePhotoPages';
+import { usePhotoPages } from '~/hooks/data/photos';
 import type { StackRoutes } from '~/views/navigation/routes';
 
 /** The next page loads when this few photos are left. */

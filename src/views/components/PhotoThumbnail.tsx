@@ -1,0 +1,43 @@
+import type { ImageProps } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { getThumbnailPath } from '~/lib/photos/paths';
+import type { ImageSize, Photo } from '~/lib/photos/types';
+
+import { PhotoImage } from './PhotoImage';
+
+/** The height of a stamp with every field and two wrapped lines, as a fraction of the image's short edge. */
+const MAX_STAMP_HEIGHT = 0.38;
+
+/** Scales the image so that the largest square above its stamp fills the parent. */
+function getCroppedSize({ width, height }: ImageSize) {
+  const stampHeight = MAX_STAMP_HEIGHT * Math.min(width, height);
+  const side = Math.min(width, height - stampHeight);
+  return {
+    width: `${(100 * width) / side}%`,
+    height: `${(100 * height) / side}%`,
+  } as const;
+}
+
+/** Fills a square parent with the photo, cropped above its stamp. It is decorative: the parent carries the label. */
+export const PhotoThumbnail = ({
+  photo,
+  ...props
+}: { photo: Photo } & ImageProps) => (
+  <View style={styles.frame}>
+    <PhotoImage
+      path={getThumbnailPath(photo.fileName)}
+      style={getCroppedSize(photo)}
+      {...props}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    overflow: 'hidden',
+  },
+});
