@@ -10,7 +10,7 @@ const DEV_AND_TEST = {
 
 const DEVICE_LIBRARIES = {
   regex:
-    '^(expo-(?!font$|image$|status-bar$)|react-native-(maps|vision-camera|zip-archive)|@react-native-async-storage/|@shopify/react-native-skia$|~/device/)',
+    '^(expo-(?!font$|image$|status-bar$)|react-native-(maps|nitro-image|vision-camera|zip-archive)|@react-native-async-storage/|@shopify/react-native-skia$|~/device/)',
   allowTypeImports: true,
   message: 'Only src/device imports device libraries; use a service.',
 };

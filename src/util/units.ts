@@ -118,6 +118,19 @@ export function createUnitFormatter({
     formatWholeDistance: (distanceM: number) =>
       formatInUnit(Math.max(distanceM, 1 / distance.perSiUnit), distance, 0),
 
+    /** The longest of 1, 2 or 5 times a power of ten units that fits in `maxLengthM`, for a scale bar. */
+    getScaleLength(maxLengthM: number) {
+      const unit = maxLengthM * distance.perSiUnit >= 1 ? distance : length;
+      const maxCount = Math.max(maxLengthM * unit.perSiUnit, 1);
+      const power = 10 ** Math.floor(Math.log10(maxCount));
+      const count =
+        power * ([5, 2].find(step => step * power <= maxCount) ?? 1);
+      return {
+        lengthM: count / unit.perSiUnit,
+        label: `${count} ${unit.symbol}`,
+      };
+    },
+
     formatTemperature: (tempC: number | null): Measurement => ({
       value: formatNumber(
         tempC !== null && tempUnit === 'F' ? (tempC * 9) / 5 + 32 : tempC,

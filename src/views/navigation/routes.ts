@@ -30,7 +30,8 @@ export type StackRoutes = {
   /** Without a `waypointId` it adds a waypoint from typed coordinates. */
   WaypointEditor: { waypointId: string } | undefined;
   ProjectEditor: undefined;
-  PhotoNoteEditor: { photoId: string; note: string };
+  PhotoNoteEditor: { photoId: string; projectName?: string | null };
+  PhotoMove: { photoIds: string[] };
   PhotoExport: { photoIds: string[] };
   GeocoderServerEditor: undefined;
 };
