@@ -19,6 +19,9 @@ interface TextAppearance {
   align?: TextStyle['textAlign'];
   /** Gives every digit the same width, so that a changing number does not shift. */
   isTabular?: boolean;
+}
+
+interface Props extends TextAppearance, TextProps {
   /** Limits the system's text size factor, for text in a container that cannot grow. */
   maxFontScale?: number;
 }
@@ -51,7 +54,7 @@ export const Text = ({
   maxFontScale = MAX_FONT_SCALE,
   style,
   ...props
-}: TextAppearance & TextProps) => {
+}: Props) => {
   const Native = useContext(NativeTextContext);
   const textStyle = useTextStyle({ variant, color, weight, align, isTabular });
 
