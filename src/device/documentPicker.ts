@@ -2,20 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { logError } from '~/lib/diagnostics/logError';
 import type { DocumentPickerService } from '~/services/documentPicker';
-
-function deleteTemporaryCopy(uri: string): void {
-  try {
-    new File(uri).delete();
-  } catch {
-    // The copy is in the temporary directory, which iOS also purges.
-  }
-}
 
 export const documentPickerService: DocumentPickerService = {
   async pickDocument() {
     const { assets } = await getDocumentAsync({
-      // Neither platform registers a MIME type for GPX, so a narrower filter would disable those files.
+      // Providers label GPX with many MIME types, so a narrower filter would disable some files.
       type: '*/*',
       // The copy would be made before the caller can refuse the size.
       copyToCacheDirectory: false,
@@ -23,13 +16,19 @@ export const documentPickerService: DocumentPickerService = {
     const asset = assets?.[0];
     if (!asset) return null;
 
-    return {
-      sizeBytes: asset.size ?? null,
-      readBytes: async () => new File(asset.uri).bytes(),
-      release() {
-        // The iOS picker always returns a copy. The Android URI is the user's own document.
-        if (Platform.OS === 'ios') deleteTemporaryCopy(asset.uri);
-      },
-    };
+    return { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? null };
+  },
+
+  // Streams and file handles throw for the content URIs of mail clients and messengers.
+  readDocument: async ({ uri }) => new File(uri).bytes(),
+
+  releaseDocument({ uri }) {
+    // iOS hands over a copy, from the picker and from other apps. The Android URI is the user's own document.
+    if (Platform.OS !== 'ios') return;
+    try {
+      new File(uri).delete();
+    } catch (error) {
+      logError('releaseDocument', error);
+    }
   },
 };

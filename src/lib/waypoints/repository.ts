@@ -15,7 +15,7 @@ const COLUMNS = [
 const ROW_PLACEHOLDERS = `(${COLUMNS.map(() => '?').join(', ')})`;
 
 // Each statement is a round trip to native code, so a large import sends many rows in one.
-const MAX_ROWS_PER_INSERT = 150;
+const MAX_ROWS_PER_STATEMENT = 150;
 
 /** Newest first. */
 export function listWaypoints(database: SqlDatabase): Promise<Waypoint[]> {
@@ -24,20 +24,38 @@ export function listWaypoints(database: SqlDatabase): Promise<Waypoint[]> {
   );
 }
 
+function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let start = 0; start < items.length; start += MAX_ROWS_PER_STATEMENT) {
+    batches.push(items.slice(start, start + MAX_ROWS_PER_STATEMENT));
+  }
+  return batches;
+}
+
+export function createInsertWaypointStatements(
+  waypoints: readonly Waypoint[],
+): SqlStatement[] {
+  return splitIntoBatches(waypoints).map(rows => ({
+    sql: `INSERT INTO waypoint (${COLUMNS.join(', ')}) VALUES ${rows.map(() => ROW_PLACEHOLDERS).join(', ')}`,
+    parameters: rows.flatMap(row => COLUMNS.map(column => row[column])),
+  }));
+}
+
+export function createDeleteWaypointStatements(
+  ids: readonly string[],
+): SqlStatement[] {
+  return splitIntoBatches(ids).map(batch => ({
+    sql: `DELETE FROM waypoint WHERE id IN (${batch.map(() => '?').join(', ')})`,
+    parameters: batch,
+  }));
+}
+
 /** Inserts all of the waypoints or none. Inserting a deleted waypoint again undoes the deletion. */
 export function insertWaypoints(
   database: SqlDatabase,
   waypoints: readonly Waypoint[],
 ): Promise<void> {
-  const statements: SqlStatement[] = [];
-  for (let start = 0; start < waypoints.length; start += MAX_ROWS_PER_INSERT) {
-    const rows = waypoints.slice(start, start + MAX_ROWS_PER_INSERT);
-    statements.push({
-      sql: `INSERT INTO waypoint (${COLUMNS.join(', ')}) VALUES ${rows.map(() => ROW_PLACEHOLDERS).join(', ')}`,
-      parameters: rows.flatMap(row => COLUMNS.map(column => row[column])),
-    });
-  }
-  return database.executeTransaction(statements);
+  return database.executeTransaction(createInsertWaypointStatements(waypoints));
 }
 
 export function renameWaypoint(
