@@ -1,6 +1,6 @@
 import { runTask, type Task } from '~/lib/async/task';
 import { logError } from '~/lib/diagnostics/logError';
-import type { Target } from '~/lib/settings/target';
+import type { TrackTarget } from '~/lib/settings/target';
 import {
   buildFollowedPath,
   type FollowedPath,
@@ -29,8 +29,6 @@ export const TRACKS_QUERY_KEY = ['tracks'];
 
 /** A restart can set the progress back by this much, until the first fix. */
 const SAVE_INTERVAL_M = 25;
-
-type TrackTarget = Extract<Target, { kind: 'track' }>;
 
 /** A new name keeps the key, and so does the new id of a recording that is saved. */
 function getTargetKey({ setAt, isReversed }: TrackTarget): string {

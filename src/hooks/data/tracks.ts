@@ -15,14 +15,13 @@ import { buildShape } from '~/lib/tracks/shape';
 import type { Track } from '~/lib/tracks/types';
 import { TRACKS_QUERY_KEY } from '~/runtime/trackFollowing';
 import type { SqlDatabase } from '~/services/storage';
-import type { AppStore } from '~/store';
-import { targetChanged } from '~/store/target';
+import { destinationsDeleted, targetChanged, trackRenamed } from '~/store/target';
 
 import { useRuntime } from '../useRuntime';
 import { useStorageErrorToast } from '../useStorageErrorToast';
 import { useToast } from '../useToast';
 
-export const createTracksQuery = (database: SqlDatabase) => ({
+const createTracksQuery = (database: SqlDatabase) => ({
   queryKey: TRACKS_QUERY_KEY,
   queryFn: () => repository.listTracks(database),
   staleTime: Infinity,
@@ -63,11 +62,6 @@ export const useTrackShape = (trackId: string | undefined) => {
   });
 };
 
-function findTrackTarget(store: AppStore, trackId: string) {
-  const { target } = store.getState();
-  return target?.kind === 'track' && target.id === trackId ? target : null;
-}
-
 const useRefreshTracks = () => {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({ queryKey: TRACKS_QUERY_KEY });
@@ -84,8 +78,7 @@ export const useRenameTrack = () => {
     mutationFn: ({ id, name }: Pick<Track, 'id' | 'name'>) =>
       repository.renameTrack(database, id, name),
     onSuccess(_result, { id, name }) {
-      const target = findTrackTarget(store, id);
-      if (target) store.dispatch(targetChanged({ ...target, name }));
+      store.dispatch(trackRenamed({ id, name }));
       return refreshTracks();
     },
     onError: error =>
@@ -141,8 +134,9 @@ export const useDeleteTrack = () => {
     mutationKey: ['deleteTrack'],
     mutationFn: (track: Track) => repository.deleteTrack(database, track),
     onSuccess(deleted, { id, name }) {
-      const target = findTrackTarget(store, id);
-      if (target) store.dispatch(targetChanged(null));
+      const previousTarget = store.getState().target;
+      store.dispatch(destinationsDeleted({ ids: [id] }));
+      const target = store.getState().target ? null : previousTarget;
       showToast({
         message: t('Deleted “{{name}}”', { name }),
         action: {

@@ -37,6 +37,11 @@ export function* buildPath(segments: TrackSegments): Task<TrackPath> {
   return { lines, lengthM, ...(yield* buildProfile(heightSegments)) };
 }
 
+/** Gives a track that never moves one leg of no length. */
+export function ensureLeg(vertices: PathVertex[]): PathVertex[] {
+  return vertices.length === 1 ? [...vertices, ...vertices] : vertices;
+}
+
 /** The index of the first item beyond `distanceM`, or the item count. `items` is ordered by distance. */
 export function findIndexAfter(
   items: readonly { distanceM: number }[],

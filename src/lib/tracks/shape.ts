@@ -1,7 +1,9 @@
 import type { Task } from '~/lib/async/task';
+import type { Position } from '~/lib/geo/types';
 
-import { buildLegTree, type LegTree } from './following/legTree';
-import { buildPath } from './path';
+import { getOffTrackThresholdM } from './following/follower';
+import { buildLegTree, findMatches, findNearestMatch, type LegTree } from './following/legTree';
+import { buildPath, ensureLeg } from './path';
 import { joinLines, MAP_LINE_LIMITS, reduceLines } from './reduceLines';
 import type { PathVertex, ProfileSample, TrackSegments } from './types';
 
@@ -39,7 +41,7 @@ function* reduceProfile(profile: ProfileSample[]): Task<ProfileSample[]> {
 export function* buildShape(segments: TrackSegments): Task<TrackShape> {
   const path = yield* buildPath(segments);
   const lines = yield* reduceLines(path.lines, MAP_LINE_LIMITS);
-  const vertices = yield* joinLines(lines);
+  const vertices = ensureLeg(yield* joinLines(lines));
 
   return {
     lines,
@@ -47,4 +49,15 @@ export function* buildShape(segments: TrackSegments): Task<TrackShape> {
     vertices,
     tree: yield* buildLegTree(vertices),
   };
+}
+
+/** The nearest point of the track to a reading. */
+export function locateOnShape(
+  { vertices, tree }: TrackShape,
+  reading: Position & { accuracyM: number },
+) {
+  const matches = findMatches(vertices, tree, reading, 0);
+  const { distanceM, offsetM } = findNearestMatch(vertices, matches, reading);
+  const isOnTrack = offsetM <= getOffTrackThresholdM(reading.accuracyM);
+  return { distanceM, offsetM, isOnTrack };
 }

@@ -1,7 +1,7 @@
 import type { Task } from '~/lib/async/task';
 import { getDestination, getDistanceAndBearing } from '~/lib/geo/geodesic';
 
-import { buildPath } from '../path';
+import { buildPath, ensureLeg } from '../path';
 import type { PathVertex, ProfileSample, TrackPoint } from '../types';
 import { buildLegTree, type LegTree } from './legTree';
 
@@ -47,10 +47,6 @@ export function* buildFollowedPath(
   const [line] = lines;
   if (!line) throw new RangeError('points must hold at least one point');
 
-  // A track that never moves gets one leg of no length.
-  const vertices = yield* subdivideLongLegs(
-    line.length === 1 ? [...line, ...line] : line,
-    lengthM,
-  );
+  const vertices = yield* subdivideLongLegs(ensureLeg(line), lengthM);
   return { vertices, lengthM, profile, tree: yield* buildLegTree(vertices) };
 }

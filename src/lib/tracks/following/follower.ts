@@ -9,7 +9,7 @@ import { interpolateProfile, interpolateVertex } from '../path';
 import type { TrackPoint } from '../types';
 import { estimateWalkingTimeS } from '../walkingTime';
 import { buildFollowedPath, type FollowedPath } from './followedPath';
-import { findMatches, type Match } from './legTree';
+import { findMatches, findNearestMatch, type Match } from './legTree';
 import { createLocator } from './locator';
 import { findPointAhead } from './lookAhead';
 
@@ -54,6 +54,10 @@ export interface Checkpoint {
   time: number;
   hasLeftStart: boolean;
   hasFinished: boolean;
+}
+
+export function getOffTrackThresholdM(accuracyM: number): number {
+  return Math.max(OFF_TRACK_M, OFF_TRACK_ACCURACY_FACTOR * accuracyM);
 }
 
 function getRemainingClimb(
@@ -136,17 +140,8 @@ export function createPathFollower(
 
     addFix(fix: Fix): TrackProgress {
       const matches = findMatches(vertices, tree, fix, MATCH_MARGIN_M);
-      const nearest = matches.reduce((a, b) => (b.offsetM < a.offsetM ? b : a));
-      // The plane of the matches is too inexact far from the track.
-      const offTrackDistanceM = getDistanceAndBearing(
-        fix,
-        interpolateVertex(vertices, nearest.distanceM),
-      ).distanceM;
-
-      const thresholdM = Math.max(
-        OFF_TRACK_M,
-        OFF_TRACK_ACCURACY_FACTOR * fix.accuracyM,
-      );
+      const offTrackDistanceM = findNearestMatch(vertices, matches, fix).offsetM;
+      const thresholdM = getOffTrackThresholdM(fix.accuracyM);
       isOffTrack =
         offTrackDistanceM > thresholdM * (isOffTrack ? RETURN_FRACTION : 1);
 

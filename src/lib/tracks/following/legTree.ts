@@ -1,7 +1,9 @@
 import type { Task } from '~/lib/async/task';
+import { getDistanceAndBearing } from '~/lib/geo/geodesic';
 import { wrapLongitude } from '~/lib/geo/position';
 import type { Position } from '~/lib/geo/types';
 
+import { interpolateVertex } from '../path';
 import { createPlane } from '../plane';
 import type { PathVertex } from '../types';
 
@@ -148,4 +150,18 @@ export function findMatches(
 
   searchNode(tree);
   return mergeAdjacentMatches(matches.filter(each => each.offsetM <= radiusM));
+}
+
+/** Measures the offset on the ellipsoid, because the plane of `findMatches` is too inexact far from the track. */
+export function findNearestMatch(
+  vertices: readonly PathVertex[],
+  matches: readonly Match[],
+  position: Position,
+): Match {
+  const { distanceM } = matches.reduce((a, b) => (b.offsetM < a.offsetM ? b : a));
+  const nearest = interpolateVertex(vertices, distanceM);
+  return {
+    distanceM,
+    offsetM: getDistanceAndBearing(position, nearest).distanceM,
+  };
 }

@@ -1,0 +1,104 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSetting } from '~/hooks/useSettings';
+import { createThemedStyles } from '~/hooks/useTheme';
+import { fitOutline } from '~/lib/tracks/outline';
+import type { TrackShape } from '~/lib/tracks/shape';
+import { floorToRoundDistance } from '~/util/roundDistance';
+import { Card } from '~/views/components/Card';
+import { Skeleton } from '~/views/components/Skeleton';
+import { Text } from '~/views/components/Text';
+
+import { OutlineDrawing } from './OutlineDrawing';
+import { OutlineUser, UserCaption } from './OutlineUser';
+import { useCardWidth } from './useCardWidth';
+
+const OUTLINE_HEIGHT = 216;
+const OUTLINE_PADDING = 20;
+const MAX_SCALE_BAR_WIDTH = 88;
+
+const ScaleBar = ({ metresPerPoint }: { metresPerPoint: number }) => {
+  const styles = useStyles();
+  const { distanceM, value, unit } = floorToRoundDistance(
+    metresPerPoint * MAX_SCALE_BAR_WIDTH,
+    useSetting('units'),
+  );
+
+  return (
+    <View>
+      <Text variant="caption" color="textMuted">{`${value} ${unit}`}</Text>
+      <View style={[styles.scaleBar, { width: distanceM / metresPerPoint }]} />
+    </View>
+  );
+};
+
+interface Props {
+  trackId: string;
+  /** Undefined while it loads. */
+  shape: TrackShape | undefined;
+}
+
+export const OutlineCard = ({ trackId, shape }: Props) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const width = useCardWidth();
+  const frame = useMemo(
+    () => ({ width, height: OUTLINE_HEIGHT, padding: OUTLINE_PADDING }),
+    [width],
+  );
+  const outline = useMemo(
+    () => shape && fitOutline(shape.vertices, frame),
+    [shape, frame],
+  );
+
+  if (!shape || !outline) {
+    return (
+      <Card
+        accessible
+        aria-busy
+        aria-label={t('Loading the track')}
+        style={styles.skeleton}
+      >
+        <Skeleton height={OUTLINE_HEIGHT} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <OutlineDrawing
+        trackId={trackId}
+        shape={shape}
+        outline={outline}
+        frame={frame}
+      />
+      <View style={styles.legend}>
+        <ScaleBar metresPerPoint={outline.metresPerPoint} />
+        <UserCaption shape={shape} />
+        <Text variant="caption" color="textMuted">
+          {`${t('N')} ↑`}
+        </Text>
+      </View>
+      <OutlineUser outline={outline} frame={frame} />
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  card: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 12 },
+  skeleton: { paddingVertical: 17 },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 12,
+    paddingHorizontal: 16,
+  },
+  scaleBar: {
+    height: 6,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.textMuted,
+  },
+}));
