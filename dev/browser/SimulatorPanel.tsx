@@ -4,6 +4,7 @@ import type { SimulatedPhone } from '~dev/services';
 
 import { ControlInput } from './ControlInput';
 import { CONTROL_GROUPS } from './controls';
+import { IncomingLinkControls } from './IncomingLinkControls';
 import { RecordingControls } from './RecordingControls';
 
 const VISIBLE_EVENT_COUNT = 8;
@@ -31,6 +32,7 @@ export const SimulatorPanel = ({ phone }: { phone: SimulatedPhone }) => {
           ))}
         </fieldset>
       ))}
+      <IncomingLinkControls phone={phone} />
       <RecordingControls phone={phone} />
       <fieldset>
         <legend>Sent by the app</legend>

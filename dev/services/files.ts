@@ -99,6 +99,15 @@ export function createSimulatedFiles(simulator: Simulator): SimulatedFiles {
     writeFile: async (path, content) =>
       storeFile(path, typeof content === 'string' ? strToU8(content) : content),
 
+    async appendFile(path, content) {
+      const { bytes } = getFile(path);
+      const added = typeof content === 'string' ? strToU8(content) : content;
+      const joined = new Uint8Array(bytes.length + added.length);
+      joined.set(bytes);
+      joined.set(added, bytes.length);
+      storeFile(path, joined);
+    },
+
     // As on iOS, the copy keeps the modification time.
     async copyFile(source, destination) {
       const { bytes, modifiedAtMs } = getFile(source);

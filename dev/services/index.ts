@@ -14,6 +14,7 @@ import { createSimulatedClock } from './clock';
 import { createSimulatedDocumentPicker } from './documentPicker';
 import { createSimulatedFetch } from './fetch';
 import { createSimulatedFiles } from './files';
+import { createSimulatedIncomingLinks } from './incomingLinks';
 import { createSimulatedLocation } from './location';
 import { createSimulatedMap } from './map';
 import { createSimulatedMediaLibrary } from './mediaLibrary';
@@ -37,6 +38,7 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
   const clock = createSimulatedClock(simulator);
   const files = createSimulatedFiles(simulator);
   const location = createSimulatedLocation(simulator, clock);
+  const documentPicker = createSimulatedDocumentPicker(chooseFile);
   const fetch = createSimulatedFetch(simulator, clock, eventLog);
 
   const services = {
@@ -49,7 +51,7 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
       watchOnline: onChange => watchField(simulator, 'isOnline', onChange),
     },
     display: createSimulatedDisplay(simulator),
-    documentPicker: createSimulatedDocumentPicker(chooseFile),
+    documentPicker,
     fetch,
     files,
     geocoder: createNominatimGeocoder({
@@ -58,6 +60,7 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
     }),
     haptics: { playPulse: () => eventLog.record('haptic') },
     imaging,
+    incomingLinks: createSimulatedIncomingLinks(documentPicker),
     location,
     map: createSimulatedMap({ simulator }),
     mediaLibrary: createSimulatedMediaLibrary(simulator),

@@ -63,6 +63,13 @@ export const fileService: FileService = {
       if (file.size < content.length) throw new DiskFullError(path);
     }),
 
+  appendFile: async (path, content) =>
+    createFile(path, content.length, file => {
+      const minSizeBytes = file.size + content.length;
+      file.write(content, { append: true });
+      if (file.size < minSizeBytes) throw new DiskFullError(path);
+    }),
+
   async copyFile(source, destination) {
     const sourceFile = getFile(source);
     await createFile(destination, sourceFile.size, file =>

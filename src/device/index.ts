@@ -16,6 +16,7 @@ import { documentPickerService } from './documentPicker';
 import { fileService } from './files';
 import { hapticsService } from './haptics';
 import { imagingService } from './imaging';
+import { incomingLinkService } from './incomingLinks';
 import { locationService } from './location';
 import { mapService } from './map';
 import { mediaLibraryService } from './mediaLibrary';
@@ -43,6 +44,7 @@ export function createDeviceServices(): Services {
     }),
     haptics: hapticsService,
     imaging: imagingService,
+    incomingLinks: incomingLinkService,
     keyValueStorage: AsyncStorage,
     location: locationService,
     map: mapService,

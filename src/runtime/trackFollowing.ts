@@ -25,8 +25,6 @@ import { watchSelector } from '~/store/watchSelector';
 
 import type { RuntimeContext } from './context';
 
-export const TRACKS_QUERY_KEY = ['tracks'];
-
 /** A restart can set the progress back by this much, until the first fix. */
 const SAVE_INTERVAL_M = 25;
 

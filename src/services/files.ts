@@ -27,6 +27,8 @@ export interface FileService {
   readText(path: FilePath): Promise<string>;
   /** Text is written as UTF-8. */
   writeFile(path: FilePath, content: Uint8Array | string): Promise<void>;
+  /** Adds to the end of an existing file. */
+  appendFile(path: FilePath, content: Uint8Array | string): Promise<void>;
   copyFile(source: FilePath, destination: FilePath): Promise<void>;
   /** Atomic within one storage area. */
   moveFile(source: FilePath, destination: FilePath): Promise<void>;

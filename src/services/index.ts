@@ -5,6 +5,7 @@ import type { DocumentPickerService } from './documentPicker';
 import type { FileService } from './files';
 import type { Geocoder } from './geocoder';
 import type { ImagingService } from './imaging';
+import type { IncomingLinkService } from './incomingLinks';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { MediaLibraryService } from './mediaLibrary';
@@ -29,6 +30,7 @@ export interface Services {
   geocoder: Geocoder;
   haptics: HapticsService;
   imaging: ImagingService;
+  incomingLinks: IncomingLinkService;
   keyValueStorage: KeyValueStorage;
   location: LocationService;
   map: MapService;

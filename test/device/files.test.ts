@@ -23,8 +23,9 @@ jest.mock('expo-file-system', () => {
     get size() {
       return mockFileSizes.get(this.uri) ?? 0;
     }
-    write(content: Uint8Array | string) {
-      mockFileSizes.set(this.uri, mockWrite(content));
+    write(content: Uint8Array | string, options?: { append: boolean }) {
+      const keptSize = options?.append ? this.size : 0;
+      mockFileSizes.set(this.uri, keptSize + mockWrite(content));
     }
     delete() {
       if (!mockFileSizes.delete(this.uri)) throw new Error('does not exist');
@@ -68,6 +69,25 @@ it('keeps temporary files in the cache directory', () => {
   expect(fileService.getUri('temporary/export/a.csv')).toBe(
     'file:///A/Caches/temporary/export/a.csv',
   );
+});
+
+it('appends to the end of a file', async () => {
+  await writePhoto();
+
+  await fileService.appendFile('photos/a.jpg', new Uint8Array(20));
+
+  expect(await fileService.getInfo('photos/a.jpg')).toMatchObject({
+    sizeBytes: 120,
+  });
+});
+
+it('reports a short append as a full disk', async () => {
+  await writePhoto();
+  mockWrite.mockReturnValue(5);
+
+  await expect(
+    fileService.appendFile('photos/a.jpg', new Uint8Array(20)),
+  ).rejects.toThrow('No space left');
 });
 
 it('reports the size of a written file', async () => {

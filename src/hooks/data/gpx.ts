@@ -15,7 +15,7 @@ import {
 } from '~/lib/gpx/exportGpx';
 import { formatFileTitle, parseFileTitle } from '~/lib/gpx/fileNames';
 import type { ImportReport } from '~/lib/gpx/types';
-import { TRACKS_QUERY_KEY } from '~/runtime/trackFollowing';
+import { TRACKS_QUERY_KEY } from '~/runtime/queryKeys';
 import type { ExternalDocument } from '~/services/documentPicker';
 import type { FilePath } from '~/services/files';
 import { destinationsDeleted } from '~/store/target';
@@ -25,7 +25,7 @@ import { useRuntime } from '../useRuntime';
 import { useShareFile } from '../useShareFile';
 import { useStorageErrorToast } from '../useStorageErrorToast';
 import { useToast } from '../useToast';
-import { WAYPOINTS_QUERY_KEY } from '../useWaypoints';
+import { useWriteWaypoints } from '../useWaypoints';
 
 const EXPORT_MUTATION_KEY = ['exportGpx'];
 
@@ -35,11 +35,10 @@ const loadImporter = () =>
 
 const useRefreshLists = () => {
   const queryClient = useQueryClient();
+  const writeWaypoints = useWriteWaypoints();
   return () =>
-    Promise.all(
-      [WAYPOINTS_QUERY_KEY, TRACKS_QUERY_KEY].map(queryKey =>
-        queryClient.invalidateQueries({ queryKey }),
-      ),
+    writeWaypoints(() =>
+      queryClient.invalidateQueries({ queryKey: TRACKS_QUERY_KEY }),
     );
 };
 

@@ -13,9 +13,13 @@ import type { EncodedTrack } from '~/lib/tracks/encodeTrack';
 import * as repository from '~/lib/tracks/repository';
 import { buildShape } from '~/lib/tracks/shape';
 import type { Track } from '~/lib/tracks/types';
-import { TRACKS_QUERY_KEY } from '~/runtime/trackFollowing';
+import { TRACKS_QUERY_KEY } from '~/runtime/queryKeys';
 import type { SqlDatabase } from '~/services/storage';
-import { destinationsDeleted, targetChanged, trackRenamed } from '~/store/target';
+import {
+  destinationsDeleted,
+  targetChanged,
+  trackRenamed,
+} from '~/store/target';
 
 import { useRuntime } from '../useRuntime';
 import { useStorageErrorToast } from '../useStorageErrorToast';

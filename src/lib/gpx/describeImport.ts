@@ -34,15 +34,28 @@ function describeLimit(limitName: GpxLimitName, t: TFunction): string {
     case 'sizeMb':
       return t('It is larger than the limit of {{size}} MB.', { size: limit });
     case 'waypointCount':
-      return t('It has more than the limit of {{limit, number}} places.', { limit });
+      return t('It has more than the limit of {{limit, number}} places.', {
+        limit,
+      });
     case 'trackCount':
-      return t('It has more than the limit of {{limit, number}} tracks.', { limit });
+      return t('It has more than the limit of {{limit, number}} tracks.', {
+        limit,
+      });
     case 'trackPointCount':
-      return t('It has more than the limit of {{limit, number}} track points.', { limit });
+      return t(
+        'It has more than the limit of {{limit, number}} track points.',
+        { limit },
+      );
     case 'elementDepth':
-      return t('It is nested deeper than the limit of {{limit, number}} levels.', { limit });
+      return t(
+        'It is nested deeper than the limit of {{limit, number}} levels.',
+        { limit },
+      );
     case 'valueLength':
-      return t('It has a value longer than the limit of {{limit, number}} characters.', { limit });
+      return t(
+        'It has a value longer than the limit of {{limit, number}} characters.',
+        { limit },
+      );
   }
 }
 

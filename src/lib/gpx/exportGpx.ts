@@ -41,7 +41,7 @@ export async function writeGpxFile(
   { files, database }: { files: FileService; database: SqlDatabase },
 ): Promise<void> {
   async function appendPieces(pieces: Iterator<string>) {
-    for (let text; (text = await runTask(joinNextPieces(pieces))); ) {
+    for (let text; (text = await runTask(joinNextPieces(pieces)));) {
       await files.appendFile(path, text);
     }
   }
@@ -49,7 +49,9 @@ export async function writeGpxFile(
   await files.writeFile(path, GPX_START);
   await appendPieces(formatWaypoints(waypoints));
   for (const { id, name } of tracks) {
-    await appendPieces(formatTrack(name, await readTrackSegments(database, id)));
+    await appendPieces(
+      formatTrack(name, await readTrackSegments(database, id)),
+    );
   }
   await files.appendFile(path, GPX_END);
 }

@@ -44,11 +44,14 @@ export function splitIntoExportParts({
 
   for (const waypoint of waypoints) {
     const { name, note } = waypoint;
-    reservePart(getItemSizeBytes(name.length + note.length), 0).waypoints.push(waypoint);
+    reservePart(getItemSizeBytes(name.length + note.length), 0).waypoints.push(
+      waypoint,
+    );
   }
   for (const track of tracks) {
     const { name, pointCount } = track;
-    const sizeBytes = getItemSizeBytes(name.length) + pointCount * MAX_TRACK_POINT_BYTES;
+    const sizeBytes =
+      getItemSizeBytes(name.length) + pointCount * MAX_TRACK_POINT_BYTES;
     reservePart(sizeBytes, pointCount).tracks.push(track);
   }
   return parts;

@@ -49,7 +49,10 @@ async function readBytes(
   }
 }
 
-function* createStatements({ waypoints, tracks }: ImportPlan): Task<SqlStatement[]> {
+function* createStatements({
+  waypoints,
+  tracks,
+}: ImportPlan): Task<SqlStatement[]> {
   const statements: SqlStatement[] = [];
   for (let start = 0; start < waypoints.length; start += WAYPOINTS_PER_STEP) {
     const batch = waypoints.slice(start, start + WAYPOINTS_PER_STEP);
@@ -77,14 +80,8 @@ export async function importGpx(
     waypoints: await listWaypoints(database),
     tracks: await listTracks(database),
   };
-  const plan = await runTask(
-    planImport(content, stored, defaults),
-    signal,
-  );
-  const statements = await runTask(
-    createStatements(plan),
-    signal,
-  );
+  const plan = await runTask(planImport(content, stored, defaults), signal);
+  const statements = await runTask(createStatements(plan), signal);
 
   onProgress?.(1);
   await database.executeTransaction(statements);

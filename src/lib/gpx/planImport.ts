@@ -166,7 +166,12 @@ export function* planImport(
   defaults: ImportDefaults,
 ): Task<ImportPlan> {
   const list = createNoticeList();
-  const waypoints = yield* planWaypoints(content, stored.waypoints, defaults, list);
+  const waypoints = yield* planWaypoints(
+    content,
+    stored.waypoints,
+    defaults,
+    list,
+  );
   const tracks = yield* planTracks(content, stored.tracks, defaults, list);
 
   if (waypoints.length + tracks.length > 0) {

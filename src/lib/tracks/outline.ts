@@ -18,7 +18,10 @@ function getRange(values: number[]) {
 }
 
 /** Centres `positions` in a frame, north up and at one scale. Coordinates are in points from its top left corner. */
-export function fitOutline(positions: readonly Position[], frame: OutlineFrame) {
+export function fitOutline(
+  positions: readonly Position[],
+  frame: OutlineFrame,
+) {
   const { projectPosition } = createPlane({
     lat: getRange(positions.map(({ lat }) => lat)).center,
     lon: positions[Math.floor(positions.length / 2)]?.lon ?? 0,

@@ -2,7 +2,12 @@ import type { Task } from '~/lib/async/task';
 import type { Position } from '~/lib/geo/types';
 
 import { getOffTrackThresholdM } from './following/follower';
-import { buildLegTree, findMatches, findNearestMatch, type LegTree } from './following/legTree';
+import {
+  buildLegTree,
+  findMatches,
+  findNearestMatch,
+  type LegTree,
+} from './following/legTree';
 import { buildPath, ensureLeg } from './path';
 import { joinLines, MAP_LINE_LIMITS, reduceLines } from './reduceLines';
 import type { PathVertex, ProfileSample, TrackSegments } from './types';

@@ -1,6 +1,5 @@
 import { removeInvalidXmlCharacters } from '~/lib/xml/buildXml';
 
-/** Keeps an export of 10,000 waypoints under the import's size limit, even when every character is escaped. */
 export const MAX_NAME_LENGTH = 250;
 
 function truncateName(name: string): string {

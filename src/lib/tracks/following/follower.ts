@@ -140,7 +140,11 @@ export function createPathFollower(
 
     addFix(fix: Fix): TrackProgress {
       const matches = findMatches(vertices, tree, fix, MATCH_MARGIN_M);
-      const offTrackDistanceM = findNearestMatch(vertices, matches, fix).offsetM;
+      const offTrackDistanceM = findNearestMatch(
+        vertices,
+        matches,
+        fix,
+      ).offsetM;
       const thresholdM = getOffTrackThresholdM(fix.accuracyM);
       isOffTrack =
         offTrackDistanceM > thresholdM * (isOffTrack ? RETURN_FRACTION : 1);

@@ -158,7 +158,9 @@ export function findNearestMatch(
   matches: readonly Match[],
   position: Position,
 ): Match {
-  const { distanceM } = matches.reduce((a, b) => (b.offsetM < a.offsetM ? b : a));
+  const { distanceM } = matches.reduce((a, b) =>
+    b.offsetM < a.offsetM ? b : a,
+  );
   const nearest = interpolateVertex(vertices, distanceM);
   return {
     distanceM,

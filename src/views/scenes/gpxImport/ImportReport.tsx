@@ -54,7 +54,10 @@ const Notices = ({ notices }: Pick<Report, 'notices'>) => {
         const { title, detail } = describeNotice(notice, t);
         return (
           <View key={notice.reason} accessible testID="importNotice">
-            <ListRow label={`${title} · ${notice.count}`} description={detail} />
+            <ListRow
+              label={`${title} · ${notice.count}`}
+              description={detail}
+            />
           </View>
         );
       })}

@@ -45,7 +45,10 @@ export const DistanceAxis = ({
           numberOfLines={1}
           style={[
             styles.tick,
-            { left: (index + 1) * stepWidth - labelWidth / 2, width: labelWidth },
+            {
+              left: (index + 1) * stepWidth - labelWidth / 2,
+              width: labelWidth,
+            },
           ]}
         >
           {`${(index + 1) * step.value} ${step.unit}`}

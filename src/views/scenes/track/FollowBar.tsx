@@ -71,7 +71,7 @@ export const FollowBar = ({ track }: { track: Track }) => {
     <Button
       variant="secondary"
       icon="close"
-      label={t('Stop following')}
+      label={t('Stop')}
       maxFontScale={MAX_BAR_FONT_SCALE}
       onPress={clearTarget}
     />

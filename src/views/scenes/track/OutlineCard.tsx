@@ -6,6 +6,7 @@ import { useSetting } from '~/hooks/useSettings';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { fitOutline } from '~/lib/tracks/outline';
 import type { TrackShape } from '~/lib/tracks/shape';
+import { formatCompassPoint } from '~/util/direction';
 import { floorToRoundDistance } from '~/util/roundDistance';
 import { Card } from '~/views/components/Card';
 import { Skeleton } from '~/views/components/Skeleton';
@@ -78,7 +79,7 @@ export const OutlineCard = ({ trackId, shape }: Props) => {
         <ScaleBar metresPerPoint={outline.metresPerPoint} />
         <UserCaption shape={shape} />
         <Text variant="caption" color="textMuted">
-          {`${t('N')} ↑`}
+          {`${formatCompassPoint(0, t)} ↑`}
         </Text>
       </View>
       <OutlineUser outline={outline} frame={frame} />

@@ -67,7 +67,9 @@ export const OutlineDrawing = ({ trackId, shape, outline, frame }: Props) => {
             cx={start.x}
             cy={start.y}
             r={MARKER_RADIUS}
-            fill={themeName === 'nightRed' ? colors.accent : colors.bearingAligned}
+            fill={
+              themeName === 'nightRed' ? colors.accent : colors.bearingAligned
+            }
           />
         </G>
       </Svg>

@@ -42,7 +42,12 @@ export const ProfileCard = ({ track, shape }: Props) => {
       {heights ? (
         <>
           {shape ? (
-            <ProfileChart track={track} heights={heights} shape={shape} width={width} />
+            <ProfileChart
+              track={track}
+              heights={heights}
+              shape={shape}
+              width={width}
+            />
           ) : (
             <Skeleton height={CHART_HEIGHT} />
           )}
@@ -50,7 +55,9 @@ export const ProfileCard = ({ track, shape }: Props) => {
         </>
       ) : (
         <Text variant="secondary">
-          {t('This track has no heights, so the walking time is for level ground.')}
+          {t(
+            'This track has no heights, so the walking time is for level ground.',
+          )}
         </Text>
       )}
     </Card>

@@ -22,7 +22,10 @@ export const TrackMenuButton = ({ track }: { track: Track }) => {
           label: t('Rename'),
           icon: 'pencil-outline',
           onPress: () =>
-            navigation.navigate('TrackEditor', { trackId: track.id, name: track.name }),
+            navigation.navigate('TrackEditor', {
+              trackId: track.id,
+              name: track.name,
+            }),
         },
         {
           label: t('Export GPX'),

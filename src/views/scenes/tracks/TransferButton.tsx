@@ -12,7 +12,11 @@ import { useStartImport } from './useStartImport';
 const BACKUP_TITLE = 'northmark-backup';
 
 /** The header button of Places: import and backup, after the scene's own `actions`. */
-export const TransferButton = ({ actions = [] }: { actions?: MenuAction[] }) => {
+export const TransferButton = ({
+  actions = [],
+}: {
+  actions?: MenuAction[];
+}) => {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
   const startImport = useStartImport();
@@ -47,10 +51,16 @@ export const TransferButton = ({ actions = [] }: { actions?: MenuAction[] }) => 
         ? t(
             'Your places and tracks need several files. Export each one for a full backup.',
           )
-        : t('A GPX file backs up your places and tracks, and opens in other apps.'),
+        : t(
+            'A GPX file backs up your places and tracks, and opens in other apps.',
+          ),
       actions: [
         ...actions,
-        { label: t('Import GPX'), icon: 'download-outline', onPress: startImport },
+        {
+          label: t('Import GPX'),
+          icon: 'download-outline',
+          onPress: startImport,
+        },
         ...(isSplit ? exportParts : [exportAll]),
       ],
     });

@@ -8,14 +8,11 @@ import { describeStorageError } from '~/lib/storage/describeStorageError';
 import { Banner } from '~/views/components/Banner';
 import { Button } from '~/views/components/Button';
 import { EmptyState } from '~/views/components/EmptyState';
+import { TransferButton } from '~/views/scenes/tracks/TransferButton';
+import { useStartImport } from '~/views/scenes/tracks/useStartImport';
 
 import { AddButtons } from './AddButtons';
-import { BusyState } from './BusyState';
-import { ImportReport } from './ImportReport';
 import { LoadFailure } from './LoadFailure';
-import { TransferButton } from './TransferButton';
-import { useGpxExport } from './useGpxExport';
-import { useGpxImport } from './useGpxImport';
 import { useWaypointMenu } from './useWaypointMenu';
 import { WaypointList } from './WaypointList';
 import { WaypointsSkeleton } from './WaypointsSkeleton';
@@ -77,34 +74,13 @@ const SavedWaypoints = ({ onImport }: { onImport: () => void }) => {
 };
 
 export const WaypointsScene = () => {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isImporting, result, startImport, dismissResult } = useGpxImport();
-  const { isExporting, startExport } = useGpxExport();
+  const startImport = useStartImport();
 
   useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <TransferButton
-          isDisabled={isImporting || isExporting}
-          onImport={startImport}
-          onExport={startExport}
-        />
-      ),
-    });
-  });
+    navigation.setOptions({ headerRight: () => <TransferButton /> });
+  }, [navigation]);
 
-  if (isImporting) return <BusyState title={t('Importing places…')} />;
-  if (isExporting) return <BusyState title={t('Preparing the file…')} />;
-  if (result) {
-    return (
-      <ImportReport
-        result={result}
-        onRetry={startImport}
-        onClose={dismissResult}
-      />
-    );
-  }
   return <SavedWaypoints onImport={startImport} />;
 };
 
