@@ -1,3 +1,11 @@
+import { formatWaypoint, GPX_END, GPX_START } from '~/lib/gpx/buildGpx';
+import type { Waypoint } from '~/lib/waypoints/types';
+
+/** The app's export of `waypoints`. */
+export function buildGpx(waypoints: readonly Waypoint[]): string {
+  return GPX_START + waypoints.map(formatWaypoint).join('') + GPX_END;
+}
+
 /** A GPX 1.1 document whose `content` starts on line 3. */
 export function createGpx(content: string): string {
   return `<?xml version="1.0" encoding="UTF-8"?>

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useUnitFormatter } from '~/hooks/useFormatters';
-import { useSetting } from '~/hooks/useSettings';
 import { useTheme } from '~/hooks/useTheme';
-import { floorToRoundDistance } from '~/util/roundDistance';
 import { joinMeasurement } from '~/util/units';
 import { Text } from '~/views/components/Text';
 
@@ -20,14 +18,13 @@ export const DistanceAxis = ({
   lengthM: number;
   width: number;
 }) => {
-  const { formatDistance } = useUnitFormatter();
+  const { formatDistance, getScaleLength } = useUnitFormatter();
   const labelWidth = LABEL_WIDTH * useTheme().fontScale;
   const metresPerPoint = lengthM / width;
-  const step = floorToRoundDistance(
+  const step = getScaleLength(
     STEP_BOUND_LABEL_COUNT * labelWidth * metresPerPoint,
-    useSetting('units'),
   );
-  const stepWidth = step.distanceM / metresPerPoint;
+  const stepWidth = step.lengthM / metresPerPoint;
   // The last tick stays clear of the label at the end.
   const tickCount = Math.floor((width - 1.5 * labelWidth) / stepWidth);
 
@@ -51,7 +48,7 @@ export const DistanceAxis = ({
             },
           ]}
         >
-          {`${(index + 1) * step.value} ${step.unit}`}
+          {`${(index + 1) * step.count} ${step.symbol}`}
         </Text>
       ))}
       <Text variant="caption" color="textMuted">

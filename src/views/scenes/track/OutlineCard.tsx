@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSetting } from '~/hooks/useSettings';
+import { useUnitFormatter } from '~/hooks/useFormatters';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { fitOutline } from '~/lib/tracks/outline';
 import type { TrackShape } from '~/lib/tracks/shape';
 import { formatCompassPoint } from '~/util/direction';
-import { floorToRoundDistance } from '~/util/roundDistance';
 import { Card } from '~/views/components/Card';
 import { Skeleton } from '~/views/components/Skeleton';
 import { Text } from '~/views/components/Text';
@@ -22,15 +21,16 @@ const MAX_SCALE_BAR_WIDTH = 88;
 
 const ScaleBar = ({ metresPerPoint }: { metresPerPoint: number }) => {
   const styles = useStyles();
-  const { distanceM, value, unit } = floorToRoundDistance(
+  const { lengthM, label } = useUnitFormatter().getScaleLength(
     metresPerPoint * MAX_SCALE_BAR_WIDTH,
-    useSetting('units'),
   );
 
   return (
     <View>
-      <Text variant="caption" color="textMuted">{`${value} ${unit}`}</Text>
-      <View style={[styles.scaleBar, { width: distanceM / metresPerPoint }]} />
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <View style={[styles.scaleBar, { width: lengthM / metresPerPoint }]} />
     </View>
   );
 };
