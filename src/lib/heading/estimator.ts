@@ -1,10 +1,9 @@
 import { vec3 } from 'gl-matrix';
 
-import { toDegrees } from '~/lib/geo/angles';
-
 import { createFusionFilter } from './fusionFilter';
-import { createInterferenceDetector, getFieldDistanceUt } from './interference';
+import { createInterferenceDetector, getDeflectionDeg } from './interference';
 import { createLowPassFilter } from './lowPassFilter';
+import { createNorthTracker } from './northTracker';
 import {
   CAMERA_AXIS,
   getAzimuthDeg,
@@ -24,6 +23,9 @@ import { getCrossProduct, hasDirection } from './vectors';
 
 /** The rotation during a longer gap is unknown. Android's slowest rate has intervals of 0.2 s. */
 const MAX_INTERVAL_S = 0.5;
+/** The offset that a good calibration leaves. No filter can observe it at rest. */
+const CALIBRATION_ERROR_UT = 1;
+const MAX_ACCURACY_DEG = 180;
 
 export interface HeadingEstimator {
   /** Sets the world magnetic model's field at the fix, or null without one. Call it at any time. */
@@ -53,14 +55,9 @@ function isContinuous(previous: MotionSample, next: MotionSample): boolean {
   );
 }
 
-function createFilter(firstSample: MotionSample): OrientationFilter {
-  return hasRotationRate(firstSample)
-    ? createFusionFilter(firstSample)
-    : createLowPassFilter(firstSample);
-}
-
 export function createHeadingEstimator(): HeadingEstimator {
   const interferenceDetector = createInterferenceDetector();
+  const northTracker = createNorthTracker();
   let expectedField: LevelledMagneticField | null = null;
   let run: { filter: OrientationFilter; lastSample: MotionSample } | null =
     null;
@@ -76,41 +73,45 @@ export function createHeadingEstimator(): HeadingEstimator {
       if (!isValidSample(sample)) return estimate;
 
       if (run === null || !isContinuous(run.lastSample, sample)) {
-        run = { filter: createFilter(sample), lastSample: sample };
+        const filter = hasRotationRate(sample)
+          ? createFusionFilter(sample, northTracker)
+          : createLowPassFilter(sample);
+        run = { filter, lastSample: sample };
       }
       const intervalS = sample.timestampS - run.lastSample.timestampS;
       if (intervalS < 0) return estimate;
       run.lastSample = sample;
 
-      const orientation = run.filter.addSample(
-        sample,
-        intervalS,
-        expectedField,
-      );
+      const { orientation, accuracyDeg, hasFieldChanged } =
+        run.filter.addSample(sample, intervalS, expectedField);
       const topEdgeAzimuthDeg = getAzimuthDeg(TOP_EDGE_AXIS, orientation);
       const cameraAzimuthDeg = getAzimuthDeg(CAMERA_AXIS, orientation);
       const cameraElevationDeg = getElevationDeg(CAMERA_AXIS, orientation);
       pose = getNextPose(pose, cameraElevationDeg);
 
       const field = levelMagneticField(sample.magneticFieldUt, orientation.up);
-      const errorUt = Math.max(
-        3,
-        expectedField ? getFieldDistanceUt(field, expectedField) : 0,
+      const calibrationErrorDeg = getDeflectionDeg(
+        CALIBRATION_ERROR_UT,
+        expectedField ?? field,
       );
 
       estimate = {
-        accuracyDeg: toDegrees(Math.atan2(errorUt, field.horizontalUt)),
-        pose,
-        cameraRollDeg: getCameraRollDeg(orientation),
         headingDeg: pose === 'flat' ? topEdgeAzimuthDeg : cameraAzimuthDeg,
+        accuracyDeg: Math.min(
+          Math.hypot(accuracyDeg, calibrationErrorDeg),
+          MAX_ACCURACY_DEG,
+        ),
+        pose,
         topEdgeAzimuthDeg,
         cameraAzimuthDeg,
         cameraElevationDeg,
+        cameraRollDeg: getCameraRollDeg(orientation),
         fieldStrengthUt: vec3.length(sample.magneticFieldUt),
         hasInterference: interferenceDetector.addField(
-          levelMagneticField(sample.magneticFieldUt, orientation.up),
+          field,
           intervalS,
           expectedField,
+          hasFieldChanged,
         ),
       };
       return estimate;

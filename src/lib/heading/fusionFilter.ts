@@ -1,10 +1,11 @@
 import { toDegrees, toRadians } from '~/lib/geo/angles';
 
 import { createAttitudeTracker, LEVELLED_UP } from './attitudeTracker';
-import { createNorthTracker } from './northTracker';
+import { isAccelerating } from './motionClassifier';
+import type { NorthTracker } from './northTracker';
 import {
   createOrientation,
-  type Orientation,
+  type FilterOutput,
   type OrientationFilter,
 } from './orientation';
 import type { LevelledMagneticField, MotionSample } from './types';
@@ -13,15 +14,16 @@ import { invertRotation, rotateVector } from './vectors';
 /** The gyroscope carries rotation, the accelerometer defines up and the magnetometer north. */
 export function createFusionFilter(
   firstSample: MotionSample,
+  northTracker: NorthTracker,
 ): OrientationFilter {
   let attitudeTracker = createAttitudeTracker(firstSample.accelerationMps2);
-  let northTracker = createNorthTracker();
+  northTracker.resetFrame();
 
   function addSample(
     sample: MotionSample,
     intervalS: number,
     expectedField: LevelledMagneticField | null,
-  ): Orientation {
+  ): FilterOutput {
     const levelling = attitudeTracker.addSample(
       sample.accelerationMps2,
       sample.rotationRateRadS ?? [0, 0, 0],
@@ -30,26 +32,30 @@ export function createFusionFilter(
     if (levelling === null) {
       // North was relative to the lost attitude, so both restart with this as their first sample.
       attitudeTracker = createAttitudeTracker(sample.accelerationMps2);
-      northTracker = createNorthTracker();
+      northTracker.resetFrame();
       return addSample(sample, 0, expectedField);
     }
 
     const { attitude, tiltErrorDeg } = levelling;
-    const [x, y, z] = rotateVector(sample.magneticFieldUt, attitude);
+    const vectorUt = rotateVector(sample.magneticFieldUt, attitude);
+    const [x, y, z] = vectorUt;
     const measurement = {
+      vectorUt,
       azimuthDeg: toDegrees(Math.atan2(x, y)),
       field: { horizontalUt: Math.hypot(x, y), downUt: -z },
       tiltErrorDeg,
+      isAccelerating: isAccelerating(sample.accelerationMps2),
     };
-    const northRad = toRadians(
-      northTracker.addMeasurement(measurement, intervalS, expectedField),
-    );
+    const { northDeg, accuracyDeg, hasFieldChanged } =
+      northTracker.addMeasurement(measurement, intervalS, expectedField);
 
+    const northRad = toRadians(northDeg);
     const toDevice = invertRotation(attitude);
-    return createOrientation(
+    const orientation = createOrientation(
       rotateVector(LEVELLED_UP, toDevice),
       rotateVector([Math.sin(northRad), Math.cos(northRad), 0], toDevice),
     );
+    return { orientation, accuracyDeg, hasFieldChanged };
   }
 
   return { addSample };

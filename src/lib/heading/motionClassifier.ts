@@ -20,6 +20,15 @@ const MISALIGNMENT_RAD = toRadians(20);
 /** Longer than the pause at each end of a boat's roll. */
 const MIN_DURATION_S = 1;
 
+/** Steps exceed it; a hand that is held still and an accelerometer's offset do not. */
+const MIN_MOVEMENT_ACCELERATION_MPS2 = 1;
+
+/** Whether the device is changing its position, as opposed to resting or only rotating. */
+export function isAccelerating(accelerationMps2: Vector3): boolean {
+  const excessMps2 = vec3.length(accelerationMps2) - STANDARD_GRAVITY_MPS2;
+  return Math.abs(excessMps2) > MIN_MOVEMENT_ACCELERATION_MPS2;
+}
+
 function classifySample(levelledMps2: Vector3, rateRadS: Vector3): Motion {
   const [x, y, z] = levelledMps2;
   const horizontalMps2 = Math.hypot(x, y);

@@ -12,13 +12,21 @@ export interface Orientation {
   up: Vector3;
 }
 
+export interface FilterOutput {
+  orientation: Orientation;
+  /** The 90% bound of the azimuth's error, without the magnetometer's calibration error. */
+  accuracyDeg: number;
+  /** Whether the field has changed in a way that the device's motion does not explain. */
+  hasFieldChanged: boolean;
+}
+
 export interface OrientationFilter {
   /** `intervalS` is the time since the previous sample, and 0 for the first. */
   addSample(
     sample: MotionSample,
     intervalS: number,
     expectedField: LevelledMagneticField | null,
-  ): Orientation;
+  ): FilterOutput;
 }
 
 export const TOP_EDGE_AXIS: Vector3 = [0, 1, 0];

@@ -13,3 +13,19 @@ export function getLowPassGain(
 ): number {
   return 1 - getDecayFactor(intervalS, timeConstantS);
 }
+
+/** A weighted mean in which old values decay exponentially. It is 0 before the first weight. */
+export function createRunningMean(timeConstantS: number) {
+  let mean = 0;
+  let weightSum = 0;
+
+  return {
+    getMean: () => mean,
+
+    addValue(value: number, intervalS: number, weight = 1) {
+      weightSum *= getDecayFactor(intervalS, timeConstantS);
+      weightSum += weight;
+      mean += ((value - mean) * weight) / weightSum;
+    },
+  };
+}

@@ -3,10 +3,12 @@ import type { Fix } from '~/lib/geo/types';
 import { measureInterval } from './plausibility';
 
 const MOVING_SPEED_MS = 0.5;
+/** A receiver at rest reports speeds up to about this. */
+export const MIN_PROGRESS_SPEED_MS = 0.2;
 /** Over a shorter time, one noisy position dominates a derived speed. */
 const MIN_DERIVATION_DURATION_S = 5;
-/** Limits how much of a bend one chord can cut off. */
-const MAX_CHORD_DURATION_S = 10;
+/** A reported speed is instantaneous, so over a longer interval the displacement is the better measure. */
+const MAX_INTEGRATION_DURATION_S = 3;
 /**
  * An accuracy is a 68% radius, so noise alone puts 1 pair of fixes in 10 farther apart than the sum of
  * their accuracies, but only 1 in 10,000 farther than twice that sum.
@@ -16,15 +18,6 @@ const NOISE_MARGIN = 2;
 const MAX_DETOUR_RATIO = 1.5;
 /** Fewer steps can line up by chance. */
 const MIN_DEPARTURE_STEP_COUNT = 4;
-
-/**
- * A straight line that grows with each fix until it is longer than the position error.
- * Summing the steps between fixes a second apart would add their noise to the distance.
- */
-interface Chord {
-  startFix: Fix;
-  countedDistanceM: number;
-}
 
 interface Path {
   lengthM: number;
@@ -37,16 +30,22 @@ export interface Motion {
   anchorFix: Fix;
   /** The steps from `anchorFix` to `lastFix`. */
   path: Path;
-  /** Used while the receiver reports a speed. */
-  chord: Chord | null;
   /** Reported or derived. null: unknown. */
   speedMs: number | null;
 }
 
+/** What one fix adds. */
+export interface Travel {
+  distanceM: number;
+  durationS: number;
+  speedMs: number;
+}
+
+const NO_TRAVEL: Travel = { distanceM: 0, durationS: 0, speedMs: 0 };
+
 interface MotionUpdate {
   motion: Motion;
-  /** What the fix adds to the distance and the moving time. */
-  travel: { distanceM: number; durationS: number } | null;
+  travel: Travel;
 }
 
 export function isMoving(speedMs: number | null): boolean {
@@ -58,36 +57,32 @@ export function startMotion(fix: Fix, speedMs = fix.speedMs): Motion {
     lastFix: fix,
     anchorFix: fix,
     path: { lengthM: 0, stepCount: 0 },
-    chord: null,
     speedMs,
   };
 }
 
-function updateWithReportedSpeed(motion: Motion, fix: Fix): MotionUpdate {
-  if (!isMoving(fix.speedMs)) return { motion: startMotion(fix), travel: null };
+/** Integrates the speed, because the steps between fixes a second apart are mostly noise. */
+function updateWithReportedSpeed(
+  previous: Motion,
+  fix: Fix,
+  speedMs: number,
+): MotionUpdate {
+  const motion = startMotion(fix, speedMs);
+  if (speedMs <= MIN_PROGRESS_SPEED_MS) return { motion, travel: NO_TRAVEL };
 
-  const wasAtRest = motion.speedMs !== null && !isMoving(motion.speedMs);
-  const previousFix = wasAtRest ? motion.lastFix : motion.anchorFix;
-  const { startFix, countedDistanceM } = motion.chord ?? {
-    startFix: previousFix,
-    countedDistanceM: 0,
-  };
-
-  const interval = measureInterval(startFix, fix);
-  const chordLengthM = Math.max(interval.distanceM, countedDistanceM);
-  const isChordComplete =
-    chordLengthM > fix.accuracyM || interval.durationS >= MAX_CHORD_DURATION_S;
+  const wasAtRest = previous.speedMs !== null && !isMoving(previous.speedMs);
+  const { distanceM, durationS } = measureInterval(
+    wasAtRest ? previous.lastFix : previous.anchorFix,
+    fix,
+  );
+  const isSparse = durationS > MAX_INTEGRATION_DURATION_S && isMoving(speedMs);
 
   return {
-    motion: {
-      ...startMotion(fix),
-      chord: isChordComplete
-        ? null
-        : { startFix, countedDistanceM: chordLengthM },
-    },
+    motion,
     travel: {
-      distanceM: chordLengthM - countedDistanceM,
-      durationS: (fix.time - previousFix.time) / 1000,
+      distanceM: isSparse ? distanceM : speedMs * durationS,
+      durationS,
+      speedMs,
     },
   };
 }
@@ -123,9 +118,12 @@ function updateWithDerivedSpeed(motion: Motion, fix: Fix): MotionUpdate {
     ? directThresholdM
     : NOISE_MARGIN * combinedErrorM;
   if (interval.distanceM > thresholdM) {
+    const { distanceM, durationS, meanSpeedMs } = interval;
     return {
-      motion: startMotion(fix, interval.meanSpeedMs),
-      travel: isMoving(interval.meanSpeedMs) ? interval : null,
+      motion: startMotion(fix, meanSpeedMs),
+      travel: isMoving(meanSpeedMs)
+        ? { distanceM, durationS, speedMs: meanSpeedMs }
+        : NO_TRAVEL,
     };
   }
 
@@ -133,7 +131,7 @@ function updateWithDerivedSpeed(motion: Motion, fix: Fix): MotionUpdate {
   const maxSpeedMs =
     Math.max(interval.distanceM, combinedErrorM) / interval.durationS;
   if (!isMoving(maxSpeedMs))
-    return { motion: startMotion(fix, 0), travel: null };
+    return { motion: startMotion(fix, 0), travel: NO_TRAVEL };
 
   // Android stops reporting a speed when the device stops, so a reported movement is not carried over.
   const isSpeedUnknown = speedMs === null || isMoving(anchorFix.speedMs);
@@ -142,16 +140,19 @@ function updateWithDerivedSpeed(motion: Motion, fix: Fix): MotionUpdate {
       lastFix: fix,
       anchorFix,
       path,
-      chord: null,
       speedMs: isSpeedUnknown ? null : Math.min(speedMs, maxSpeedMs),
     },
-    travel: null,
+    travel: NO_TRAVEL,
   };
 }
 
-/** `fix` must be later than `motion.lastFix`. */
-export function updateMotion(motion: Motion, fix: Fix): MotionUpdate {
-  return fix.speedMs === null
+/** `fix` must be later than `motion.lastFix`. Without a `reportedSpeedMs`, one is derived. */
+export function updateMotion(
+  motion: Motion,
+  fix: Fix,
+  reportedSpeedMs: number | null,
+): MotionUpdate {
+  return reportedSpeedMs === null
     ? updateWithDerivedSpeed(motion, fix)
-    : updateWithReportedSpeed(motion, fix);
+    : updateWithReportedSpeed(motion, fix, reportedSpeedMs);
 }

@@ -49,14 +49,19 @@ export function measureInterval(from: Fix, to: Fix): Interval {
 /** Whether a device that passed `from` at `fromSpeedMs` can have reached `to`, given both accuracies. */
 export function isReachable(from: Fix, fromSpeedMs: number, to: Fix): boolean {
   const { distanceM, durationS } = measureInterval(from, to);
-  const marginMs =
+  const speedMarginMs =
     to.speedMs === null
       ? Math.min(
           (MAX_ACCELERATION_MPS2 * durationS) / 2,
           MAX_UNREPORTED_SPEED_MARGIN_MS,
         )
       : REPORTED_SPEED_MARGIN_MS;
-  const maxSpeedMs = Math.max(fromSpeedMs, to.speedMs ?? 0) + marginMs;
+  // The speed of `to` is unconfirmed, so it counts only as far as acceleration explains it.
+  const toSpeedMs = Math.min(
+    to.speedMs ?? 0,
+    fromSpeedMs + MAX_ACCELERATION_MPS2 * durationS,
+  );
+  const maxSpeedMs = Math.max(fromSpeedMs, toSpeedMs) + speedMarginMs;
 
   return distanceM <= maxSpeedMs * durationS + from.accuracyM + to.accuracyM;
 }

@@ -1,5 +1,7 @@
 import type { Fix } from '~/lib/geo/types';
 
+import { type Leg, startLeg, updateLeg } from './leg';
+import { getMedian } from './median';
 import { isMoving, type Motion, startMotion, updateMotion } from './motion';
 import {
   isReachable,
@@ -9,6 +11,8 @@ import {
 } from './plausibility';
 
 const MAX_GAP_MS = 60_000;
+/** The median of three values is unaffected by one outlier. */
+const MEDIAN_WINDOW_LENGTH = 3;
 
 export interface SessionStats {
   /** ISO 8601. */
@@ -16,7 +20,7 @@ export interface SessionStats {
   maxSpeedMs: number;
   /** The distance to show. It includes progress too slow to count as moving, as on a steep climb. */
   totalDistanceM: number;
-  /** The time that the statistics cover: gaps and periods of coarse fixes are excluded. */
+  /** The time that the statistics cover: it excludes every gap of over 60 s between accurate fixes. */
   countedSeconds: number;
   /** The distance covered in `movingSeconds`. */
   distanceM: number;
@@ -30,8 +34,11 @@ interface Segment {
   motion: Motion;
   /** A fix out of reach of the segment. The next fix decides whether it was a jump. */
   pendingFix: Fix | null;
-  /** Set while the segment has one fix, so that the fix can be undone if it proves to be the outlier. */
-  statsBeforeFirstFix: SessionStats | null;
+  leg: Leg;
+  /** The last MEDIAN_WINDOW_LENGTH reported speeds, with null for a fix that had none. */
+  speedsMs: (number | null)[];
+  /** The last MEDIAN_WINDOW_LENGTH altitudes. */
+  altitudesM: number[];
 }
 
 /** Serializable. Only `stats` is meaningful after a restart. */
@@ -74,51 +81,92 @@ export function createStatsState(startedAt: Date): StatsState {
 export function getAverageSpeedMs({
   distanceM,
   movingSeconds,
+  maxSpeedMs,
 }: SessionStats): number | null {
-  return movingSeconds > 0 ? distanceM / movingSeconds : null;
+  // Distances between sparse fixes come from positions, which can imply more than the reported speeds.
+  return movingSeconds > 0
+    ? Math.min(distanceM / movingSeconds, maxSpeedMs)
+    : null;
 }
 
-function updateExtremes(
-  stats: SessionStats,
-  { lastFix: { altM }, speedMs }: Motion,
-): SessionStats {
-  const maxSpeedMs = Math.max(stats.maxSpeedMs, speedMs ?? 0);
-  if (altM === null) return { ...stats, maxSpeedMs };
+/** Returns null unless the last fix and one other in the window report a speed. */
+function getConfirmedSpeedMs(speedsMs: (number | null)[]): number | null {
+  const reportedSpeedsMs = speedsMs.filter(speedMs => speedMs !== null);
+  return speedsMs.at(-1) !== null && reportedSpeedsMs.length > 1
+    ? getMedian(reportedSpeedsMs)
+    : null;
+}
 
+function updateAltitudeRange(
+  stats: SessionStats,
+  altitudesM: number[],
+): SessionStats {
+  if (altitudesM.length < MEDIAN_WINDOW_LENGTH) return stats;
+
+  const altM = getMedian(altitudesM);
   return {
     ...stats,
-    maxSpeedMs,
     minAltM: Math.min(stats.minAltM ?? altM, altM),
     maxAltM: Math.max(stats.maxAltM ?? altM, altM),
   };
 }
 
 function startSegment(stats: SessionStats, fix: Fix): Accumulator {
-  const motion = startMotion(fix);
   return {
-    stats: updateExtremes(stats, motion),
-    segment: { motion, pendingFix: null, statsBeforeFirstFix: stats },
+    stats,
+    segment: {
+      motion: startMotion(fix),
+      pendingFix: null,
+      leg: startLeg(fix),
+      speedsMs: [fix.speedMs],
+      altitudesM: fix.altM === null ? [] : [fix.altM],
+    },
   };
 }
 
 function extendSegment({ stats, segment }: Accumulator, fix: Fix): Accumulator {
-  const { motion, travel } = updateMotion(segment.motion, fix);
+  const speedsMs = [...segment.speedsMs, fix.speedMs].slice(
+    -MEDIAN_WINDOW_LENGTH,
+  );
+  const altitudesM = [...segment.altitudesM, fix.altM]
+    .filter(altM => altM !== null)
+    .slice(-MEDIAN_WINDOW_LENGTH);
+  const { motion, travel } = updateMotion(
+    segment.motion,
+    fix,
+    getConfirmedSpeedMs(speedsMs),
+  );
+  const { leg, isTravelCounted, confirmedM } = updateLeg(
+    segment.leg,
+    fix,
+    travel,
+  );
+  const isMovingTravel = isTravelCounted && isMoving(travel.speedMs);
+
   return {
     stats: {
-      ...updateExtremes(stats, motion),
-      totalDistanceM: stats.totalDistanceM + (travel?.distanceM ?? 0),
+      ...updateAltitudeRange(stats, altitudesM),
+      maxSpeedMs: Math.max(
+        stats.maxSpeedMs,
+        isTravelCounted ? travel.speedMs : 0,
+      ),
+      totalDistanceM:
+        stats.totalDistanceM +
+        confirmedM +
+        (isTravelCounted ? travel.distanceM : 0),
       countedSeconds:
         stats.countedSeconds + (fix.time - segment.motion.lastFix.time) / 1000,
-      distanceM: stats.distanceM + (travel?.distanceM ?? 0),
-      movingSeconds: stats.movingSeconds + (travel?.durationS ?? 0),
+      distanceM: stats.distanceM + (isMovingTravel ? travel.distanceM : 0),
+      movingSeconds:
+        stats.movingSeconds + (isMovingTravel ? travel.durationS : 0),
     },
-    segment: { motion, pendingFix: null, statsBeforeFirstFix: null },
+    segment: { motion, pendingFix: null, leg, speedsMs, altitudesM },
   };
 }
 
 function accumulateFix(current: Accumulator, fix: Fix): Accumulator {
   const { stats, segment } = current;
-  const { motion, pendingFix, statsBeforeFirstFix } = segment;
+  const { motion, pendingFix } = segment;
   const { lastFix } = motion;
 
   // The absolute value also restarts the segment when the clock is set back.
@@ -136,10 +184,7 @@ function accumulateFix(current: Accumulator, fix: Fix): Accumulator {
   if (isSteadyTravel(lastFix, pendingFix, fix)) {
     return extendSegment(extendSegment(current, pendingFix), fix);
   }
-  return accumulateFix(
-    startSegment(statsBeforeFirstFix ?? stats, pendingFix),
-    fix,
-  );
+  return accumulateFix(startSegment(stats, pendingFix), fix);
 }
 
 export function applyFix(state: StatsState, fix: Fix): StatsState {

@@ -60,6 +60,23 @@ describe.each(MODES)('with $name', ({ rotationRateRadS }) => {
     expect(estimate?.cameraElevationDeg).toBeCloseTo(30, 1);
   });
 
+  it.each<[string, number, Vector3]>([
+    ['in portrait', 0, [0, 9.81, 0]],
+    ['with the top edge 30° to the right', 30, [-4.905, 8.496, 0]],
+    ['with the top edge to the left', -90, [9.81, 0, 0]],
+  ])('reports the camera roll %s as %i°', (_pose, rollDeg, acceleration) => {
+    expect(
+      getFirstEstimate(acceleration, EAST_FIELD)?.cameraRollDeg,
+    ).toBeCloseTo(rollDeg, 1);
+  });
+
+  it.each<[string, Vector3]>([
+    ['flat', FLAT],
+    ['upright', [0, 9.81, 0]],
+  ])('reports the pose %s', (pose, acceleration) => {
+    expect(getFirstEstimate(acceleration, EAST_FIELD)?.pose).toBe(pose);
+  });
+
   it('reports the field strength', () => {
     expect(getFirstEstimate(FLAT, [0, 30, -40])?.fieldStrengthUt).toBe(50);
   });

@@ -12,7 +12,7 @@ export interface PositionNoise {
 }
 
 /** Park–Miller and Box–Muller, so that a seed always gives the same track. */
-function createNormalGenerator(seed: number): () => number {
+export function createNormalGenerator(seed: number): () => number {
   let state = seed * 7919;
   const getUniform = () =>
     (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;

@@ -47,10 +47,10 @@ describe('with a reported speed', () => {
     expect(applyFixes(createWalk()).stats).toEqual(WALK_STATS);
   });
 
-  it('keeps the highest speed', () => {
-    expect(applyFixes(createWalk([5], { speedMs: 2.5 })).stats.maxSpeedMs).toBe(
-      2.5,
-    );
+  it('keeps the highest speed that two fixes report', () => {
+    expect(
+      applyFixes(createWalk([5, 6], { speedMs: 2.5 })).stats.maxSpeedMs,
+    ).toBe(2.5);
   });
 
   it('leaves a pause out of the average speed', () => {
@@ -69,7 +69,7 @@ describe('with a reported speed', () => {
     );
 
     expect(applyFixes(fixes).stats).toMatchObject({
-      distanceM: 0,
+      totalDistanceM: 0,
       movingSeconds: 0,
     });
   });
@@ -166,7 +166,7 @@ describe.each([
       );
       const distancesM = SEEDS.map(
         seed =>
-          applyFixes(addPositionNoise(fixes, noise, seed)).stats.distanceM,
+          applyFixes(addPositionNoise(fixes, noise, seed)).stats.totalDistanceM,
       );
       return (
         distancesM.reduce((sum, distanceM) => sum + distanceM) / SEEDS.length
@@ -189,7 +189,7 @@ describe.each([
 
 describe('altitude', () => {
   it('keeps the lowest and highest value, and skips fixes without one', () => {
-    const fixes = [12, null, -3, 7].map((altM, timeS) =>
+    const fixes = [12, null, 12, 12, -3, -3, 7].map((altM, timeS) =>
       createFix(timeS, 0, { altM }),
     );
 
