@@ -26,7 +26,7 @@ interface Unit {
 const METRE: Unit = { symbol: 'm', perSiUnit: 1 };
 const FOOT: Unit = { symbol: 'ft', perSiUnit: 3.28084 };
 
-export const UNITS: Record<
+const UNITS: Record<
   UnitSystem,
   { speed: Unit; length: Unit; distance: Unit; minDistance: number }
 > = {
@@ -127,6 +127,8 @@ export function createUnitFormatter({
         power * ([5, 2].find(step => step * power <= maxCount) ?? 1);
       return {
         lengthM: count / unit.perSiUnit,
+        count,
+        symbol: unit.symbol,
         label: `${count} ${unit.symbol}`,
       };
     },

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
+import { useIncomingLinks } from '~/hooks/useIncomingLinks';
 import { useTheme } from '~/hooks/useTheme';
 import { AppNotices } from '~/views/app/AppNotices';
 import { PhotoNotice } from '~/views/app/PhotoNotice';
@@ -22,6 +23,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const Tabs = () => {
   const { t } = useTranslation();
+  useIncomingLinks();
 
   return (
     <Tab.Navigator
@@ -116,6 +118,11 @@ export const Router = () => {
           options={{ title: t('Places') }}
         />
         <Stack.Screen
+          name="Track"
+          getComponent={() => require('~/views/scenes/track').TrackScene}
+          options={{ title: t('Track') }}
+        />
+        <Stack.Screen
           name="About"
           getComponent={() => require('~/views/scenes/about').AboutScene}
           options={{ title: t('About') }}
@@ -144,6 +151,20 @@ export const Router = () => {
             options={({ route }) => ({
               title: route.params ? t('Rename place') : t('Add place'),
             })}
+          />
+          <Stack.Screen
+            name="TrackEditor"
+            getComponent={() =>
+              require('~/views/scenes/trackEditor').TrackEditorScene
+            }
+            options={{ title: t('Rename track') }}
+          />
+          <Stack.Screen
+            name="GpxImport"
+            getComponent={() =>
+              require('~/views/scenes/gpxImport').GpxImportScene
+            }
+            options={{ title: t('Import GPX') }}
           />
           <Stack.Screen
             name="ProjectEditor"

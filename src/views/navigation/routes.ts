@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native';
 
 import type { Position } from '~/lib/geo/types';
+import type { ExternalDocument } from '~/services/documentPicker';
 
 export type TabRoutes = {
   Compass: undefined;
@@ -24,11 +25,14 @@ export type StackRoutes = {
   /** Swiping moves through the photos of `projectName`, or through all of them. */
   Photo: { photoId: string; projectName: string | null };
   Waypoints: undefined;
+  Waypoint: { waypointId: string };
   Track: { trackId: string };
   About: undefined;
   BearingEditor: undefined;
   /** Without a `waypointId` it adds a waypoint from typed coordinates. */
   WaypointEditor: { waypointId: string } | undefined;
+  TrackEditor: { trackId: string; name: string };
+  GpxImport: { document: ExternalDocument };
   ProjectEditor: undefined;
   PhotoNoteEditor: { photoId: string; projectName?: string | null };
   PhotoMove: { photoIds: string[] };
