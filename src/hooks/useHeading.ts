@@ -17,9 +17,14 @@ export const useHeadingFeed = (): HeadingFeed => {
   return headingFeed;
 };
 
-/** Re-renders when the selected value changes, at most 10 times a second. */
+const ignoreChanges = () => () => {};
+
+/** Re-renders when the selected value changes, at most 10 times a second, and only while the scene is active. */
 export const useHeadingValue = <Value extends string | number | boolean | null>(
   feed: HeadingFeed,
   selectValue: (state: HeadingState) => Value,
 ): Value =>
-  useSyncExternalStore(feed.watchState, () => selectValue(feed.getState()));
+  useSyncExternalStore(
+    useIsSceneActive() ? feed.watchState : ignoreChanges,
+    () => selectValue(feed.getState()),
+  );

@@ -1,64 +1,89 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Direction } from '~/lib/geo/north';
-import { createWaypointTarget, type Target } from '~/lib/settings/target';
+import {
+  createWaypointTarget,
+  type Destination,
+  type Target,
+} from '~/lib/settings/target';
 import type { Track } from '~/lib/tracks/types';
-import type { Waypoint } from '~/lib/waypoints/types';
 import { useServices } from '~/services/context';
 import { useAppStore } from '~/store/hooks';
-import { targetChanged } from '~/store/target';
-import { roundDirectionDeg } from '~/util/direction';
+import { targetChanged, targetReplaced } from '~/store/target';
+import { formatExactDirection, roundDirectionDeg } from '~/util/direction';
 
+import { useLanguage } from './useFormatters';
 import { useToast } from './useToast';
 
-/** Changes what the dial guides to. */
+function isSameDestination(first: Target, second: Target | null): boolean {
+  return 'id' in first && second?.kind === first.kind && second.id === first.id;
+}
+
+/** Changes what the dial guides to. Replacing or clearing a target offers Undo. */
 export const useTargetActions = () => {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const language = useLanguage();
   const store = useAppStore();
   const showToast = useToast();
 
   const getTimestamp = () => new Date(clock.getTimeMs()).toISOString();
 
-  /** A stray touch must not lose the way back to a waypoint. */
-  const replaceWithUndo = (target: Target | null) => {
-    const previousTarget = store.getState().target;
-    store.dispatch(targetChanged(target));
-    if (previousTarget?.kind !== 'waypoint') return;
+  const describeChange = (previous: Target, next: Target | null) => {
+    if (previous.kind !== 'bearing') {
+      return t('Stopped guiding to {{name}}', { name: previous.name });
+    }
+    const bearing = formatExactDirection(
+      { angleDeg: previous.bearingDeg, reference: previous.reference },
+      language,
+    );
+    return next === null
+      ? t('Bearing {{bearing}} cleared', { bearing })
+      : t('Bearing {{bearing}} replaced', { bearing });
+  };
 
+  const restoreTarget = () => {
+    // It is null if its waypoint or track has been deleted since.
+    const { replacedTarget } = store.getState();
+    if (replacedTarget) store.dispatch(targetChanged(replacedTarget));
+  };
+
+  const changeTarget = (target: Target | null) => {
+    const previous = store.getState().target;
+    store.dispatch(targetChanged(target));
+    if (previous === null || isSameDestination(previous, target)) return;
+
+    store.dispatch(targetReplaced(previous));
     showToast({
-      message: t('Stopped guiding to {{name}}', { name: previousTarget.name }),
-      action: {
-        label: t('Undo'),
-        onPress: () => store.dispatch(targetChanged(previousTarget)),
-      },
+      message: describeChange(previous, target),
+      action: { label: t('Undo'), onPress: restoreTarget },
     });
   };
 
   return {
     setBearing: ({ angleDeg, reference }: Direction) =>
-      replaceWithUndo({
+      changeTarget({
         kind: 'bearing',
         bearingDeg: roundDirectionDeg(angleDeg, 1),
         reference,
         setAt: getTimestamp(),
       }),
 
-    clearTarget: () => replaceWithUndo(null),
-
-    setWaypointTarget: (waypoint: Waypoint) =>
-      replaceWithUndo(createWaypointTarget(waypoint, getTimestamp())),
+    setWaypointTarget: (destination: Destination) =>
+      changeTarget(createWaypointTarget(destination, getTimestamp())),
 
     setTrackTarget: (
       { id, name }: Pick<Track, 'id' | 'name'>,
       isReversed: boolean,
     ) =>
-      replaceWithUndo({
+      changeTarget({
         kind: 'track',
         id,
         name,
         isReversed,
         setAt: getTimestamp(),
       }),
+
+    clearTarget: () => changeTarget(null),
   };
 };

@@ -14,6 +14,8 @@ const WALKING: LaunchOptions = {
   settings: { north: 'true', coordFormat: 'DMS' },
   stats: {
     startedAt: '2027-06-12T12:41:00Z',
+    totalDistanceM: 3400,
+    countedSeconds: 3060,
     distanceM: 3400,
     movingSeconds: 2900,
     maxSpeedMs: 1.7,
@@ -45,7 +47,7 @@ captureStates('compass', {
     ...WALKING,
     target: createBearingTarget(90, 'true'),
   }),
-  waypoint: showText('Turn', {
+  waypoint: showText(' min', {
     ...WALKING,
     target: createWaypointTarget(
       'Car park at the north trailhead',

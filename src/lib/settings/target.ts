@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { NORTH_REFERENCES } from '~/lib/geo/types';
-import type { Waypoint } from '~/lib/waypoints/types';
 
 /** What the dial guides to: a fixed bearing, a waypoint whose bearing follows the fix, or a track. */
 export const targetSchema = z.discriminatedUnion('kind', [
@@ -36,8 +35,11 @@ export type Target = z.infer<typeof targetSchema>;
 export type WaypointTarget = Extract<Target, { kind: 'waypoint' }>;
 export type TrackTarget = Extract<Target, { kind: 'track' }>;
 
+/** A waypoint, or a point that is not saved. */
+export type Destination = Omit<WaypointTarget, 'kind' | 'setAt'>;
+
 export function createWaypointTarget(
-  { id, name, lat, lon, altM, accuracyM, createdAt }: Waypoint,
+  { id, name, lat, lon, altM, accuracyM, createdAt }: Destination,
   setAt: string,
 ): WaypointTarget {
   return {

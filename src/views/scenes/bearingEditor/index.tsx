@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 import { useLanguage } from '~/hooks/useFormatters';
 import { useHeadingFeed, useHeadingValue } from '~/hooks/useHeading';
 import { useTargetActions } from '~/hooks/useTargetActions';
-import { roundDirectionDeg } from '~/lib/geo/angles';
 import { convertFromMagnetic } from '~/lib/geo/north';
 import { parseBearing } from '~/lib/waypoints/parseBearing';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 import { selectDrawnBearingDeg } from '~/store/targetSelectors';
-import { formatAngle } from '~/util/direction';
+import { formatAngle, roundDirectionDeg } from '~/util/direction';
 import { Button } from '~/views/components/Button';
+import { ButtonRow } from '~/views/components/ButtonRow';
 import { Form } from '~/views/components/Form';
 import { TextField } from '~/views/components/TextField';
+
+import { LiveHeading } from './LiveHeading';
 
 export const BearingEditorScene = () => {
   const { t } = useTranslation();
@@ -78,14 +79,14 @@ export const BearingEditorScene = () => {
         autoFocus
         selectTextOnFocus
       />
-      <View style={styles.shortcuts}>
+      <LiveHeading feed={feed} north={north} />
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="compass-outline"
           label={t('Use heading')}
           isDisabled={!hasHeading}
           onPress={takeHeading}
-          style={styles.shortcut}
         />
         <Button
           variant="secondary"
@@ -93,15 +94,9 @@ export const BearingEditorScene = () => {
           label={t('Reverse')}
           isDisabled={result.status !== 'valid'}
           onPress={reverseBearing}
-          style={styles.shortcut}
         />
-      </View>
+      </ButtonRow>
       <Button label={t('Follow this bearing')} onPress={saveBearing} />
     </Form>
   );
 };
-
-const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  shortcut: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,39 +1,30 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useHeadingFeed } from '~/hooks/useHeading';
 import { useKeepAwake } from '~/hooks/useKeepAwake';
+import { PaletteContext } from '~/hooks/useTheme';
 
-import { AltitudeCard } from './AltitudeCard';
+import { CompassHeader } from './CompassHeader';
 import { DialSection } from './DialSection';
-import { GuidanceCard } from './GuidanceCard';
-import { InstrumentsCard } from './InstrumentsCard';
-import { PositionCard } from './PositionCard';
-import { SpeedCard } from './SpeedCard';
-import { TripSummary } from './TripSummary';
+import { ReadingsPanel } from './panel';
 
 export const CompassScene = () => {
   const feed = useHeadingFeed();
   useKeepAwake();
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <DialSection feed={feed} />
-      <View style={styles.cards}>
-        <GuidanceCard feed={feed} />
-        <PositionCard />
-        <View style={styles.row}>
-          <AltitudeCard />
-          <SpeedCard />
-        </View>
-        <InstrumentsCard feed={feed} />
-      </View>
-      <TripSummary />
-    </ScrollView>
+    <>
+      <CompassHeader />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <PaletteContext value="primary">
+          <DialSection feed={feed} />
+        </PaletteContext>
+        <ReadingsPanel feed={feed} />
+      </ScrollView>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 12 },
-  cards: { gap: 8 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  content: { flexGrow: 1 },
 });

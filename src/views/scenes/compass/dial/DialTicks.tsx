@@ -1,34 +1,31 @@
 import { memo } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
 
-import { getDialPoint, type DialGeometry } from './geometry';
+import { getDialPoint, MAJOR_TICK_LENGTH, type DialGeometry } from './geometry';
 
-const TICK_INSET = 4;
+function listAngles(stepDeg: number): number[] {
+  return Array.from({ length: 360 / stepDeg }, (_, index) => index * stepDeg);
+}
 
 function getTicksPath(
   { center, ringRadius }: DialGeometry,
-  stepDeg: number,
+  anglesDeg: number[],
   length: number,
 ): string {
-  return Array.from({ length: 360 / stepDeg }, (_, index) => {
-    const outer = getDialPoint(
-      center,
-      ringRadius - TICK_INSET,
-      index * stepDeg,
-    );
-    const inner = getDialPoint(
-      center,
-      ringRadius - TICK_INSET - length,
-      index * stepDeg,
-    );
-    return `M${outer.x.toFixed(2)} ${outer.y.toFixed(2)}L${inner.x.toFixed(2)} ${inner.y.toFixed(2)}`;
-  }).join('');
+  return anglesDeg
+    .map(angleDeg => {
+      const outer = getDialPoint(center, ringRadius, angleDeg);
+      const inner = getDialPoint(center, ringRadius - length, angleDeg);
+      return `M${outer.x.toFixed(2)} ${outer.y.toFixed(2)}L${inner.x.toFixed(2)} ${inner.y.toFixed(2)}`;
+    })
+    .join('');
 }
 
 interface Props {
   geometry: DialGeometry;
+  /** Without a direction the ring is uniform, so that it suggests none. */
   hasNorth: boolean;
 }
 
@@ -41,38 +38,33 @@ export const DialTicks = memo(function DialTicks({
 
   return (
     <Svg width={size} height={size}>
-      <Circle
-        cx={center}
-        cy={center}
-        r={ringRadius}
-        fill={colors.surface}
-        stroke={colors.border}
-        strokeWidth={1.5}
-      />
       <Path
-        d={getTicksPath(geometry, 2, 6)}
+        d={getTicksPath(geometry, listAngles(2), 7)}
         stroke={colors.textMuted}
-        strokeWidth={0.75}
-        opacity={0.7}
+        strokeWidth={0.9}
+        opacity={0.6}
       />
       <Path
-        d={getTicksPath(geometry, 10, 10)}
+        d={getTicksPath(geometry, listAngles(10), 11)}
         stroke={colors.textMuted}
         strokeWidth={1.25}
       />
       {hasNorth && (
         <>
           <Path
-            d={getTicksPath(geometry, 30, 13)}
+            d={getTicksPath(
+              geometry,
+              listAngles(30).slice(1),
+              MAJOR_TICK_LENGTH,
+            )}
             stroke={colors.text}
-            strokeWidth={2.25}
-            strokeLinecap="round"
+            strokeWidth={2.5}
           />
           <Path
-            d={getTicksPath(geometry, 360, 13)}
+            d={`M${center} ${center - ringRadius - 1}l9 ${MAJOR_TICK_LENGTH + 1}h-18Z`}
+            fill={colors.deviation}
             stroke={colors.deviation}
-            strokeWidth={3}
-            strokeLinecap="round"
+            strokeLinejoin="round"
           />
         </>
       )}

@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { ScreenAngle } from './rotation';
 
 interface Props {
-  headingDeg: SharedValue<number>;
+  angle: ScreenAngle;
   testID?: string;
   children: ReactNode;
 }
 
-/** A layer of the dial that stays fixed to the world as the phone turns. */
-export const RotatingLayer = ({ headingDeg, testID, children }: Props) => {
+/** Covers the dial, and turns so that its top points at `angle`. */
+export const RotatingLayer = ({ angle, testID, children }: Props) => {
   const rotation = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-headingDeg.get()}deg` }],
+    transform: [{ rotate: `${angle.get()}deg` }],
   }));
 
   return (
-    <Animated.View testID={testID} aria-hidden style={[styles.layer, rotation]}>
+    <Animated.View testID={testID} style={[StyleSheet.absoluteFill, rotation]}>
       {children}
     </Animated.View>
   );
 };
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});

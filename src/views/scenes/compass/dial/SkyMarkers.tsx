@@ -1,80 +1,69 @@
 import { View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 
-import { useSetting } from '~/hooks/useSettings';
 import { createThemedStyles } from '~/hooks/useTheme';
-import { useTimeMs } from '~/hooks/useTimeMs';
-import { getMoonPosition, getSunPosition } from '~/lib/astronomy/positions';
-import { convertFromTrue } from '~/lib/geo/north';
-import { useAppSelector } from '~/store/hooks';
-import { selectCoarsePosition, selectDisplayNorth } from '~/store/selectors';
-import { SECOND_MS } from '~/util/time';
 import { Icon } from '~/views/components/Icon';
 
+import { useSkyBodies, type SkyBody } from '../useSkyBodies';
+import { FadingLayer } from './FadingLayer';
 import { getDialPoint, type DialGeometry } from './geometry';
+import { RotatingLayer } from './RotatingLayer';
+import { useScreenAngle, type ScreenAngle } from './rotation';
 import { UprightItem } from './UprightItem';
 
-const UPDATE_INTERVAL_MS = 15 * SECOND_MS;
-
-// The sun comes last so that it lies on top at new moon.
-const BODIES = [
-  { name: 'moon', icon: 'moon', getPosition: getMoonPosition },
-  { name: 'sun', icon: 'sunny', getPosition: getSunPosition },
-] as const;
+const BADGE_SIZE = 24;
 
 interface Props {
   geometry: DialGeometry;
-  headingDeg: SharedValue<number>;
+  northAngle: ScreenAngle;
 }
 
-export const SkyMarkers = ({ geometry, headingDeg }: Props) => {
+const SkyMarker = ({
+  geometry,
+  northAngle,
+  body,
+}: Props & { body: SkyBody }) => {
   const styles = useStyles();
-  const showSunMoon = useSetting('showSunMoon');
-  const position = useAppSelector(selectCoarsePosition);
-  const north = useAppSelector(selectDisplayNorth);
-  const date = new Date(useTimeMs(UPDATE_INTERVAL_MS));
+  const { name, icon, azimuth, isAboveHorizon } = body;
+  const angle = useScreenAngle(northAngle, azimuth.angleDeg);
 
-  if (!showSunMoon || position === null) return null;
-
-  return BODIES.map(({ name, icon, getPosition }) => {
-    const { azimuthDeg, isAboveHorizon } = getPosition(position, date);
-    const { angleDeg } = convertFromTrue(azimuthDeg, north);
-
-    return (
+  return (
+    <RotatingLayer testID={`${name}-layer`} angle={angle}>
       <UprightItem
-        key={name}
         testID={`${name}-marker`}
-        point={getDialPoint(geometry.center, geometry.ringRadius, angleDeg)}
-        headingDeg={headingDeg}
+        point={getDialPoint(geometry.center, geometry.skyRadius, 0)}
+        layerAngle={angle}
       >
         <View
           testID={isAboveHorizon ? `${name}-filled` : `${name}-hollow`}
-          style={[styles.badge, isAboveHorizon ? styles[name] : styles.hollow]}
+          style={styles.badge}
         >
-          <Icon
-            name={isAboveHorizon ? icon : `${icon}-outline`}
-            size={17}
-            color={isAboveHorizon ? 'surface' : name}
-          />
+          <Icon name={icon} size={name === 'sun' ? 19 : 16} color={name} />
         </View>
       </UprightItem>
-    );
-  });
+    </RotatingLayer>
+  );
+};
+
+export const SkyMarkers = (props: Props) => {
+  const [sun, moon] = useSkyBodies();
+  if (!sun || !moon) return null;
+
+  // The sun is drawn last, so that it covers the moon at the same azimuth.
+  return (
+    <FadingLayer>
+      <SkyMarker {...props} body={moon} />
+      <SkyMarker {...props} body={sun} />
+    </FadingLayer>
+  );
 };
 
 const useStyles = createThemedStyles(colors => ({
   badge: {
-    width: 26,
-    height: 26,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 13,
-  },
-  sun: { backgroundColor: colors.sun },
-  moon: { backgroundColor: colors.moon },
-  hollow: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderRadius: BADGE_SIZE / 2,
+    backgroundColor: colors.primaryGradientEnd,
   },
 }));

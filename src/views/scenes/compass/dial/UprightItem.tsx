@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { ScreenAngle } from './rotation';
 
 const ITEM_SIZE = 40;
 
 interface Props {
   point: { x: number; y: number };
-  headingDeg: SharedValue<number>;
+  /** The angle of the rotating layer that holds the item. */
+  layerAngle: ScreenAngle;
   testID?: string;
   children: ReactNode;
 }
 
-/** Rides on the rotating rose at `point`, and turns the other way to stay upright. */
-export const UprightItem = ({ point, headingDeg, testID, children }: Props) => {
+/** Is centred on `point`, and counter-rotates to stay upright. */
+export const UprightItem = ({ point, layerAngle, testID, children }: Props) => {
   const counterRotation = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${headingDeg.get()}deg` }],
+    transform: [{ rotate: `${-layerAngle.get()}deg` }],
   }));
 
   return (

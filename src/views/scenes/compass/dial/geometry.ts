@@ -4,13 +4,20 @@ import { toRadians } from '~/lib/geo/angles';
 export interface DialGeometry {
   size: number;
   center: number;
+  /** Of the sun and the moon. */
+  skyRadius: number;
+  /** The outer end of the ticks. */
   ringRadius: number;
   arcRadius: number;
   labelRadius: number;
+  /** Encloses the text in the centre. */
+  readoutRadius: number;
 }
 
 /** Room outside the ring for the markers. */
-const RIM_MARGIN = 18;
+const RIM_MARGIN = 29;
+export const MAJOR_TICK_LENGTH = 15;
+export const ARC_WIDTH = 7;
 
 export function getDialGeometry(size: number): DialGeometry {
   const center = size / 2;
@@ -18,30 +25,19 @@ export function getDialGeometry(size: number): DialGeometry {
   return {
     size,
     center,
+    skyRadius: ringRadius + 16,
     ringRadius,
-    arcRadius: ringRadius - 25,
-    labelRadius: ringRadius - 45,
+    arcRadius: ringRadius - MAJOR_TICK_LENGTH - 2 - ARC_WIDTH / 2,
+    labelRadius: ringRadius - 39,
+    readoutRadius: ringRadius - 50,
   };
 }
 
 /** `angleDeg` is clockwise from the top of the screen. */
 export function getDialPoint(center: number, radius: number, angleDeg: number) {
-  'worklet';
   const angleRad = toRadians(angleDeg);
   return {
     x: center + radius * Math.sin(angleRad),
     y: center - radius * Math.cos(angleRad),
   };
-}
-
-/** SVG path of the arc from the heading line to the bearing marker. */
-export function getArcPath(
-  center: number,
-  radius: number,
-  deviationDeg: number,
-): string {
-  'worklet';
-  const end = getDialPoint(center, radius, deviationDeg);
-  const sweepFlag = deviationDeg > 0 ? 1 : 0;
-  return `M${center} ${center - radius}A${radius} ${radius} 0 0 ${sweepFlag} ${end.x.toFixed(1)} ${end.y.toFixed(1)}`;
 }

@@ -7,31 +7,33 @@ import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 
-import { useDeviationDeg } from '../useDeviation';
-import { useSetRelativeBearing } from './useSetRelativeBearing';
+import { useDeviationDeg } from '../steering';
+import type { ReadoutNote } from './useReadoutNotes';
+import { useSetBearingFromDial } from './useSetBearingFromDial';
 
 /** A screen reader repeats the focused element whenever it changes, and needs this long to finish. */
 const SPEECH_INTERVAL_MS = 3000;
 
 export const useDialAccessibility = (
   feed: HeadingFeed,
-  headingDeg: number | null,
+  directionDeg: number | null,
+  notes: ReadoutNote[],
 ): ViewProps => {
   const { t } = useTranslation();
   const { reference } = useAppSelector(selectDisplayNorth);
   const deviationDeg = useDeviationDeg(feed);
-  const setRelativeBearing = useSetRelativeBearing(feed);
+  const setBearingFromDial = useSetBearingFromDial(feed);
   const { clearTarget } = useTargetActions();
 
-  const describeHeading = () => {
-    if (headingDeg === null) return t('Waiting for the sensor…');
+  const describeDirection = () => {
+    if (directionDeg === null) return null;
     return reference === 'true'
-      ? t('Heading {{degrees}}° true.', { degrees: headingDeg })
-      : t('Heading {{degrees}}° magnetic.', { degrees: headingDeg });
+      ? t('{{degrees}}° true', { degrees: directionDeg })
+      : t('{{degrees}}° magnetic', { degrees: directionDeg });
   };
 
   const describeDeviation = () => {
-    if (deviationDeg === null) return '';
+    if (deviationDeg === null) return null;
     if (deviationDeg === 0) return t('On bearing');
     return deviationDeg > 0
       ? t('Turn right {{degrees}}°', { degrees: deviationDeg })
@@ -39,11 +41,11 @@ export const useDialAccessibility = (
   };
 
   const [description] = useDebounce(
-    `${describeHeading()} ${describeDeviation()}`.trim(),
+    [describeDirection(), ...notes.map(note => note.text), describeDeviation()]
+      .filter(Boolean)
+      .join(', '),
     SPEECH_INTERVAL_MS,
-    {
-      maxWait: SPEECH_INTERVAL_MS,
-    },
+    { maxWait: SPEECH_INTERVAL_MS },
   );
 
   return {
@@ -57,7 +59,7 @@ export const useDialAccessibility = (
     ],
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
       nativeEvent.actionName === 'activate'
-        ? setRelativeBearing(0)
+        ? setBearingFromDial(0)
         : clearTarget(),
   };
 };

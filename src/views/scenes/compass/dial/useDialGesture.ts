@@ -3,28 +3,32 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useTargetActions } from '~/hooks/useTargetActions';
 import { toDegrees } from '~/lib/geo/angles';
 import type { HeadingFeed } from '~/runtime/headingFeed';
+import { acceptTap } from '~/views/components/doubleTapGuard';
 
 import type { DialGeometry } from './geometry';
-import { useSetRelativeBearing } from './useSetRelativeBearing';
+import { useSetBearingFromDial } from './useSetBearingFromDial';
 
-/** Near the centre a fingertip covers every angle, so a tap there takes the heading itself. */
-const CENTER_RADIUS = 32;
 const MAX_TAP_TRAVEL = 12;
 
-export const useDialGesture = (feed: HeadingFeed, { center }: DialGeometry) => {
+export const useDialGesture = (
+  feed: HeadingFeed,
+  { center, readoutRadius }: DialGeometry,
+) => {
   const { clearTarget } = useTargetActions();
-  const setRelativeBearing = useSetRelativeBearing(feed);
+  const setBearingFromDial = useSetBearingFromDial(feed);
 
   const tap = Gesture.Tap()
     .withTestId('dial-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_TRAVEL)
-    .onStart(({ x, y }) => {
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
       const [right, up] = [x - center, center - y];
       const radius = Math.hypot(right, up);
-      if (radius > center) return;
-      setRelativeBearing(
-        radius < CENTER_RADIUS ? 0 : toDegrees(Math.atan2(right, up)),
+      if (radius > center || !acceptTap({ x: absoluteX, y: absoluteY })) return;
+
+      // A tap on the readout takes the direction that it shows.
+      setBearingFromDial(
+        radius < readoutRadius ? 0 : toDegrees(Math.atan2(right, up)),
       );
     });
 

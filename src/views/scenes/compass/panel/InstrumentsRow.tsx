@@ -2,39 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
-import {
-  useLanguage,
-  useTimeFormatter,
-  useUnitFormatter,
-} from '~/hooks/useFormatters';
+import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
 import { useHeadingValue } from '~/hooks/useHeading';
 import { useTheme } from '~/hooks/useTheme';
-import { useTimeMs } from '~/hooks/useTimeMs';
-import { roundDirectionDeg } from '~/lib/geo/angles';
 import type { HeadingFeed } from '~/runtime/headingFeed';
-import { formatNorthSuffix } from '~/util/direction';
-import { SECOND_MS } from '~/util/time';
+import { useAppSelector } from '~/store/hooks';
+import { formatNorthSuffix, roundDirectionDeg } from '~/util/direction';
 import { formatNumber, MISSING_VALUE } from '~/util/units';
-import { Card } from '~/views/components/Card';
-import { Divider } from '~/views/components/Divider';
 import { Reading } from '~/views/components/Reading';
 
-import { useCourse } from './useCourse';
-import { usePressure } from './usePressure';
+import { selectCourse } from '../steering';
+import { usePressure } from '../usePressure';
 
 /** A column's width does not depend on its value, so a changing number never shifts its neighbours. */
-const useColumnStyle = (widthAtDefaultTextSize: number) => {
-  const { fontScale } = useTheme();
-  return {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: widthAtDefaultTextSize * fontScale,
-  };
-};
+const useColumnStyle = (widthAtDefaultTextSize: number) => ({
+  width: widthAtDefaultTextSize * useTheme().fontScale,
+});
 
 const CourseReading = () => {
   const { t } = useTranslation();
-  const course = useCourse();
+  const course = useAppSelector(selectCourse);
 
   return (
     <Reading
@@ -67,7 +54,7 @@ const PressureReading = () => {
   const { t } = useTranslation();
   const language = useLanguage();
   const pressure = usePressure();
-  const style = useColumnStyle(88);
+  const style = useColumnStyle(102);
 
   return pressure === 'unavailable' ? (
     <Reading
@@ -100,50 +87,22 @@ const TemperatureReading = () => {
   );
 };
 
-const ClockReadings = () => {
-  const { t } = useTranslation();
-  const { formatLocalTime, formatGmtTime } = useTimeFormatter();
-  const nowMs = useTimeMs(SECOND_MS);
-  const timeStyle = useColumnStyle(80);
-  const dateStyle = useColumnStyle(104);
-
-  return (
-    <View style={styles.row}>
-      <Reading
-        label={t('Local')}
-        value={formatLocalTime(nowMs, 'timeWithSeconds')}
-        style={timeStyle}
-      />
-      <Reading
-        label="GMT"
-        value={formatGmtTime(nowMs, 'timeWithSeconds')}
-        style={timeStyle}
-      />
-      <Reading
-        label={t('Date · {{weekday}}', {
-          weekday: formatLocalTime(nowMs, 'weekday'),
-        })}
-        value={formatLocalTime(nowMs, 'date')}
-        style={dateStyle}
-      />
-    </View>
-  );
-};
-
-export const InstrumentsCard = ({ feed }: { feed: HeadingFeed }) => (
-  <Card style={styles.card}>
-    <View style={styles.row}>
-      <CourseReading />
-      <FieldReading feed={feed} />
-      <PressureReading />
-      <TemperatureReading />
-    </View>
-    <Divider />
-    <ClockReadings />
-  </Card>
+export const InstrumentsRow = ({ feed }: { feed: HeadingFeed }) => (
+  <View style={styles.row}>
+    <CourseReading />
+    <FieldReading feed={feed} />
+    <PressureReading />
+    <TemperatureReading />
+  </View>
 );
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 8,
+    paddingTop: 6,
+    paddingBottom: 5,
+  },
 });

@@ -3,47 +3,52 @@ import { StyleSheet, View } from 'react-native';
 
 import { useActionMenu } from '~/hooks/useActionMenu';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { useHeadingValue } from '~/hooks/useHeading';
 import { useTargetActions } from '~/hooks/useTargetActions';
+import { useTheme } from '~/hooks/useTheme';
 import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectTarget } from '~/store/targetSelectors';
-import { Card } from '~/views/components/Card';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
+import { CONTENT_MARGIN, GUIDANCE_HEIGHT } from '../layout';
+import { Notice } from './Notice';
 import { SteeringCue } from './SteeringCue';
-import { TargetSummary } from './TargetSummary';
+import { TargetFigures } from './TargetFigures';
+import { useNotice } from './useNotice';
+import { useOffTrackPulse } from './useOffTrackPulse';
 
-const BearingHint = ({ feed }: { feed: HeadingFeed }) => {
+const BearingHint = () => {
   const { t } = useTranslation();
-  const isSensorMissing = useHeadingValue(feed, state => state.isSensorMissing);
 
   return (
     <View style={styles.hint}>
       <Icon name="navigate-outline" size={16} color="textMuted" />
       <Text variant="secondary" color="textMuted" style={styles.hintText}>
-        {isSensorMissing
-          ? t('Set a bearing to compare with your course')
-          : t('Tap the dial to set a bearing')}
+        {t('Tap the dial to set a bearing')}
       </Text>
     </View>
   );
 };
 
-export const GuidanceCard = ({ feed }: { feed: HeadingFeed }) => {
+/** The line under the dial: the turn or a notice on the left, and the target's figures on the right. */
+export const GuidanceLine = ({ feed }: { feed: HeadingFeed }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const navigation = useAppNavigation();
   const showMenu = useActionMenu();
   const target = useAppSelector(selectTarget);
+  const notice = useNotice(feed);
   const { clearTarget } = useTargetActions();
+  useOffTrackPulse();
 
   const openEditor = () => navigation.navigate('BearingEditor');
 
-  const openMenu = () =>
+  const openMenu = () => {
+    const name = target?.kind === 'bearing' ? undefined : target?.name;
     showMenu({
-      title: target?.kind === 'waypoint' ? target.name : undefined,
+      title: name,
       actions: [
         {
           label: t('Set bearing'),
@@ -51,44 +56,46 @@ export const GuidanceCard = ({ feed }: { feed: HeadingFeed }) => {
           onPress: openEditor,
         },
         {
-          label:
-            target?.kind === 'waypoint'
-              ? t('Stop guiding')
-              : t('Clear bearing'),
+          label: name === undefined ? t('Clear bearing') : t('Stop guiding'),
           icon: 'stop-circle-outline',
           onPress: clearTarget,
         },
       ],
     });
+  };
 
   return (
-    <Touchable testID="guidance" onPress={target ? openMenu : openEditor}>
-      <Card style={styles.card}>
-        {target ? (
-          <>
-            <SteeringCue feed={feed} isStacked={target.kind === 'waypoint'} />
-            <TargetSummary target={target} />
-          </>
+    <Touchable
+      testID="guidance"
+      onPress={target ? openMenu : openEditor}
+      style={[styles.line, hasLargeText ? styles.column : styles.row]}
+    >
+      {notice && <Notice {...notice} isCompact={target !== null} />}
+      {!notice &&
+        (target ? (
+          <SteeringCue feed={feed} target={target} />
         ) : (
-          <BearingHint feed={feed} />
-        )}
-      </Card>
+          <BearingHint />
+        ))}
+      {target && (
+        <TargetFigures target={target} isBesideNotice={notice !== null} />
+      )}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: 48,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: 8,
-    paddingVertical: 4,
+  line: {
+    minHeight: GUIDANCE_HEIGHT,
+    paddingHorizontal: CONTENT_MARGIN,
+    paddingBottom: 8,
+    gap: 8,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { justifyContent: 'center' },
   hint: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,15 +1,19 @@
 import { useEffect, useRef } from 'react';
 
+import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { useServices } from '~/services/context';
 
-/** A hand that wavers at the edge of the tolerance must not buzz repeatedly. */
+/** Hysteresis, so that a heading that oscillates at the edge of the tolerance pulses once. */
 const REARM_DEVIATION_DEG = 5;
 
 export const useOnBearingPulse = (deviationDeg: number | null) => {
   const { haptics } = useServices();
+  const isActive = useIsSceneActive();
   const isArmedRef = useRef(true);
 
   useEffect(() => {
+    if (!isActive) return;
+
     if (
       deviationDeg === null ||
       Math.abs(deviationDeg) >= REARM_DEVIATION_DEG
@@ -19,5 +23,5 @@ export const useOnBearingPulse = (deviationDeg: number | null) => {
       isArmedRef.current = false;
       haptics.playPulse();
     }
-  }, [deviationDeg, haptics]);
+  }, [deviationDeg, haptics, isActive]);
 };

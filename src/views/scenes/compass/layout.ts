@@ -1,0 +1,41 @@
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { useTheme } from '~/hooks/useTheme';
+import { HEADER_HEIGHT, TAB_BAR_HEIGHT } from '~/util/theme';
+
+export const CONTENT_MARGIN = 20;
+
+/** The panel overlaps the dial's background by its corner radius. */
+export const PANEL_RADIUS = 20;
+
+// These two heights hold at the default text size.
+export const GUIDANCE_HEIGHT = 60;
+const PANEL_HEIGHT = 258;
+
+const MIN_DIAL_SIZE = 320;
+const MAX_DIAL_SIZE = 440;
+
+/** On a narrower screen the chips' icons and the text beside the ring do not fit. */
+const MIN_REGULAR_WIDTH = 375;
+
+export const useCompassLayout = () => {
+  const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  const { hasLargeText } = useTheme();
+
+  const barsHeight = top + HEADER_HEIGHT + TAB_BAR_HEIGHT + bottom;
+  const dialAreaHeight = Math.max(
+    height - barsHeight - GUIDANCE_HEIGHT - PANEL_HEIGHT,
+    MIN_DIAL_SIZE,
+  );
+
+  return {
+    dialAreaHeight,
+    /** The largest dial with which every reading still fits on the screen. */
+    dialSize: Math.min(dialAreaHeight, width, MAX_DIAL_SIZE),
+    isCompact: width < MIN_REGULAR_WIDTH || hasLargeText,
+  };
+};
