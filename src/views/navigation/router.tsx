@@ -8,10 +8,6 @@ import { useTheme } from '~/hooks/useTheme';
 import { AppNotices } from '~/views/app/AppNotices';
 import { PhotoNotice } from '~/views/app/PhotoNotice';
 import { CompassScene } from '~/views/scenes/compass';
-import {
-  BearingEditorButton,
-  WaypointsButton,
-} from '~/views/scenes/compass/HeaderButtons';
 
 import { StackHeader, TabHeader } from './headers';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -39,9 +35,7 @@ const Tabs = () => {
         component={CompassScene}
         options={{
           title: t('Compass'),
-          headerTitle: 'Northmark',
-          headerLeft: () => <WaypointsButton />,
-          headerRight: () => <BearingEditorButton />,
+          headerShown: false,
         }}
       />
       <Tab.Screen
