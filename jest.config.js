@@ -18,6 +18,14 @@ const PACKAGES_WITHOUT_COMMONJS = [
   '@exodus/bytes',
   'cheap-ruler',
   'encoding-sniffer',
+  'pdfkit',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'brotli',
+  'dfa',
+  'restructure',
+  'unicode-',
 ];
 
 const transformIgnorePatterns = [
