@@ -41,17 +41,17 @@ const Tabs = () => {
       <Tab.Screen
         name="Weather"
         getComponent={() => require('~/views/scenes/weather').WeatherScene}
-        options={{ title: t('Weather') }}
+        options={{ title: t('Weather'), headerShown: false }}
       />
       <Tab.Screen
         name="Map"
         getComponent={() => require('~/views/scenes/map').MapScene}
-        options={{ title: t('Map') }}
+        options={{ title: t('Map'), headerShown: false }}
       />
       <Tab.Screen
         name="Camera"
         getComponent={() => require('~/views/scenes/camera').CameraScene}
-        options={{ title: t('Camera') }}
+        options={{ title: t('Camera'), headerShown: false }}
       />
       <Tab.Screen
         name="Settings"
