@@ -21,6 +21,8 @@ const MAX_INNOVATION_DEG = 15;
 const INNOVATION_TIME_CONSTANT_S = 0.5;
 /** In a disagreement at rest, a larger innovation is the field's rotation and not the gyroscope's drift. */
 const MAX_DRIFT_INNOVATION_DEG = 1;
+/** The correction is measured against the gyroscope, which drifts meanwhile. */
+const CORRECTION_MARGIN = 1.1;
 
 function addAnglesDeg(aDeg: number, bDeg: number): number {
   return getShortestTurnDeg(0, aDeg + bDeg);
@@ -62,6 +64,40 @@ export function createNorthTracker() {
     return startEstimate(measurement);
   }
 
+  function updateDisagreement(
+    { field, isAccelerating }: NorthMeasurement,
+    intervalS: number,
+    acceptedField: LevelledMagneticField,
+    expectedField: LevelledMagneticField | null,
+  ) {
+    if (Math.abs(innovationDeg) > MAX_INNOVATION_DEG) {
+      disagreement ??= {
+        previousField: acceptedField,
+        correctionDeg: 0,
+        movementS: 0,
+      };
+      disagreement.movementS = 0;
+      const delayS = getRestartDelayS(
+        disagreement,
+        innovationDeg,
+        field,
+        acceptedField,
+        expectedField,
+      );
+      restartProgress += intervalS / delayS;
+      return;
+    }
+
+    restartProgress = 0;
+    if (!disagreement) return;
+    if (isAccelerating && !differsFromModel(field, expectedField)) {
+      disagreement.movementS += intervalS;
+    }
+    if (isResolved(disagreement, innovationDeg, acceptedField, expectedField)) {
+      disagreement = null;
+    }
+  }
+
   return {
     /** Call it when the levelled frame is replaced. */
     resetFrame() {
@@ -73,7 +109,7 @@ export function createNorthTracker() {
       intervalS: number,
       expectedField: LevelledMagneticField | null,
     ) {
-      const { azimuthDeg, field, isAccelerating } = measurement;
+      const { azimuthDeg, field } = measurement;
       estimate ??= resumeAfterReset(measurement);
       lastField = field;
 
@@ -85,38 +121,13 @@ export function createNorthTracker() {
           getLowPassGain(intervalS, INNOVATION_TIME_CONSTANT_S),
       );
 
-      if (Math.abs(innovationDeg) > MAX_INNOVATION_DEG) {
-        const acceptedField = estimate.getAcceptedField();
-        disagreement ??= {
-          previousField: acceptedField,
-          correctionDeg: 0,
-          movementS: 0,
-        };
-        disagreement.movementS = 0;
-        restartProgress +=
-          intervalS /
-          getRestartDelayS(
-            disagreement,
-            innovationDeg,
-            field,
-            acceptedField,
-            expectedField,
-          );
-        if (restartProgress >= 1) estimate = startEstimate(measurement);
-      } else if (disagreement) {
-        restartProgress = 0;
-        if (isAccelerating && !differsFromModel(field, expectedField))
-          disagreement.movementS += intervalS;
-        if (
-          isResolved(
-            disagreement,
-            innovationDeg,
-            estimate.getAcceptedField(),
-            expectedField,
-          )
-        )
-          disagreement = null;
-      }
+      updateDisagreement(
+        measurement,
+        intervalS,
+        estimate.getAcceptedField(),
+        expectedField,
+      );
+      if (restartProgress >= 1) estimate = startEstimate(measurement);
 
       const isDriftFrozen =
         disagreement?.movementS === 0 &&
@@ -129,8 +140,9 @@ export function createNorthTracker() {
       );
       const northDeg = estimate.getAzimuthDeg();
       const accuracyDeg = estimate.getAccuracyDeg(expectedField);
-      if (!disagreement)
+      if (!disagreement) {
         return { northDeg, accuracyDeg, hasFieldChanged: false };
+      }
 
       const correctionDeg = addAnglesDeg(
         disagreement.correctionDeg,
@@ -140,7 +152,7 @@ export function createNorthTracker() {
       const rotationDeg = addAnglesDeg(correctionDeg, innovationDeg);
       return {
         northDeg,
-        accuracyDeg: accuracyDeg + Math.abs(correctionDeg),
+        accuracyDeg: accuracyDeg + CORRECTION_MARGIN * Math.abs(correctionDeg),
         hasFieldChanged:
           Math.max(Math.abs(rotationDeg), Math.abs(correctionDeg)) >
           MAX_INNOVATION_DEG,

@@ -31,10 +31,17 @@ const getStepsFrom = (steps: Steps, fromS: number) =>
 const findUncoveredStep = (steps: Steps) =>
   steps.find(({ errorDeg, accuracyDeg }) => Math.abs(errorDeg) > accuracyDeg);
 
-function expectTrustedHeading(steps: Steps) {
-  expect(steps.at(-1)?.hasInterference).toBe(false);
-  expect(steps.at(-1)?.accuracyDeg).toBeLessThan(10);
+function summarizeLastStep(steps: Steps) {
+  const step = steps.at(-1);
+  return (
+    step && {
+      hasInterference: step.hasInterference,
+      isAccurate: step.accuracyDeg < 10,
+    }
+  );
 }
+
+const RESOLVED = { hasInterference: false, isAccurate: true };
 
 describe.each([
   { name: 'gyroscope fusion', transformSample: undefined },
@@ -113,7 +120,9 @@ describe.each(FIX_CONDITIONS)(
         });
 
         it('clears the warning and the accuracy within 10 s of the removal', () => {
-          expectTrustedHeading(steps.filter(({ timeS }) => timeS < 150));
+          expect(
+            summarizeLastStep(steps.filter(({ timeS }) => timeS < 150)),
+          ).toEqual(RESOLVED);
         });
       },
     );
@@ -165,17 +174,19 @@ describe.each(FIX_CONDITIONS)(
         }),
       });
 
-      expectTrustedHeading(steps);
+      expect(summarizeLastStep(steps)).toEqual(RESOLVED);
     });
 
     it('accepts the field after a start outside the Earth’s range', () => {
-      expectTrustedHeading(
-        runInLondon({
-          durationS: 20,
-          fixTimeS,
-          getState: createMagnet(80, 0, 10),
-        }),
-      );
+      expect(
+        summarizeLastStep(
+          runInLondon({
+            durationS: 20,
+            fixTimeS,
+            getState: createMagnet(80, 0, 10),
+          }),
+        ),
+      ).toEqual(RESOLVED);
     });
 
     it('raises no warning for a gyroscope bias of 1°/s', () => {
@@ -205,7 +216,7 @@ describe.each(FIX_CONDITIONS)(
       });
 
       it('clears the warning if the magnet was removed meanwhile', () => {
-        expectTrustedHeading(runWithMagnetUntil(25));
+        expect(summarizeLastStep(runWithMagnetUntil(25))).toEqual(RESOLVED);
       });
     });
   },
