@@ -30,7 +30,9 @@ export type StackRoutes = {
   About: undefined;
   BearingEditor: undefined;
   /** Without a `waypointId` it adds a waypoint from typed coordinates. */
-  WaypointEditor: { waypointId: string } | undefined;
+  WaypointEditor: { waypointId: string; isRenaming?: boolean } | undefined;
+  WaypointOffset: { waypointId: string } | undefined;
+  PositionAverage: undefined;
   TrackEditor: { trackId: string; name: string };
   GpxImport: { document: ExternalDocument };
   ProjectEditor: undefined;
