@@ -70,7 +70,11 @@ export function createSimulatedFetch(
           200,
           JSON.stringify(
             isWeatherRequest
-              ? getOpenMeteoResponseBody(url, clock.getTimeMs())
+              ? getOpenMeteoResponseBody(
+                  url,
+                  clock.getTimeMs(),
+                  simulator.getState(),
+                )
               : getNominatimResponseBody(url),
           ),
         );

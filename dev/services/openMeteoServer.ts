@@ -1,7 +1,15 @@
+import { getApproximateDistanceM } from '~/lib/geo/geodesic';
+import type { Position } from '~/lib/geo/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '~/util/time';
+import { getZoneOffsetMinutes } from '~/util/timeZone';
+import type { SimulatorState } from '~dev/simulator/state';
 import { simulateWeather, type SimulatedWeather } from '~dev/simulator/weather';
 
 const CURRENT_INTERVAL_MS = 15 * MINUTE_MS;
+/** Within this distance the terrain and the time zone are those of the simulated phone. */
+const REGION_RADIUS_M = 500_000;
+
+type Region = Pick<SimulatorState, 'lat' | 'lon' | 'altM' | 'timeZone'>;
 
 interface Variable {
   unit: string;
@@ -40,6 +48,9 @@ const VARIABLES: Record<string, Variable> = {
   wind_direction_10m: defineVariable('windDirDeg', '°'),
   precipitation_probability: defineVariable('precipitationPct', '%'),
   precipitation_probability_max: defineVariable('precipitationPct', '%'),
+  precipitation: defineVariable('precipitationMm', 'mm', TENTHS),
+  visibility: defineVariable('visibilityM', 'm'),
+  freezing_level_height: defineVariable('freezingLevelM', 'm'),
   weather_code: defineVariable('code', 'wmo code'),
   is_day: defineVariable('isDay', ''),
 };
@@ -61,24 +72,43 @@ function createTimes(startMs: number, stepMs: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => startMs + index * stepMs);
 }
 
+/** Elsewhere, sea level and the nautical time zone stand in for the provider's maps. */
+function getGeography(position: Position, region: Region) {
+  if (getApproximateDistanceM(position, region) <= REGION_RADIUS_M) {
+    return { terrainM: region.altM, timeZone: region.timeZone };
+  }
+
+  // The sign of an Etc zone is the reverse of its offset.
+  const hoursWest = Math.round(-position.lon / 15);
+  const sign = hoursWest < 0 ? '-' : '+';
+  return { terrainM: 0, timeZone: `Etc/GMT${sign}${Math.abs(hoursWest)}` };
+}
+
 /** Answers /v1/forecast with the requested variables only. It simulates m/s and Unix times, and throws for other units. */
-export function getOpenMeteoResponseBody(url: URL, nowMs: number) {
+export function getOpenMeteoResponseBody(
+  url: URL,
+  nowMs: number,
+  region: Region,
+) {
   assertParameter(url, 'wind_speed_unit', 'ms');
   assertParameter(url, 'timeformat', 'unixtime');
+  assertParameter(url, 'timezone', 'auto');
 
   const parameters = url.searchParams;
   const lat = Number(parameters.get('latitude'));
   const lon = Number(parameters.get('longitude'));
   const dayCount = Number(parameters.get('forecast_days') ?? 7);
-  // The nautical time zone stands in for the provider's map of zones.
-  const offsetMs =
-    parameters.get('timezone') === 'auto' ? Math.round(lon / 15) * HOUR_MS : 0;
-  const midnightMs =
-    Math.floor((nowMs + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
+  const pastHourCount = Number(parameters.get('past_hours'));
+  const hourCount = pastHourCount + Number(parameters.get('forecast_hours'));
+  const { terrainM, timeZone } = getGeography({ lat, lon }, region);
+  const elevationM = Number(parameters.get('elevation') ?? terrainM);
+  const offsetMs = getZoneOffsetMinutes(timeZone, nowMs) * MINUTE_MS;
+  const getPeriodStartMs = (periodMs: number) =>
+    Math.floor((nowMs + offsetMs) / periodMs) * periodMs - offsetMs;
 
-  const sampleHours = (startMs: number, hourCount: number) =>
-    createTimes(startMs, HOUR_MS, hourCount).map(timeMs =>
-      simulateWeather({ lat, lon }, timeMs),
+  const sampleHours = (startMs: number, sampleCount: number) =>
+    createTimes(startMs, HOUR_MS, sampleCount).map(timeMs =>
+      simulateWeather({ lat, lon }, elevationM, timeMs),
     );
 
   const createBlock = (
@@ -102,9 +132,13 @@ export function getOpenMeteoResponseBody(url: URL, nowMs: number) {
     };
   };
 
-  const createTable = (blockName: string, hoursPerRow: number) => {
-    const rowCount = (dayCount * 24) / hoursPerRow;
-    const timesMs = createTimes(midnightMs, hoursPerRow * HOUR_MS, rowCount);
+  const createTable = (
+    blockName: string,
+    startMs: number,
+    hoursPerRow: number,
+    rowCount: number,
+  ) => {
+    const timesMs = createTimes(startMs, hoursPerRow * HOUR_MS, rowCount);
     const rows = timesMs.map(timeMs => sampleHours(timeMs, hoursPerRow));
 
     return createBlock(
@@ -121,7 +155,8 @@ export function getOpenMeteoResponseBody(url: URL, nowMs: number) {
     longitude: lon,
     generationtime_ms: 0.3,
     utc_offset_seconds: offsetMs / SECOND_MS,
-    elevation: 0,
+    timezone: timeZone,
+    elevation: elevationM,
     ...createBlock(
       'current',
       {
@@ -130,7 +165,12 @@ export function getOpenMeteoResponseBody(url: URL, nowMs: number) {
       },
       variable => variable.getValue(sampleHours(currentMs, 1)),
     ),
-    ...createTable('hourly', 1),
-    ...createTable('daily', 24),
+    ...createTable(
+      'hourly',
+      getPeriodStartMs(HOUR_MS) - pastHourCount * HOUR_MS,
+      1,
+      hourCount,
+    ),
+    ...createTable('daily', getPeriodStartMs(DAY_MS), 24, dayCount),
   };
 }

@@ -7,6 +7,7 @@ const YEAR_MS = 365.2425 * DAY_MS;
 /** 20 July, counted from 1 January. */
 const NORTHERN_WARMEST_DAY = 200;
 const WARMEST_SOLAR_HOUR = 15;
+const LAPSE_RATE_C_PER_M = 0.0065;
 
 /** The values of `storminess` from which the sky is overcast, and from which it rains or snows. */
 const OVERCAST_LEVEL = 0.15;
@@ -46,19 +47,25 @@ function getWeatherCode(storminess: number, tempC: number): number {
   return storminess > -0.5 ? 1 : 0;
 }
 
-/** Plausible weather that depends only on the position and the time, so that successive forecasts agree. */
-export function simulateWeather(position: Position, timeMs: number) {
+/** Plausible weather that depends only on the point and the time, so that successive forecasts agree. */
+export function simulateWeather(
+  position: Position,
+  elevationM: number,
+  timeMs: number,
+) {
   const storminess = getWave(position, timeMs, 5.3);
   const solarHour = timeMs / HOUR_MS + position.lon / 15;
   const dailyCycle = Math.cos(
     (2 * Math.PI * (solarHour - WARMEST_SOLAR_HOUR)) / 24,
   );
 
-  const tempC =
+  const seaLevelTempC =
     getClimateTempC(position, timeMs) +
     3 * getWave(position, timeMs, 8.9) +
     (4 - 1.5 * storminess) * dailyCycle;
-  const windMs = 4 + 2 * storminess + 0.8 * dailyCycle;
+  const tempC = seaLevelTempC - LAPSE_RATE_C_PER_M * elevationM;
+  const windMs =
+    (4 + 2 * storminess + 0.8 * dailyCycle) * (1 + elevationM / 3000);
   const humidityPct = clamp(72 + 18 * storminess - 14 * dailyCycle, 20, 100);
   const vapourPressureHpa =
     (humidityPct / 100) * 6.105 * Math.exp((17.27 * tempC) / (237.7 + tempC));
@@ -73,6 +80,10 @@ export function simulateWeather(position: Position, timeMs: number) {
     gustMs: windMs * (1.7 + 0.3 * storminess),
     windDirDeg: normalizeDeg(240 + 100 * getWave(position, timeMs, 3.1)),
     precipitationPct: clamp(140 * storminess, 0, 100),
+    precipitationMm: 6 * Math.max(storminess - PRECIPITATION_LEVEL, 0),
+    visibilityM: Math.round(clamp(140 - 160 * storminess, 8, 240)) * 100,
+    freezingLevelM:
+      Math.round(Math.max(seaLevelTempC / LAPSE_RATE_C_PER_M, 0) / 10) * 10,
     code: getWeatherCode(storminess, tempC),
     isDay: getSunPosition(position, new Date(timeMs)).isAboveHorizon,
   };

@@ -1,15 +1,11 @@
-import { getLocalTemperatureC } from '~/lib/weather/outlook';
-import { useAppSelector } from '~/store/hooks';
-import { selectCoarsePosition } from '~/store/selectors';
+import { getRemainingHours } from '~/lib/weather/hours';
+import { hasLocalTemperature } from '~/lib/weather/localWeather';
 
-import { useForecast } from './useForecast';
+import { useLocalForecast } from './data/forecasts';
 
-/** null unless a recent forecast for a nearby position is at hand. */
+/** null unless a recent forecast for the user's position and height is at hand. */
 export const useCurrentTemperatureC = (): number | null => {
-  const position = useAppSelector(selectCoarsePosition);
-  const { forecast, nowMs } = useForecast(position);
+  const { forecast, nowMs } = useLocalForecast(hasLocalTemperature);
 
-  return position && forecast
-    ? getLocalTemperatureC(forecast, position, nowMs)
-    : null;
+  return forecast && getRemainingHours(forecast, nowMs).present.tempC;
 };

@@ -24,8 +24,11 @@ type BarometerReading = number | 'unavailable' | null;
  * Both systems stop the sensor in the background. On iOS the first subscription opens the motion permission prompt,
  * so it waits for the answer to the location prompt.
  */
-const selectCanReadBarometer = (state: RootState) =>
-  selectIsForeground(state) && state.location.access !== null;
+function selectCanReadBarometer(state: RootState): boolean {
+  const { access, hasFailed } = state.location;
+  const isPromptDue = access === null || access.permission === 'undetermined';
+  return selectIsForeground(state) && (!isPromptDue || hasFailed);
+}
 
 /** Reads the barometer on every tab, and keeps its history. */
 export function createPressureFeed(

@@ -3,8 +3,6 @@ import type { ZodType } from 'zod';
 import { awaitWithTimeout } from '~/lib/async/timeout';
 import type { Fetch } from '~/services/network';
 
-const REQUEST_TIMEOUT_MS = 10_000;
-
 export class HttpStatusError extends Error {
   constructor(readonly status: number) {
     super(`expected a 2xx response, received status ${status}`);
@@ -32,11 +30,7 @@ export async function fetchJson<Body>(
   };
 
   try {
-    return await awaitWithTimeout(
-      requestBody(),
-      'fetch',
-      REQUEST_TIMEOUT_MS / 1000,
-    );
+    return await awaitWithTimeout(requestBody(), 'fetch');
   } finally {
     controller.abort();
   }

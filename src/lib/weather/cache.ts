@@ -1,33 +1,40 @@
-import type { Position } from '~/lib/geo/types';
 import type { SqlDatabase } from '~/services/storage';
 
-import {
-  forecastSchema,
-  getCacheKey,
-  type Forecast,
-  type ForecastExtent,
-} from './forecast';
+import { forecastSchema, type Forecast, type ForecastExtent } from './forecast';
+import { isForPoint, type ForecastPoint } from './point';
 import { selectForecast } from './selectForecast';
 
-/** About 3 MB. */
+/** About 5 MB. Places have a limit of their own, so that a long drive does not evict the destination's forecast. */
 const MAX_ROW_COUNT = 100;
 
-/** Replaces the row of the same cache key, and keeps the `MAX_ROW_COUNT` rows written last. */
+type ExtentRow = ForecastExtent & { key: string; isPlace: 0 | 1 };
+
+function listExtents(database: SqlDatabase): Promise<ExtentRow[]> {
+  return database.query<ExtentRow>(
+    `SELECT key, lat, lon, elevationM, isPlace, fetchedAtMs, startMs, endMs
+      FROM weatherCache ORDER BY id`,
+  );
+}
+
+/** Replaces the row for the same position and height, and keeps the `MAX_ROW_COUNT` rows written last. */
 export function writeForecast(
   database: SqlDatabase,
   forecast: Forecast,
+  { isPlace }: Pick<ForecastPoint, 'isPlace'>,
 ): Promise<void> {
-  const { lat, lon, fetchedAtMs, startMs, endMs } = forecast;
+  const { lat, lon, elevationM, fetchedAtMs, startMs, endMs } = forecast;
 
   return database.executeTransaction([
     {
       sql: `INSERT OR REPLACE INTO weatherCache
-        (key, lat, lon, fetchedAtMs, startMs, endMs, forecastJson)
-        VALUES (?, ?, ?, ?, ?, ?, ?)`,
+        (key, lat, lon, elevationM, isPlace, fetchedAtMs, startMs, endMs, forecastJson)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       parameters: [
-        getCacheKey(forecast),
+        [lat, lon, elevationM, isPlace ? 'place' : 'user'].join(),
         lat,
         lon,
+        elevationM,
+        Number(isPlace),
         fetchedAtMs,
         startMs,
         endMs,
@@ -35,29 +42,41 @@ export function writeForecast(
       ],
     },
     {
-      sql: `DELETE FROM weatherCache
-        WHERE id NOT IN (SELECT id FROM weatherCache ORDER BY id DESC LIMIT ?)`,
-      parameters: [MAX_ROW_COUNT],
+      sql: `DELETE FROM weatherCache WHERE id IN
+        (SELECT id FROM weatherCache WHERE isPlace = ? ORDER BY id DESC LIMIT -1 OFFSET ?)`,
+      parameters: [Number(isPlace), MAX_ROW_COUNT],
     },
   ]);
 }
 
-/** Returns the row that `selectForecast` chooses. Rejects if the database or that row is unreadable. */
+/**
+ * Returns the row that `selectForecast` chooses. Without a `point`, only the forecasts for the user's earlier positions
+ * are candidates. Rejects if the database or that row is unreadable.
+ */
 export async function findCachedForecast(
   database: SqlDatabase,
-  position: Position,
+  point: ForecastPoint | null,
   nowMs: number,
 ): Promise<Forecast | null> {
-  const extents = await database.query<ForecastExtent>(
-    `SELECT lat, lon, fetchedAtMs, startMs, endMs
-      FROM weatherCache ORDER BY id`,
-  );
-  const extent = selectForecast(extents, position, nowMs);
+  const extents = await listExtents(database);
+  const candidates = point ? extents : extents.filter(row => !row.isPlace);
+  const extent = selectForecast(candidates, point, nowMs);
   if (!extent) return null;
 
   const [row] = await database.query<{ forecastJson: string }>(
     'SELECT forecastJson FROM weatherCache WHERE key = ?',
-    [getCacheKey(extent)],
+    [extent.key],
   );
   return row ? forecastSchema.parse(JSON.parse(row.forecastJson)) : null;
+}
+
+export async function hasForecastSince(
+  database: SqlDatabase,
+  point: ForecastPoint,
+  sinceMs: number,
+): Promise<boolean> {
+  const extents = await listExtents(database);
+  return extents.some(
+    extent => isForPoint(extent, point) && extent.fetchedAtMs >= sinceMs,
+  );
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Position } from '~/lib/geo/types';
-
 const reading = z.number().nullable();
+/** Forecasts stored by database version 5 lack this field. */
+const addedReading = reading.default(null);
 
 const conditionsSchema = z.object({
   timeMs: z.number(),
@@ -12,12 +12,17 @@ const conditionsSchema = z.object({
   /** Reduced to sea level. */
   pressureHpa: reading,
   windMs: reading,
-  /** The maximum of the interval that ends at `timeMs`. */
+  /** The maximum of the interval. */
   gustMs: reading,
   /** The true direction from which the wind blows. */
   windDirDeg: reading,
-  /** The probability of over 0.1 mm in the hour that ends at `timeMs`. */
+  /** The probability of over 0.1 mm in the interval. */
   precipitationPct: reading,
+  /** The sum of the interval, with snow as its water equivalent. */
+  precipitationMm: addedReading,
+  visibilityM: addedReading,
+  /** Above sea level. */
+  freezingLevelM: addedReading,
   /** WMO weather code. */
   code: reading,
   isDay: z.boolean(),
@@ -35,6 +40,8 @@ const daySchema = z.object({
 const extentSchema = z.object({
   lat: z.number(),
   lon: z.number(),
+  /** The height for which the temperatures hold: the requested one, or else the terrain's. */
+  elevationM: addedReading,
   /** On the device clock, but no later than the provider's. */
   fetchedAtMs: z.number(),
   /** The start of the first hour and the end of the last. */
@@ -43,7 +50,13 @@ const extentSchema = z.object({
 });
 
 export const forecastSchema = extentSchema.extend({
+  /** The IANA name, and the offset at `fetchedAtMs`. null in forecasts stored by database version 5. */
+  zone: z
+    .object({ name: z.string(), utcOffsetMinutes: z.number() })
+    .nullable()
+    .default(null),
   current: conditionsSchema,
+  /** As the provider reports them: each interval ends at `timeMs`. */
   hourly: z.array(conditionsSchema),
   daily: z.array(daySchema),
 });
@@ -53,17 +66,3 @@ export type ForecastDay = z.infer<typeof daySchema>;
 /** Where and when a forecast applies, which is enough to choose among several. */
 export type ForecastExtent = z.infer<typeof extentSchema>;
 export type Forecast = z.infer<typeof forecastSchema>;
-
-/** Rounds to about 1 km, the precision of the cache and of the position that leaves the device. */
-export function roundToCacheGrid({ lat, lon }: Position): Position {
-  return { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
-}
-
-export function getCacheKey(position: Position): string {
-  const { lat, lon } = roundToCacheGrid(position);
-  return `${lat},${lon}`;
-}
-
-export function hasSameCacheKey(first: Position, second: Position): boolean {
-  return getCacheKey(first) === getCacheKey(second);
-}

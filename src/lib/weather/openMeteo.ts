@@ -1,28 +1,32 @@
-import type { Position } from '~/lib/geo/types';
 import { fetchJson } from '~/lib/http/fetchJson';
 import type { Fetch } from '~/services/network';
 import { MINUTE_MS } from '~/util/time';
 
-import { roundToCacheGrid, type Forecast } from './forecast';
+import type { Forecast } from './forecast';
 import {
-  CONDITIONS_VARIABLE_NAMES,
+  CURRENT_VARIABLE_NAMES,
   DAY_VARIABLE_NAMES,
+  HOUR_VARIABLE_NAMES,
   responseSchema,
 } from './openMeteoResponse';
+import type { ForecastPoint } from './point';
 
 /** The time of the current conditions is the provider's clock, rounded down to this interval. */
 const CURRENT_INTERVAL_MS = 15 * MINUTE_MS;
 
-export function buildForecastUrl(position: Position): string {
-  const { lat, lon } = roundToCacheGrid(position);
+export function buildForecastUrl({ lat, lon, altM }: ForecastPoint): string {
   const parameters = new URLSearchParams({
     latitude: String(lat),
     longitude: String(lon),
-    current: CONDITIONS_VARIABLE_NAMES.join(','),
-    hourly: CONDITIONS_VARIABLE_NAMES.join(','),
+    ...(altM !== null && { elevation: String(altM) }),
+    current: CURRENT_VARIABLE_NAMES.join(','),
+    hourly: HOUR_VARIABLE_NAMES.join(','),
     daily: DAY_VARIABLE_NAMES.join(','),
     wind_speed_unit: 'ms',
     forecast_days: '7',
+    // The pressure chart draws the past hours.
+    past_hours: '12',
+    forecast_hours: '168',
     timezone: 'auto',
     // ISO times carry one offset for the whole week, which is wrong after a daylight-saving change.
     timeformat: 'unixtime',
@@ -33,17 +37,20 @@ export function buildForecastUrl(position: Position): string {
 /** Rejects on a timeout, an error status or a malformed body. */
 export async function fetchForecast(
   fetch: Fetch,
-  position: Position,
+  point: ForecastPoint,
   nowMs: number,
 ): Promise<Forecast> {
   const response = await fetchJson(fetch, {
-    url: buildForecastUrl(position),
+    url: buildForecastUrl(point),
     schema: responseSchema,
   });
-  // Dated by a clock that is ahead, the forecast would count as fresh hours after the clock is corrected.
-  const fetchedAtMs = Math.min(
-    nowMs,
-    response.current.timeMs + CURRENT_INTERVAL_MS,
-  );
-  return { ...roundToCacheGrid(position), fetchedAtMs, ...response };
+
+  return {
+    ...response,
+    lat: point.lat,
+    lon: point.lon,
+    elevationM: point.altM ?? response.elevationM,
+    // Dated by a clock that is ahead, the forecast would count as fresh hours after the clock is corrected.
+    fetchedAtMs: Math.min(nowMs, response.current.timeMs + CURRENT_INTERVAL_MS),
+  };
 }

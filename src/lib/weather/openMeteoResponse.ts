@@ -8,7 +8,7 @@ const reading = z.number().nullable();
 /** Seconds. The limit rejects milliseconds, and any value that a Date cannot hold. */
 const unixTime = z.number().min(0).max(1e11);
 
-const conditionsVariables = {
+const currentVariables = {
   temperature_2m: reading,
   apparent_temperature: reading,
   relative_humidity_2m: reading,
@@ -16,9 +16,16 @@ const conditionsVariables = {
   wind_speed_10m: reading,
   wind_gusts_10m: reading,
   wind_direction_10m: reading,
-  precipitation_probability: reading,
   weather_code: reading,
   is_day: reading,
+};
+
+const hourVariables = {
+  ...currentVariables,
+  precipitation_probability: reading,
+  precipitation: reading,
+  visibility: reading,
+  freezing_level_height: reading,
 };
 
 const dayVariables = {
@@ -28,12 +35,18 @@ const dayVariables = {
   weather_code: reading,
 };
 
-export const CONDITIONS_VARIABLE_NAMES = Object.keys(conditionsVariables);
+export const CURRENT_VARIABLE_NAMES = Object.keys(currentVariables);
+export const HOUR_VARIABLE_NAMES = Object.keys(hourVariables);
 export const DAY_VARIABLE_NAMES = Object.keys(dayVariables);
 
-const conditionsSchema = z
-  .object({ time: unixTime, ...conditionsVariables })
-  .transform((row): Conditions => ({
+const currentSchema = z.object({ time: unixTime, ...currentVariables });
+const hourSchema = z.object({ time: unixTime, ...hourVariables });
+const daySchema = z.object({ time: unixTime, ...dayVariables });
+
+function toConditions(
+  row: z.infer<typeof currentSchema> & Partial<z.infer<typeof hourSchema>>,
+): Conditions {
+  return {
     timeMs: row.time * SECOND_MS,
     tempC: row.temperature_2m,
     feelsLikeC: row.apparent_temperature,
@@ -42,12 +55,14 @@ const conditionsSchema = z
     windMs: row.wind_speed_10m,
     gustMs: row.wind_gusts_10m,
     windDirDeg: row.wind_direction_10m,
-    precipitationPct: row.precipitation_probability,
+    precipitationPct: row.precipitation_probability ?? null,
+    precipitationMm: row.precipitation ?? null,
+    visibilityM: row.visibility ?? null,
+    freezingLevelM: row.freezing_level_height ?? null,
     code: row.weather_code,
     isDay: row.is_day !== 0,
-  }));
-
-const daySchema = z.object({ time: unixTime, ...dayVariables });
+  };
+}
 
 /** Turns parallel arrays into one row for each `time`. A missing or short array fails `rowSchema`. */
 function createTableSchema<Row>(rowSchema: ZodType<Row>) {
@@ -80,22 +95,35 @@ function toForecastDay(
   };
 }
 
-/** Any value can be null, but every requested variable must be present. */
+/** Any value can be null, but every requested variable must be present, and some coming hour must have a temperature. */
 export const responseSchema = z
   .object({
+    timezone: z.string(),
     utc_offset_seconds: z.number(),
-    current: conditionsSchema,
-    hourly: createTableSchema(conditionsSchema),
+    elevation: z.number().optional(),
+    current: currentSchema,
+    hourly: createTableSchema(hourSchema),
     daily: createTableSchema(daySchema),
   })
-  .transform(({ utc_offset_seconds, current, hourly, daily }) => {
+  .refine(
+    ({ current, hourly }) =>
+      hourly.some(
+        hour => hour.time >= current.time && hour.temperature_2m !== null,
+      ),
+    'hourly.temperature_2m must have a value after current.time',
+  )
+  .transform(body => {
+    const utcOffsetMinutes = body.utc_offset_seconds / 60;
+    const hourly = body.hourly.map(toConditions);
     const hourTimesMs = hourly.map(hour => hour.timeMs);
 
     return {
+      elevationM: body.elevation ?? null,
+      zone: { name: body.timezone, utcOffsetMinutes },
       startMs: Math.min(...hourTimesMs),
       endMs: Math.max(...hourTimesMs) + HOUR_MS,
-      current,
+      current: toConditions(body.current),
       hourly,
-      daily: daily.map(row => toForecastDay(row, utc_offset_seconds / 60)),
+      daily: body.daily.map(row => toForecastDay(row, utcOffsetMinutes)),
     };
   });

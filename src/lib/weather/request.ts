@@ -1,27 +1,35 @@
 import { ZodError } from 'zod';
 
+import { logError } from '~/lib/diagnostics/logError';
 import { getApproximateDistanceM } from '~/lib/geo/geodesic';
-import type { Position } from '~/lib/geo/types';
 import { HttpStatusError } from '~/lib/http/fetchJson';
 import type { ClockService } from '~/services/clock';
 import type { Fetch } from '~/services/network';
 import type { SqlDatabase } from '~/services/storage';
-import { MINUTE_MS } from '~/util/time';
+import { MINUTE_MS, SECOND_MS } from '~/util/time';
 
 import { writeForecast } from './cache';
-import { hasSameCacheKey, type Forecast } from './forecast';
+import type { Forecast } from './forecast';
 import { fetchForecast } from './openMeteo';
+import { isForPoint, type ForecastPoint } from './point';
 import { coversTime, isFresh, MAX_FORECAST_DISTANCE_M } from './selectForecast';
 
-const MIN_REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
+const REQUEST_INTERVAL_MS = 5 * MINUTE_MS;
+/** For a request that did not reach the provider. The system reports no event when a weak signal recovers. */
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 export type RequestFailure =
-  'offline' | 'noResponse' | 'errorStatus' | 'malformedResponse' | 'wrongClock';
+  | { cause: 'errorStatus'; status: number }
+  | {
+      cause: 'offline' | 'noResponse' | 'notJson' | 'noForecast' | 'wrongClock';
+    };
 
 /** The outcome of one request. A failure is a value, because it too delays the next request. */
 export interface RequestResult {
-  position: Position;
+  point: ForecastPoint;
   requestedAtMs: number;
+  /** The minimum time from this request to the next automatic one. */
+  intervalMs: number;
   failure: RequestFailure | null;
   /** From the last request that succeeded. It stays available when the database cannot store it. */
   forecast: Forecast | null;
@@ -33,74 +41,71 @@ interface RequestServices {
   clock: Pick<ClockService, 'getTimeMs'>;
 }
 
-interface RequestOptions {
-  position: Position;
-  isOnline: boolean;
-  lastResult: RequestResult | undefined;
-}
-
 function classifyError(error: unknown): RequestFailure {
-  if (error instanceof HttpStatusError) return 'errorStatus';
-  return error instanceof SyntaxError || error instanceof ZodError
-    ? 'malformedResponse'
-    : 'noResponse';
+  if (error instanceof HttpStatusError) {
+    return { cause: 'errorStatus', status: error.status };
+  }
+  if (error instanceof ZodError) return { cause: 'noForecast' };
+  return { cause: error instanceof SyntaxError ? 'notJson' : 'noResponse' };
 }
 
 /** Fetches a forecast and caches it. It never rejects, and a failure leaves the cache as it was. */
 export async function requestForecast(
   { fetch, database, clock }: RequestServices,
-  { position, isOnline, lastResult }: RequestOptions,
+  point: ForecastPoint,
+  lastResult?: RequestResult,
 ): Promise<RequestResult> {
   const requestedAtMs = clock.getTimeMs();
-  const createFailedResult = (failure: RequestFailure) => ({
-    position,
-    requestedAtMs,
+  const request = { point, requestedAtMs, intervalMs: REQUEST_INTERVAL_MS };
+
+  const createFailedResult = (failure: RequestFailure): RequestResult => ({
+    ...request,
+    ...((failure.cause === 'noResponse' || failure.cause === 'notJson') && {
+      intervalMs: RETRY_INTERVAL_MS,
+    }),
     failure,
     forecast: lastResult?.forecast ?? null,
   });
 
   try {
-    const forecast = await fetchForecast(fetch, position, requestedAtMs);
+    const forecast = await fetchForecast(fetch, point, requestedAtMs);
     if (!coversTime(forecast, requestedAtMs)) {
-      return createFailedResult('wrongClock');
+      return createFailedResult({ cause: 'wrongClock' });
     }
 
-    // The forecast is shown whether or not the write succeeds or finishes.
-    writeForecast(database, forecast).catch(() => undefined);
-    return { position, requestedAtMs, failure: null, forecast };
+    // The forecast is shown whether or not the write succeeds.
+    writeForecast(database, forecast, point).catch(error =>
+      logError('writeForecast', error),
+    );
+    return { ...request, failure: null, forecast };
   } catch (error) {
-    return createFailedResult(isOnline ? classifyError(error) : 'offline');
+    logError('fetchForecast', error);
+    return createFailedResult(classifyError(error));
   }
 }
 
-interface RequestState {
-  position: Position;
-  nowMs: number;
-  /** The forecast on display. */
-  forecast: Forecast | null;
-  lastResult: RequestResult | undefined;
-}
-
-function isThrottled({ position, nowMs, lastResult }: RequestState): boolean {
-  // Only the user starts a request while offline, and it reaches no server.
-  if (!lastResult || lastResult.failure === 'offline') return false;
-
-  // No vehicle on the ground leaves this radius within the interval, but the first fix after a flight does.
-  const distanceM = getApproximateDistanceM(position, lastResult.position);
+export function isUpToDate(
+  forecast: Forecast | null,
+  point: ForecastPoint,
+  nowMs: number,
+): boolean {
   return (
-    distanceM <= MAX_FORECAST_DISTANCE_M &&
-    Math.abs(nowMs - lastResult.requestedAtMs) < MIN_REQUEST_INTERVAL_MS
+    forecast !== null && isForPoint(forecast, point) && isFresh(forecast, nowMs)
   );
 }
 
-/** Whether to send a request that the user did not ask for. */
-export function isRequestDue(state: RequestState): boolean {
-  const { position, nowMs, forecast, lastResult } = state;
-  const isUpToDate =
-    forecast !== null &&
-    hasSameCacheKey(forecast, position) &&
-    isFresh(forecast, nowMs) &&
-    !lastResult?.failure;
+/** The time until a request that the user did not ask for may be sent. */
+export function getRequestDelayMs(
+  point: ForecastPoint,
+  lastResult: RequestResult | undefined,
+  nowMs: number,
+): number {
+  if (!lastResult) return 0;
 
-  return !isUpToDate && !isThrottled(state);
+  // No vehicle on the ground leaves this radius within the interval, but the first fix after a flight does.
+  const distanceM = getApproximateDistanceM(point, lastResult.point);
+  if (distanceM > MAX_FORECAST_DISTANCE_M) return 0;
+
+  const elapsedMs = Math.abs(nowMs - lastResult.requestedAtMs);
+  return Math.max(lastResult.intervalMs - elapsedMs, 0);
 }

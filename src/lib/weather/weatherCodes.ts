@@ -1,7 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { MISSING_VALUE } from '~/util/units';
-
 /** What an icon shows. */
 export type WeatherKind =
   | 'clear'
@@ -56,7 +54,33 @@ export function getWeatherKind(code: number | null): WeatherKind | null {
   return code === null ? null : (WEATHER_CODES[code]?.[0] ?? null);
 }
 
-export function describeWeather(code: number | null, t: TFunction): string {
-  if (code === null) return MISSING_VALUE;
+/** In order of rising hazard. */
+export const PRECIPITATION_TYPES = [
+  'rain',
+  'snow',
+  'freezingRain',
+  'thunderstorm',
+] as const;
+
+export type PrecipitationType = (typeof PRECIPITATION_TYPES)[number];
+
+const PRECIPITATION_BY_KIND: Partial<Record<WeatherKind, PrecipitationType>> = {
+  drizzle: 'rain',
+  rain: 'rain',
+  showers: 'rain',
+  snow: 'snow',
+  snowShowers: 'snow',
+  freezingRain: 'freezingRain',
+  thunderstorm: 'thunderstorm',
+};
+
+export function getPrecipitationType(
+  code: number | null,
+): PrecipitationType | null {
+  const kind = getWeatherKind(code);
+  return kind && (PRECIPITATION_BY_KIND[kind] ?? null);
+}
+
+export function describeWeather(code: number, t: TFunction): string {
   return WEATHER_CODES[code]?.[1](t) ?? t('Unknown conditions');
 }

@@ -4,22 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { useUnitFormatter } from '~/hooks/useFormatters';
 import { useTheme } from '~/hooks/useTheme';
 import { getChill } from '~/lib/weather/chill';
-import type { Conditions } from '~/lib/weather/forecast';
+import { describeComingHours } from '~/lib/weather/describeComingHours';
 import { describeWeather } from '~/lib/weather/weatherCodes';
+import type { ToZonedTime } from '~/lib/weather/zone';
+import { formatTime } from '~/util/time';
 import { joinMeasurement } from '~/util/units';
 import { Text } from '~/views/components/Text';
 
+import type { Outlook } from './useWeather';
 import { useWeatherFormatter } from './useWeatherFormatter';
 import { WeatherIcon } from './WeatherIcon';
 
 /** The number is already four times the size of body text, and "−40" must fit beside the icon. */
 const MAX_TEMPERATURE_FONT_SCALE = 1.1;
 
-export const CurrentSummary = ({ conditions }: { conditions: Conditions }) => {
+interface Props {
+  outlook: Outlook;
+  toZonedTime: ToZonedTime;
+}
+
+export const CurrentSummary = ({ outlook, toZonedTime }: Props) => {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
   const { formatTemperature } = useUnitFormatter();
-  const { formatDegrees } = useWeatherFormatter();
+  const { formatDegrees, formatWindSpeed } = useWeatherFormatter();
+  const { present: conditions, hours } = outlook;
 
   const temperature = formatTemperature(conditions.tempC);
   const chill = getChill(conditions);
@@ -28,6 +37,15 @@ export const CurrentSummary = ({ conditions }: { conditions: Conditions }) => {
     chill.kind === 'windChill'
       ? t('Wind chill {{degrees}}', { degrees })
       : t('Feels like {{degrees}}', { degrees });
+  const descriptions = [
+    conditions.code !== null && describeWeather(conditions.code, t),
+    chill.tempC !== null && chillText,
+  ];
+  const comingHours = describeComingHours(hours, {
+    t,
+    formatClockTime: timeMs => formatTime(toZonedTime(timeMs), 'time'),
+    formatSpeed: speedMs => joinMeasurement(formatWindSpeed(speedMs)),
+  });
 
   return (
     <>
@@ -65,11 +83,14 @@ export const CurrentSummary = ({ conditions }: { conditions: Conditions }) => {
           />
         </View>
       </View>
-      <Text weight="medium" color="onPrimary">
-        {[describeWeather(conditions.code, t), chillText].join(
-          hasLargeText ? '\n' : ' · ',
-        )}
+      <Text weight="semibold" color="onPrimary">
+        {descriptions.filter(Boolean).join(hasLargeText ? '\n' : ' · ')}
       </Text>
+      {comingHours !== '' && (
+        <Text color="onPrimary" style={styles.comingHours}>
+          {comingHours}
+        </Text>
+      )}
     </>
   );
 };
@@ -82,6 +103,7 @@ const styles = StyleSheet.create({
   },
   temperature: { flexDirection: 'row', gap: 2 },
   unit: { marginTop: 10 },
+  comingHours: { marginTop: 4 },
   // The drawing has a margin of its own, which may overlap the adjacent lines.
   icon: { marginTop: -10, marginBottom: -6 },
 });

@@ -1,59 +1,60 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocationNotice } from '~/hooks/useLocationNotice';
 import { useOpenUrl } from '~/hooks/useOpenUrl';
-import type { Position } from '~/lib/geo/types';
-import type { Forecast } from '~/lib/weather/forecast';
-import { getOutlook } from '~/lib/weather/outlook';
-import type { ZonedTime } from '~/util/time';
+import { Banner } from '~/views/components/Banner';
 import { Button } from '~/views/components/Button';
 
 import { ConditionsCard } from './ConditionsCard';
 import { CurrentSummary } from './CurrentSummary';
-import { DailyCard } from './DailyCard';
-import { ForecastPlace } from './ForecastPlace';
-import { HourlyCard } from './HourlyCard';
+import { DaysCard } from './DaysCard';
+import { ForecastStatus } from './ForecastStatus';
+import { HoursCard } from './HoursCard';
+import { PressureCard } from './PressureCard';
+import type { SkyColors } from './skyColors';
 import { SunCard } from './SunCard';
-import { UpdateStatus } from './UpdateStatus';
+import type { Outlook, Weather } from './useWeather';
 import { WeatherLayout } from './WeatherLayout';
 
 interface Props {
-  forecast: Forecast;
-  position: Position;
-  now: ZonedTime;
-  isOffline: boolean;
+  weather: Weather;
+  outlook: Outlook;
+  sky: SkyColors;
 }
 
-/** Memoised, because the scene also renders at each change in the state of a request. */
-export const ForecastContent = memo(function ForecastContent({
-  forecast,
-  position,
-  now,
-  isOffline,
-}: Props) {
+export const ForecastContent = ({ weather, outlook, sky }: Props) => {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const outlook = getOutlook(forecast, now);
+  const locationNotice = useLocationNotice();
+  const { place, point, pressure, nowMs, toZonedTime } = weather;
 
   return (
     <WeatherLayout
+      sky={sky}
       summary={
         <>
-          <ForecastPlace forecast={forecast} position={position} />
-          <CurrentSummary conditions={outlook.present} />
-          <UpdateStatus
-            outlook={outlook}
-            fetchedAtMs={forecast.fetchedAtMs}
-            nowMs={now.timeMs}
-            isOffline={isOffline}
-          />
+          <CurrentSummary outlook={outlook} toZonedTime={toZonedTime} />
+          <ForecastStatus weather={weather} outlook={outlook} />
         </>
       }
     >
+      {!place && locationNotice && (
+        <Banner {...locationNotice} tone="neutral" />
+      )}
+      <HoursCard outlook={outlook} toZonedTime={toZonedTime} />
+      {pressure && (
+        <PressureCard
+          report={pressure}
+          seaLevelHpa={outlook.present.pressureHpa}
+        />
+      )}
+      <DaysCard outlook={outlook} toZonedTime={toZonedTime} />
       <ConditionsCard conditions={outlook.present} />
-      <SunCard position={position} now={now} />
-      <HourlyCard outlook={outlook} />
-      <DailyCard outlook={outlook} now={now} />
+      <SunCard
+        position={place ?? point ?? outlook.forecast}
+        nowMs={nowMs}
+        toZonedTime={toZonedTime}
+      />
       <Button
         variant="text"
         size="small"
@@ -63,4 +64,4 @@ export const ForecastContent = memo(function ForecastContent({
       />
     </WeatherLayout>
   );
-});
+};

@@ -1,111 +1,192 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '~/hooks/useTheme';
-import type { Conditions } from '~/lib/weather/forecast';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
+import type { Hour } from '~/lib/weather/hours';
 import { describeWeather } from '~/lib/weather/weatherCodes';
 import { TEXT_VARIANTS } from '~/util/theme';
 import { joinMeasurement } from '~/util/units';
 import { Text } from '~/views/components/Text';
 
-import { CURVE_HEIGHT, getCurveY } from './TemperatureCurve';
+import { GustBadge } from './GustBadge';
+import { useConditionReadings } from './useConditionReadings';
 import { useWeatherFormatter } from './useWeatherFormatter';
 import { WeatherIcon } from './WeatherIcon';
 import { WindArrow } from './WindArrow';
 
-const ICON_SIZE = 32;
-const LABEL_GAP = 4;
+const LINE_HEIGHT = TEXT_VARIANTS.caption.lineHeight;
+const MAX_BAR_HEIGHT = 28;
+const MIN_BAR_HEIGHT = 2;
+/** A detail's value, and above it the room for the caption that the strip draws. */
+export const DETAIL_ROW_HEIGHT = 2 * LINE_HEIGHT + 8;
 
-/** The dimensions that the columns share with the curve, which is one drawing behind them all. */
-export const useHourLayout = () => {
+export type DetailField = 'visibilityM' | 'freezingLevelM';
+
+/** What the columns of one strip share, so that their rows align. */
+export interface HourLayout {
+  columnWidth: number;
+  /** The amount that fills a bar, or null if no hour has any. */
+  fullBarMm: number | null;
+  hasChanceRow: boolean;
+  detailFields: DetailField[];
+}
+
+/** Keeps its height while empty. */
+const Row = ({ height, children }: { height: number; children: ReactNode }) => {
+  const styles = useStyles();
   const { fontScale } = useTheme();
-  const headerHeight =
-    TEXT_VARIANTS.secondary.lineHeight * fontScale + ICON_SIZE + LABEL_GAP;
-  const labelHeight = TEXT_VARIANTS.body.lineHeight * fontScale + LABEL_GAP;
 
-  return {
-    columnWidth: 54 * fontScale,
-    headerHeight,
-    chartHeight: labelHeight + CURVE_HEIGHT,
-    curveTop: headerHeight + labelHeight,
-  };
+  return (
+    <View style={[styles.row, { height: height * fontScale }]}>{children}</View>
+  );
+};
+
+interface RainBarProps {
+  amountMm: number;
+  fullBarMm: number;
+}
+
+const RainBar = ({ amountMm, fullBarMm }: RainBarProps) => {
+  const styles = useStyles();
+  const { formatPrecipitation } = useWeatherFormatter();
+  const height = (MAX_BAR_HEIGHT * amountMm) / fullBarMm;
+
+  return (
+    <>
+      <Text variant="caption" color="accent" isTabular>
+        {formatPrecipitation(amountMm).value}
+      </Text>
+      <View
+        testID="rainBar"
+        style={[styles.bar, { height: Math.max(height, MIN_BAR_HEIGHT) }]}
+      />
+    </>
+  );
+};
+
+const useHourLabel = (hour: Hour, time: string, layout: HourLayout) => {
+  const { t } = useTranslation();
+  const { formatDegrees, formatPrecipitation } = useWeatherFormatter();
+  const { describeReadings } = useConditionReadings();
+  const { tempC, code, precipitationMm } = hour;
+  const { windMs, gustMs, windDirDeg, precipitationPct } = hour;
+  const details = layout.detailFields.map(field => [field, hour[field]]);
+
+  return [
+    time,
+    tempC !== null && formatDegrees(tempC),
+    code !== null && describeWeather(code, t),
+    precipitationMm && joinMeasurement(formatPrecipitation(precipitationMm)),
+    ...describeReadings({
+      windMs,
+      gustMs,
+      windDirDeg,
+      precipitationPct,
+      ...Object.fromEntries(details),
+    }),
+  ]
+    .filter(Boolean)
+    .join('. ');
 };
 
 interface Props {
-  hour: Conditions;
+  hour: Hour;
   time: string;
-  /** The temperature as a fraction of the chart's range. */
-  level: number | null;
+  layout: HourLayout;
 }
 
-export const HourColumn = ({ hour, time, level }: Props) => {
-  const { t } = useTranslation();
-  const { columnWidth, headerHeight, chartHeight } = useHourLayout();
-  const { formatDegrees, formatPercent, formatWindSpeed, formatWindDirection } =
-    useWeatherFormatter();
+export const HourColumn = ({ hour, time, layout }: Props) => {
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const formatter = useWeatherFormatter();
+  const label = useHourLabel(hour, time, layout);
+  const { tempC, precipitationMm, precipitationPct, windMs, gustMs } = hour;
+  const { columnWidth, fullBarMm, hasChanceRow, detailFields } = layout;
 
-  const degrees = formatDegrees(hour.tempC);
-  const precipitation = formatPercent(hour.precipitationPct);
-  const wind = formatWindSpeed(hour.windMs);
-  const gusts = formatWindSpeed(hour.gustMs);
-  const label = t(
-    '{{time}}: {{degrees}}, {{description}}. Precipitation {{precipitation}}. Wind {{wind}}, gusts {{gusts}}. {{direction}}.',
-    {
-      time,
-      degrees,
-      description: describeWeather(hour.code, t),
-      precipitation,
-      wind: joinMeasurement(wind),
-      gusts: joinMeasurement(gusts),
-      direction: formatWindDirection(hour.windDirDeg),
-    },
-  );
+  const formatDetail = (field: DetailField) => {
+    const valueM = hour[field];
+    if (valueM === null) return null;
+    return field === 'visibilityM'
+      ? joinMeasurement(formatter.formatVisibility(valueM))
+      : formatter.formatHeight(valueM);
+  };
 
   return (
     <View
       accessible
       aria-label={label}
       testID="hour"
-      style={[styles.centred, { width: columnWidth }]}
+      style={[styles.column, { width: columnWidth }]}
     >
-      <View style={[styles.header, { height: headerHeight }]}>
-        <Text variant="secondary" color="textMuted" numberOfLines={1} isTabular>
-          {time}
-        </Text>
-        <WeatherIcon code={hour.code} isDay={hour.isDay} size={ICON_SIZE} />
-      </View>
-      <View
-        style={{ height: chartHeight, paddingTop: getCurveY(level ?? 0.5) }}
-      >
-        <Text weight="semibold" isTabular>
-          {degrees}
-        </Text>
-      </View>
-      <Text
-        variant="caption"
-        color={hour.precipitationPct ? 'accent' : 'textMuted'}
-        weight={hour.precipitationPct ? 'semibold' : 'regular'}
-        isTabular
-        style={styles.precipitation}
-      >
-        {precipitation}
+      <Text variant="secondary" color="textMuted" numberOfLines={1} isTabular>
+        {time}
       </Text>
-      <View style={styles.wind}>
-        <WindArrow windDirDeg={hour.windDirDeg} size={14} />
-        <Text variant="secondary" weight="semibold" isTabular>
-          {wind.value}
+      <WeatherIcon code={hour.code} isDay={hour.isDay} size={32} />
+      <Row height={TEXT_VARIANTS.body.lineHeight}>
+        <Text weight="semibold" numberOfLines={1} isTabular>
+          {tempC !== null && formatter.formatDegrees(tempC)}
         </Text>
-      </View>
-      <Text variant="secondary" color="textMuted" isTabular>
-        {hour.gustMs === null ? gusts.value : `(${gusts.value})`}
-      </Text>
+      </Row>
+      {fullBarMm !== null && (
+        <View
+          style={[
+            styles.row,
+            { height: MAX_BAR_HEIGHT + LINE_HEIGHT * fontScale },
+          ]}
+        >
+          {precipitationMm ? (
+            <RainBar amountMm={precipitationMm} fullBarMm={fullBarMm} />
+          ) : null}
+        </View>
+      )}
+      <View style={[styles.baseline, fullBarMm === null && styles.spaced]} />
+      {hasChanceRow && (
+        <Row height={LINE_HEIGHT + 2}>
+          <Text variant="caption" color="accent" isTabular>
+            {precipitationPct
+              ? formatter.formatPercent(precipitationPct)
+              : null}
+          </Text>
+        </Row>
+      )}
+      <Row height={LINE_HEIGHT + 4}>
+        <View style={styles.wind}>
+          <WindArrow windDirDeg={hour.windDirDeg} size={13} />
+          <Text variant="caption" isTabular>
+            {windMs !== null && formatter.formatWindSpeed(windMs).value}
+          </Text>
+        </View>
+      </Row>
+      <Row height={LINE_HEIGHT + 9}>
+        {gustMs !== null && (
+          <GustBadge
+            gustMs={gustMs}
+            text={formatter.formatWindSpeed(gustMs).value}
+          />
+        )}
+      </Row>
+      {detailFields.map(field => (
+        <Row key={field} height={DETAIL_ROW_HEIGHT}>
+          <Text variant="caption" numberOfLines={1} isTabular>
+            {formatDetail(field)}
+          </Text>
+        </Row>
+      ))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  centred: { alignItems: 'center' },
-  header: { alignItems: 'center', justifyContent: 'space-between' },
-  precipitation: { marginTop: 4, marginBottom: 6 },
+const useStyles = createThemedStyles(colors => ({
+  column: { alignItems: 'center' },
+  row: { alignItems: 'center', justifyContent: 'flex-end' },
+  bar: {
+    width: 28,
+    borderTopLeftRadius: 4,
+    borderTopRightRadius: 4,
+    backgroundColor: colors.cold,
+  },
+  baseline: { alignSelf: 'stretch', height: 1, backgroundColor: colors.border },
+  spaced: { marginTop: 8 },
   wind: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});
+}));

@@ -1,8 +1,7 @@
 import { View, type DimensionValue } from 'react-native';
 
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
-
-import { Gradient } from './Gradient';
+import { Gradient } from '~/views/components/Gradient';
 
 const BAR_HEIGHT = 6;
 const MARKER_SIZE = 12;

@@ -4,12 +4,15 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 
 interface Props {
+  /** On iOS a pull uncovers it, so the header's colour continues behind the spinner. */
+  backdropColor: string;
   isRefreshing: boolean;
   onRefresh: () => void;
   children: ReactNode;
 }
 
 export const RefreshableScrollView = ({
+  backdropColor,
   isRefreshing,
   onRefresh,
   children,
@@ -19,7 +22,7 @@ export const RefreshableScrollView = ({
 
   return (
     <View style={styles.scene}>
-      <View style={styles.overscrollBackdrop} />
+      <View style={[styles.backdrop, { backgroundColor: backdropColor }]} />
       <ScrollView
         testID="weatherScrollView"
         contentContainerStyle={styles.content}
@@ -41,12 +44,6 @@ export const RefreshableScrollView = ({
 
 const useStyles = createThemedStyles(colors => ({
   scene: { flex: 1 },
-  // On iOS a pull uncovers this, so the header's colour continues behind the spinner.
-  overscrollBackdrop: {
-    position: 'absolute',
-    width: '100%',
-    height: '50%',
-    backgroundColor: colors.primary,
-  },
+  backdrop: { position: 'absolute', width: '100%', height: '50%' },
   content: { flexGrow: 1, backgroundColor: colors.background },
 }));

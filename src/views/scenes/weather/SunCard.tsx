@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTimeFormatter } from '~/hooks/useFormatters';
 import { useTheme } from '~/hooks/useTheme';
 import type { Position } from '~/lib/geo/types';
 import { getDaylight, type Daylight } from '~/lib/weather/daylight';
+import type { ToZonedTime } from '~/lib/weather/zone';
 import { formatDuration } from '~/util/duration';
-import { MINUTE_MS, type ZonedTime } from '~/util/time';
+import { formatTime, MINUTE_MS } from '~/util/time';
 import { MISSING_VALUE } from '~/util/units';
 import { Card } from '~/views/components/Card';
 import { Reading } from '~/views/components/Reading';
@@ -32,21 +32,21 @@ function describeDaylight(
     : t('Sunrise in {{duration}}', { duration });
 }
 
-export interface SunCardProps {
+interface Props {
   position: Position;
-  now: ZonedTime;
+  nowMs: number;
+  toZonedTime: ToZonedTime;
 }
 
 /** Computed on the device, so it needs no forecast. */
-export const SunCard = ({ position, now }: SunCardProps) => {
+export const SunCard = ({ position, nowMs, toZonedTime }: Props) => {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const { formatLocalTime } = useTimeFormatter();
-  const daylight = getDaylight(position, now);
+  const daylight = getDaylight(position, toZonedTime(nowMs));
   const { sunrise, sunset, dayType, progress } = daylight;
 
   const formatEvent = (event: Date | null) =>
-    event && formatLocalTime(event.getTime(), 'time');
+    event && formatTime(toZonedTime(event.getTime()), 'time');
   // "No sunrise" under a midnight sun would read as darkness, and the reverse.
   const noSunrise = dayType === 'polarDay' ? MISSING_VALUE : t('No sunrise');
   const noSunset = dayType === 'polarNight' ? MISSING_VALUE : t('No sunset');
@@ -55,7 +55,7 @@ export const SunCard = ({ position, now }: SunCardProps) => {
   );
 
   return (
-    <Card>
+    <Card style={styles.card}>
       {hasLargeText && arc}
       <View style={styles.row}>
         <Reading
@@ -78,6 +78,7 @@ export const SunCard = ({ position, now }: SunCardProps) => {
 };
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
   event: { flexShrink: 1, minWidth: 56 },
   sunset: { alignItems: 'flex-end' },

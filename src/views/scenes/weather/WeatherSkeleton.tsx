@@ -5,7 +5,7 @@ import { createThemedStyles } from '~/hooks/useTheme';
 import { Card } from '~/views/components/Card';
 import { Skeleton } from '~/views/components/Skeleton';
 
-import { SunCard, type SunCardProps } from './SunCard';
+import type { SkyColors } from './skyColors';
 import { WeatherLayout } from './WeatherLayout';
 
 interface GridProps {
@@ -34,12 +34,13 @@ const SkeletonCard = ({ rowCount, columnCount, cellHeight }: GridProps) => {
   );
 };
 
-export const WeatherSkeleton = (sunCardProps: SunCardProps) => {
+export const WeatherSkeleton = ({ sky }: { sky: SkyColors }) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <WeatherLayout
+      sky={sky}
       summary={
         <View
           accessible
@@ -47,17 +48,16 @@ export const WeatherSkeleton = (sunCardProps: SunCardProps) => {
           aria-label={t('Loading the weather')}
           style={styles.summary}
         >
-          <Skeleton width={110} height={18} style={styles.onPrimary} />
           <Skeleton width={130} height={68} style={styles.onPrimary} />
           <Skeleton width={220} height={18} style={styles.onPrimary} />
-          <Skeleton width={90} height={18} style={styles.onPrimary} />
+          <Skeleton width={260} height={18} style={styles.onPrimary} />
+          <Skeleton width={150} height={14} style={styles.onPrimary} />
         </View>
       }
     >
-      <SkeletonCard rowCount={2} columnCount={3} cellHeight={35} />
-      <SunCard {...sunCardProps} />
-      <SkeletonCard rowCount={1} columnCount={6} cellHeight={212} />
-      <SkeletonCard rowCount={7} columnCount={1} cellHeight={24} />
+      <SkeletonCard rowCount={1} columnCount={7} cellHeight={148} />
+      <SkeletonCard rowCount={1} columnCount={2} cellHeight={68} />
+      <SkeletonCard rowCount={7} columnCount={1} cellHeight={36} />
     </WeatherLayout>
   );
 };

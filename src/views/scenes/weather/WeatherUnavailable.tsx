@@ -3,23 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RequestFailure } from '~/lib/weather/request';
 import { EmptyState } from '~/views/components/EmptyState';
+import { Text } from '~/views/components/Text';
 
 import { describeFailure } from './describeFailure';
-import { SunCard, type SunCardProps } from './SunCard';
+import { PressureCard } from './PressureCard';
+import { SunCard } from './SunCard';
+import type { Weather } from './useWeather';
 
-interface Props extends SunCardProps {
+interface Props {
+  weather: Weather;
   failure: RequestFailure;
   onRetry: () => void;
 }
 
-export const WeatherUnavailable = ({
-  failure,
-  onRetry,
-  position,
-  now,
-}: Props) => {
+/** Keeps what needs no forecast: the barometer and the sun. */
+export const WeatherUnavailable = ({ weather, failure, onRetry }: Props) => {
   const { t } = useTranslation();
-  const isClockWrong = failure === 'wrongClock';
+  const { place, point, pressure, nowMs, toZonedTime } = weather;
+  const position = place ?? point;
+  const isClockWrong = failure.cause === 'wrongClock';
 
   return (
     <EmptyState
@@ -32,16 +34,26 @@ export const WeatherUnavailable = ({
       message={describeFailure(failure, t)}
       action={{ label: t('Try again'), onPress: onRetry }}
     >
-      {!isClockWrong && (
-        <View style={styles.sun}>
-          <SunCard position={position} now={now} />
-        </View>
-      )}
+      <View style={styles.cards}>
+        {pressure && <PressureCard report={pressure} seaLevelHpa={null} />}
+        {position && !isClockWrong && (
+          <SunCard
+            position={position}
+            nowMs={nowMs}
+            toZonedTime={toZonedTime}
+          />
+        )}
+        {place && !isClockWrong && (
+          <Text variant="secondary" color="textMuted" align="center">
+            {t('Times are in the phone’s time zone.')}
+          </Text>
+        )}
+      </View>
     </EmptyState>
   );
 };
 
 const styles = StyleSheet.create({
   // As wide as the cards of a forecast.
-  sun: { alignSelf: 'stretch', marginTop: 24, marginHorizontal: -20 },
+  cards: { alignSelf: 'stretch', gap: 8, marginTop: 24, marginHorizontal: -20 },
 });
