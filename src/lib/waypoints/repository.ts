@@ -75,3 +75,33 @@ export function deleteWaypoint(
 ): Promise<void> {
   return database.execute('DELETE FROM waypoint WHERE id = ?', [id]);
 }
+
+export function updateWaypoint(
+  database: SqlDatabase,
+  { id, name, lat, lon, altM, note, accuracyM }: Waypoint,
+): Promise<void> {
+  return database.execute(
+    'UPDATE waypoint SET name = ?, lat = ?, lon = ?, altM = ?, note = ?, accuracyM = ? WHERE id = ?',
+    [name, lat, lon, altM, note, accuracyM, id],
+  );
+}
+
+/** Deletes all of the waypoints or none. */
+export function deleteWaypoints(
+  database: SqlDatabase,
+  ids: readonly string[],
+): Promise<void> {
+  return database.executeTransaction(createDeleteWaypointStatements(ids));
+}
+
+/** Returns the name after the highest of a series such as "Mark 1", "Mark 2". `prefix` is "Mark". */
+export async function getNextNumberedName(
+  database: SqlDatabase,
+  prefix: string,
+): Promise<string> {
+  const [row] = await database.query<{ number: number | null }>(
+    'SELECT MAX(CAST(SUBSTR(name, ?) AS INTEGER)) AS number FROM waypoint WHERE name GLOB ?',
+    [prefix.length + 1, `${prefix} [0-9]*`],
+  );
+  return `${prefix} ${(row?.number ?? 0) + 1}`;
+}

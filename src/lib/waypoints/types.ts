@@ -13,3 +13,10 @@ export interface Waypoint extends Position {
   /** ISO 8601, in UTC. */
   createdAt: string;
 }
+
+/** A waypoint before it is saved. */
+export interface WaypointDraft
+  extends Position, Partial<Pick<Waypoint, 'altM' | 'note' | 'accuracyM'>> {
+  /** Without one, the waypoint is named after the time. */
+  name?: string | null;
+}
