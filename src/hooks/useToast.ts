@@ -6,6 +6,8 @@ import type { Action } from '~/views/components/types';
 export interface Toast {
   message: string;
   action?: Action;
+  /** Shown before `action`. */
+  secondaryAction?: Action;
 }
 
 export const ToastContext = createContext<((toast: Toast) => void) | null>(

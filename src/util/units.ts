@@ -18,7 +18,7 @@ export interface UnitPreferences {
   language: Language;
 }
 
-interface Unit {
+export interface Unit {
   symbol: string;
   perSiUnit: number;
 }
@@ -26,7 +26,7 @@ interface Unit {
 const METRE: Unit = { symbol: 'm', perSiUnit: 1 };
 const FOOT: Unit = { symbol: 'ft', perSiUnit: 3.28084 };
 
-const UNITS: Record<
+export const UNITS: Record<
   UnitSystem,
   { speed: Unit; length: Unit; distance: Unit; minDistance: number }
 > = {

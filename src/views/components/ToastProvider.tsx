@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,7 @@ import {
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { Action } from './types';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -22,6 +24,7 @@ const BAR_CLEARANCE = 80;
 // A message can contain a name of any length.
 const MAX_LINE_COUNT = 4;
 const MAX_TOAST_FONT_SCALE = 1.3;
+const MIN_MESSAGE_WIDTH = 168;
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
@@ -38,10 +41,23 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const runAction = () => {
+  const runAction = ({ onPress }: Action) => {
     setToast(null);
-    toast?.action?.onPress();
+    onPress();
   };
+
+  const renderAction = (action: Action | undefined) =>
+    action && (
+      <Touchable onPress={() => runAction(action)} style={styles.action}>
+        <Text
+          weight="semibold"
+          color="onPrimary"
+          maxFontScale={MAX_TOAST_FONT_SCALE}
+        >
+          {action.label}
+        </Text>
+      </Touchable>
+    );
 
   return (
     <ToastContext value={setToast}>
@@ -63,17 +79,10 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
           >
             {toast.message}
           </Text>
-          {toast.action && (
-            <Touchable onPress={runAction} style={styles.action}>
-              <Text
-                weight="semibold"
-                color="onPrimary"
-                maxFontScale={MAX_TOAST_FONT_SCALE}
-              >
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
+          <View style={styles.actions}>
+            {renderAction(toast.secondaryAction)}
+            {renderAction(toast.action)}
+          </View>
         </Animated.View>
       )}
     </ToastContext>
@@ -87,7 +96,11 @@ const useStyles = createThemedStyles(colors => ({
     right: SCREEN_MARGIN,
     minHeight: 48,
     flexDirection: 'row',
+    // The actions move below a message that they would leave too narrow.
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     borderRadius: CARD_RADIUS,
     borderWidth: 1,
     borderColor: colors.onPrimaryMuted,
@@ -96,11 +109,13 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'box-none',
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_MESSAGE_WIDTH,
     paddingHorizontal: 16,
     paddingVertical: 8,
     pointerEvents: 'none',
   },
+  actions: { flexDirection: 'row' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
