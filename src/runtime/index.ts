@@ -5,6 +5,7 @@ import type { Services } from '~/services';
 import type { RuntimeContext } from './context';
 import type { ErrorLog } from './errorLog';
 import { createFixPipeline } from './fixPipeline';
+import { startForecastUpdates } from './forecastUpdates';
 import { createHeadingFeed } from './headingFeed';
 import { createLocationAccess } from './locationAccess';
 import { createPhotoQueue } from './photoQueue';
@@ -37,6 +38,7 @@ export function createRuntime(
       ? recorder.readSegments()
       : readTrackSegments(database, id),
   );
+  startForecastUpdates(context);
   trackStartupCompletion(context, headingFeed);
 
   return {

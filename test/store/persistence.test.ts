@@ -53,7 +53,7 @@ it('stores the format version', async () => {
 it('stores the statistics of a fix but not its position', async () => {
   const { receiveFix, getStoredText } = createStore();
 
-  await receiveFix(1000);
+  for (const time of [1000, 2000, 3000]) await receiveFix(time);
 
   expect(getStoredText()).toContain('128');
   expect(getStoredText()).not.toContain('51.5');
@@ -61,10 +61,10 @@ it('stores the statistics of a fix but not its position', async () => {
 
 it('does not write again for a phone at rest', async () => {
   const { receiveFix, setItem } = createStore();
-  await receiveFix(1000);
+  for (const time of [1000, 2000, 3000]) await receiveFix(time);
   setItem.mockClear();
 
-  await receiveFix(2000);
+  await receiveFix(4000);
 
   expect(setItem).not.toHaveBeenCalled();
 });
@@ -83,7 +83,7 @@ it('stores the latest state after a write that failed', async () => {
 it('leaves a cached fix out of the statistics', async () => {
   const { store, receiveFix } = createStore();
 
-  await receiveFix(1000, true);
+  for (const time of [1000, 2000, 3000]) await receiveFix(time, true);
 
   expect(store.getState().trip.stats.maxAltM).toBeNull();
 });

@@ -1,9 +1,7 @@
 import type { Fix, Position } from '~/lib/geo/types';
+import { MAX_ACCURACY_M } from '~/lib/stats/plausibility';
 
 import { STALE_FIX_AGE_MS } from './fixAge';
-
-/** A coarser fix still gives a position, but no speed, course or statistics. */
-const MAX_FINE_ACCURACY_M = 50;
 
 /** The user's position as it is known at one moment. Every screen, stamp, row and message takes it from here. */
 export interface PositionReading extends Position {
@@ -39,7 +37,7 @@ export function getPositionReading(
     measuredAccuracyM: fix.accuracyM,
     ageMs,
     isStale,
-    isCoarse: fix.accuracyM > MAX_FINE_ACCURACY_M,
+    isCoarse: fix.accuracyM > MAX_ACCURACY_M,
     speedMs: isStale ? null : motion.speedMs,
     courseDeg: isStale ? null : motion.courseDeg,
   };
