@@ -1,22 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker, type Camera, type Region } from 'react-native-maps';
+import MapView, { type Camera, type Region } from 'react-native-maps';
 
+import { logError } from '~/lib/diagnostics/logError';
 import { wrapLongitude } from '~/lib/geo/position';
-import type { Position } from '~/lib/geo/types';
 import { estimateViewport } from '~/lib/map/viewport';
 import type { MapCamera, MapViewProps } from '~/services/map';
 
 import { GOOGLE_DARK_STYLE } from './mapDarkStyle';
+import { MapOverlays, toLatLng } from './mapOverlays';
 import { getMapProvider } from './mapProvider';
 
 // A degree of latitude is 111 km, and MapKit's camera sees about 30° vertically.
 const ALTITUDE_M_PER_SPAN_DEG = 207_000;
-
-function toLatLng({ lat, lon }: Position) {
-  return { latitude: lat, longitude: lon };
-}
 
 /** Google Maps reads `zoom` and Apple Maps reads `altitude`. */
 function toNativeCamera({ center, zoom }: MapCamera): Camera {
@@ -25,14 +22,6 @@ function toNativeCamera({ center, zoom }: MapCamera): Camera {
 
   const { latSpanDeg } = estimateViewport(center, zoom);
   return { ...camera, zoom, altitude: latSpanDeg * ALTITUDE_M_PER_SPAN_DEG };
-}
-
-/**
- * On Android a marker that is inserted before the end overwrites the entry of another, which can then never be
- * removed. A new key replaces all of them in order.
- */
-function getMarkerListKey(markers: MapViewProps['markers']): string {
-  return Platform.OS === 'android' ? markers.map(({ id }) => id).join() : '';
 }
 
 /** Where the user left the map, after the move to `camera`. */
@@ -49,13 +38,11 @@ interface MountedMapProps extends MapViewProps {
 const MountedMap = ({
   camera,
   mapType,
-  isDark,
-  showsUserLocation,
-  markers,
-  onMarkerPress,
   onViewportChange,
+  onGesture,
   getLastView,
   onViewChange,
+  ...overlayProps
 }: MountedMapProps) => {
   const mapRef = useRef<MapView>(null);
   const [lastView] = useState(getLastView);
@@ -65,6 +52,7 @@ const MountedMap = ({
   // Until it is ready, the map drops commands and can report a default region.
   const [isReady, setIsReady] = useState(false);
   const isGoogle = getMapProvider() === 'google';
+  const isDark = overlayProps.themeName !== 'classic';
 
   // An animation would put other positions under the cross than the one that the card shows.
   useEffect(() => {
@@ -90,8 +78,7 @@ const MountedMap = ({
             longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
         });
       },
-      // It rejects when the native view no longer exists.
-      () => undefined,
+      error => logError('getMapCamera', error),
     );
   };
 
@@ -106,8 +93,6 @@ const MountedMap = ({
       // Only an empty style removes that one again.
       userInterfaceStyle={isDark && !isGoogle ? 'dark' : 'light'}
       customMapStyle={isDark ? GOOGLE_DARK_STYLE : []}
-      showsUserLocation={showsUserLocation}
-      showsMyLocationButton={false}
       showsCompass={false}
       showsIndoors={false}
       toolbarEnabled={false}
@@ -117,21 +102,15 @@ const MountedMap = ({
       // Padding would move the camera's centre away from the cross.
       paddingAdjustmentBehavior="never"
       onMapReady={() => setIsReady(true)}
-      onRegionChange={reportViewport}
+      // Only Google Maps sets isGesture, and only Apple Maps needs onPanDrag.
+      onPanDrag={isGoogle ? undefined : onGesture}
+      onRegionChange={(region, { isGesture }) => {
+        if (isGesture) onGesture();
+        reportViewport(region);
+      }}
       onRegionChangeComplete={reportViewport}
     >
-      <Fragment key={getMarkerListKey(markers)}>
-        {markers.map(marker => (
-          <Marker
-            key={marker.id}
-            coordinate={toLatLng(marker)}
-            title={marker.name}
-            pinColor={marker.color}
-            tracksViewChanges={false}
-            onPress={() => onMarkerPress(marker)}
-          />
-        ))}
-      </Fragment>
+      <MapOverlays {...overlayProps} />
     </MapView>
   );
 };

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { Position } from '~/lib/geo/types';
-import type { MapType } from '~/lib/settings/schema';
+import type { MapType, ThemeName } from '~/lib/settings/schema';
 
 import type { Viewport } from './geocoder';
+import type { Unsubscribe } from './types';
 
 /** 'apple' has no terrain type. 'none' is an Android build without a Google Maps key. */
 export type MapProvider = 'google' | 'apple' | 'none';
@@ -20,17 +21,45 @@ export interface MapMarker extends Position {
   color: string;
 }
 
+/** Drawn over a halo. A new `positions` array rebuilds the whole line. */
+export interface MapLine {
+  id: string;
+  /** At least two, and no step across the antimeridian. */
+  positions: readonly Position[];
+  color: string;
+  width: number;
+  hasEndDot: boolean;
+}
+
+export interface MapUser extends Position {
+  accuracyM: number;
+  color: string;
+}
+
+/** The direction of the cone on the user's dot. Only the cone subscribes, so a turn does not render the map. */
+export interface HeadingSource {
+  /** Clockwise from true north. null hides the cone. */
+  getHeadingDeg: () => number | null;
+  watchHeading: (onChange: () => void) => Unsubscribe;
+}
+
 export interface MapViewProps {
   /** The map jumps to it whenever it is a new object. In between, the user moves the map freely. */
   camera: MapCamera;
   mapType: MapType;
-  isDark: boolean;
-  /** Needs the location permission; without it iOS prompts. */
-  showsUserLocation: boolean;
+  themeName: ThemeName;
+  /** The scale of the last reported viewport, for a cone that must be sized in metres. */
+  metresPerPoint: number;
+  /** A later line covers an earlier one. */
+  lines: readonly MapLine[];
+  user: MapUser | null;
+  heading: HeadingSource;
   markers: readonly MapMarker[];
   onMarkerPress: (marker: MapMarker) => void;
   /** Called during and after every move, whatever its cause. `center` is the middle of the view. */
   onViewportChange: (viewport: Viewport) => void;
+  /** Called while the user pans or pinches, and never for a change of `camera`. */
+  onGesture: () => void;
 }
 
 export interface MapService {

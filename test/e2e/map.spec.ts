@@ -11,7 +11,7 @@ import {
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Map');
-  await expect(page.getByTestId('cross-card')).toContainText('St Thomas’');
+  await expect(page.getByTestId('cross-card')).toContainText('Westminster');
 });
 
 test('shares the name and the coordinates under the dragged cross', async ({
@@ -24,7 +24,7 @@ test('shares the name and the coordinates under the dragged cross', async ({
   await tapButton(page, 'Share');
 
   expect(await getEventDetails(page, 'share')).toEqual([
-    expect.stringContaining(`My location: Big Ben, ${coordinates} – `),
+    expect.stringContaining(`Location: Big Ben, ${coordinates} – `),
   ]);
 });
 

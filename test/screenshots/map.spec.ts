@@ -6,8 +6,11 @@ import {
   submitSearchText,
   typeSearchText,
 } from '~test/e2e/support/map';
-import { openTab, tapButton } from '~test/e2e/support/preview';
-import { createWaypointTarget } from '~test/support/storedState';
+import { openTab, setSimulator, tapButton } from '~test/e2e/support/preview';
+import {
+  createBearingTarget,
+  createWaypointTarget,
+} from '~test/support/storedState';
 import { createWaypoint } from '~test/support/waypoints';
 
 import { captureStates, waitForText } from './captureStates';
@@ -32,6 +35,7 @@ function prepareMap(
 const submitText = (text: string) => (page: Page) =>
   submitSearchText(page, text);
 const typeText = (text: string) => (page: Page) => typeSearchText(page, text);
+const panAside = (page: Page) => panMap(page, 40, 30);
 const openTypeMenu = (page: Page) => tapButton(page, /^Map type/);
 
 async function showCoast(page: Page) {
@@ -41,6 +45,22 @@ async function showCoast(page: Page) {
 }
 
 captureStates('map', {
+  following: {
+    target: createBearingTarget(40),
+    simulator: { headingDeg: 300 },
+    prepare: prepareMap('Westminster Bridge Road'),
+    isMain: true,
+  },
+  staleFix: {
+    prepare: prepareMap('Your last known position', page =>
+      setSimulator(page, { hasGpsSignal: false, time: '2027-06-12T16:32:08Z' }),
+    ),
+    isMain: true,
+  },
+  coarseFix: {
+    simulator: { accuracyM: 180 },
+    prepare: prepareMap('Your approximate position'),
+  },
   approximateLocation: {
     settings: { coordFormat: 'MGRS', units: 'nautical' },
     simulator: { accuracyM: 250 },
@@ -49,21 +69,21 @@ captureStates('map', {
   named: {
     settings: { coordFormat: 'DMS', north: 'true' },
     prepare: prepareMap('Big Ben', async page => {
-      await waitForText(page, 'St Thomas’ Hospital');
+      await waitForText(page, 'Westminster Bridge Road');
       await panMap(page, -120, -110);
     }),
     isMain: true,
   },
   lookingUp: {
     simulator: { geocoderServer: 'timeout' },
-    prepare: prepareMap(/Your position/),
+    prepare: prepareMap(/from you/, panAside),
   },
   unnamed: {
     prepare: prepareMap('Nothing here has a name', submitText('45, -30')),
   },
   lookupFailed: {
     simulator: { geocoderServer: 'error' },
-    prepare: prepareMap('Its name could not be looked up'),
+    prepare: prepareMap('Its name could not be looked up', panAside),
   },
   searchOpen: { prepare: prepareMap('Find a place', typeText('')) },
   suggestions: {
@@ -86,6 +106,18 @@ captureStates('map', {
   },
   coordinates: {
     prepare: prepareMap('Show on map', typeText('30UXC9988909362')),
+  },
+  ambiguous: {
+    prepare: prepareMap(
+      /more than one position/,
+      typeText('19S 372361 4107915'),
+    ),
+  },
+  unreadableLink: {
+    prepare: prepareMap(
+      /This link has no position/,
+      typeText('https://maps.app.goo.gl/AbC123'),
+    ),
   },
   outOfRange: { prepare: prepareMap(/Latitude must/, typeText('91, 10')) },
   typeSwitcher: { prepare: prepareMap('Satellite', openTypeMenu) },
@@ -116,7 +148,7 @@ captureStates('map', {
   },
   offline: {
     simulator: { isOnline: false },
-    prepare: prepareMap('Offline'),
+    prepare: prepareMap('Offline', panAside),
     isMain: true,
   },
   worldView: {
@@ -126,7 +158,7 @@ captureStates('map', {
   },
   noMapKey: {
     simulator: { mapProvider: 'none' },
-    prepare: prepareMap('St Thomas’ Hospital'),
+    prepare: prepareMap('Westminster Bridge Road'),
     isMain: true,
   },
   smsUnavailable: {

@@ -14,7 +14,13 @@ import { insertWaypoints } from '~/lib/waypoints/repository';
 import type { Waypoint } from '~/lib/waypoints/types';
 import type { Geocoder } from '~/services/geocoder';
 
-import { advanceTime, createTestPhone, openTab, startApp } from './app';
+import {
+  advanceTime,
+  createTestPhone,
+  openTab,
+  startApp,
+  type TestPhone,
+} from './app';
 import type { LaunchOptions } from './storedState';
 
 /** Covers the debounce, the rate limit and the simulated server's delay. */
@@ -32,7 +38,11 @@ export async function launchMap({
   waypoints = [],
   ...options
 }: MapOptions = {}) {
-  const phone = createTestPhone(options);
+  const phone = createTestPhone({
+    ...options,
+    // Motion samples are most of the cost of simulated time.
+    simulator: { hasMagnetometer: false, ...options.simulator },
+  });
   if (geocoder) phone.services.geocoder = geocoder;
   await startApp(phone.services);
 
@@ -52,6 +62,11 @@ export async function panMap(right: number, down: number) {
       { state: State.END, translationX: -right, translationY: -down },
     ]),
   );
+}
+
+export async function ageFixByThreeHours({ setSimulator }: TestPhone) {
+  await setSimulator({ hasGpsSignal: false, time: '2027-06-12T16:32:08Z' });
+  await advanceTime(2000, 500);
 }
 
 export async function typeSearchText(text: string) {

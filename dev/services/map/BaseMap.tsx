@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
 
 import { wrapLongitude } from '~/lib/geo/position';
-import { MAX_MAP_LAT } from '~/lib/map/viewport';
+import { MAX_MAP_LAT, toMercatorDeg } from '~/lib/map/viewport';
 import type { MapType } from '~/lib/settings/schema';
 import { FONT_FAMILIES } from '~/util/theme';
 
@@ -11,7 +11,6 @@ import {
   getPointsPerDeg,
   getViewport,
   projectPosition,
-  toMercatorDeg,
   type MapFrame,
 } from './projection';
 

@@ -4,15 +4,17 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Position } from '~/lib/geo/types';
-import { TYPICAL_MAP_SIZE, ZOOM_LEVELS } from '~/lib/map/viewport';
+import {
+  clampLatitude,
+  TYPICAL_MAP_SIZE,
+  ZOOM_LEVELS,
+} from '~/lib/map/viewport';
 import type { MapCamera, MapViewProps } from '~/services/map';
-import { useAppSelector } from '~/store/hooks';
-import { selectFix } from '~/store/selectors';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { BaseMap } from './BaseMap';
+import { Overlays } from './Overlays';
 import {
-  clampLatitude,
   getOffsetPosition,
   getViewport,
   projectPosition,
@@ -22,7 +24,6 @@ import {
 const MAX_ZOOM = 19;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 200;
 const PIN_SIZE = 36;
-const DOT_SIZE = 18;
 
 function applyCamera(frame: MapFrame, { center, zoom }: MapCamera): MapFrame {
   return {
@@ -37,29 +38,18 @@ function getScreenOffset(frame: MapFrame, position: Position) {
   return { left: x, top: y };
 }
 
-/** The phone's map locates the user by itself. This one reads the app's fix, so it also follows a replayed track. */
-const UserDot = ({ frame }: { frame: MapFrame }) => {
-  const fix = useAppSelector(selectFix);
-
-  return (
-    fix && (
-      <View
-        testID="user-dot"
-        style={[styles.dot, getScreenOffset(frame, fix)]}
-      />
-    )
-  );
-};
-
 /** Drag to pan; pinch or turn the mouse wheel to zoom. */
 export const SimulatedMapView = ({
   camera,
   mapType,
-  isDark,
-  showsUserLocation,
+  themeName,
+  lines,
+  user,
+  heading,
   markers,
   onMarkerPress,
   onViewportChange,
+  onGesture,
 }: MapViewProps) => {
   const [frame, setFrame] = useState<MapFrame>({
     ...TYPICAL_MAP_SIZE,
@@ -77,8 +67,13 @@ export const SimulatedMapView = ({
     [frame, onViewportChange],
   );
 
+  const applyGesture = (changeFrame: (previous: MapFrame) => MapFrame) => {
+    onGesture();
+    setFrame(changeFrame);
+  };
+
   const changeZoom = (levels: number) =>
-    setFrame(previous => ({
+    applyGesture(previous => ({
       ...previous,
       zoom: Math.max(
         ZOOM_LEVELS.world,
@@ -90,7 +85,7 @@ export const SimulatedMapView = ({
     .withTestId('map-pan')
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
-      setFrame(previous => ({
+      applyGesture(previous => ({
         ...previous,
         center: getOffsetPosition(previous, -changeX, -changeY),
       })),
@@ -118,8 +113,18 @@ export const SimulatedMapView = ({
         }}
         {...browserProps}
       >
-        <BaseMap frame={frame} mapType={mapType} isDark={isDark} />
-        {showsUserLocation && <UserDot frame={frame} />}
+        <BaseMap
+          frame={frame}
+          mapType={mapType}
+          isDark={themeName !== 'classic'}
+        />
+        <Overlays
+          frame={frame}
+          themeName={themeName}
+          lines={lines}
+          user={user}
+          heading={heading}
+        />
         {markers.map(marker => (
           <Pressable
             key={marker.id}
@@ -147,16 +152,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     marginLeft: -MIN_TOUCH_SIZE / 2,
     marginTop: -MIN_TOUCH_SIZE,
-  },
-  dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    margin: -DOT_SIZE / 2,
-    borderRadius: DOT_SIZE / 2,
-    borderWidth: 3,
-    borderColor: '#FFFFFF',
-    backgroundColor: '#1A73E8',
-    boxShadow: '0 0 0 14px #1A73E829',
   },
 });

@@ -2,8 +2,7 @@ import { feature } from 'topojson-client';
 import landTopology from 'world-atlas/land-50m.json';
 
 import { getShortestTurnDeg } from '~/lib/geo/angles';
-
-import { toMercatorDeg } from './projection';
+import { toMercatorDeg } from '~/lib/map/viewport';
 
 function formatRing(ring: GeoJSON.Position[]): string {
   // Longitudes are unwrapped, so that a ring across the antimeridian stays in one piece.

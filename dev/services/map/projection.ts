@@ -1,7 +1,12 @@
-import { getShortestTurnDeg, toDegrees, toRadians } from '~/lib/geo/angles';
+import { getShortestTurnDeg } from '~/lib/geo/angles';
 import { wrapLongitude } from '~/lib/geo/position';
 import type { Position } from '~/lib/geo/types';
-import { getWorldSize, MAX_MAP_LAT } from '~/lib/map/viewport';
+import {
+  clampLatitude,
+  fromMercatorDeg,
+  getWorldSize,
+  toMercatorDeg,
+} from '~/lib/map/viewport';
 import type { Viewport } from '~/services/geocoder';
 
 /** The visible part of a Web Mercator map. Sizes and screen coordinates are in points. */
@@ -10,15 +15,6 @@ export interface MapFrame {
   zoom: number;
   width: number;
   height: number;
-}
-
-export function clampLatitude(lat: number): number {
-  return Math.max(-MAX_MAP_LAT, Math.min(MAX_MAP_LAT, lat));
-}
-
-/** The distance north of the equator, in degrees of longitude. */
-export function toMercatorDeg(lat: number): number {
-  return toDegrees(Math.asinh(Math.tan(toRadians(clampLatitude(lat)))));
 }
 
 export function getPointsPerDeg({ zoom }: MapFrame): number {
@@ -43,7 +39,7 @@ export function getOffsetPosition(
   const scale = getPointsPerDeg(frame);
   const mercatorDeg = toMercatorDeg(frame.center.lat) - down / scale;
   return {
-    lat: clampLatitude(toDegrees(Math.atan(Math.sinh(toRadians(mercatorDeg))))),
+    lat: clampLatitude(fromMercatorDeg(mercatorDeg)),
     lon: wrapLongitude(frame.center.lon + right / scale),
   };
 }
@@ -56,4 +52,14 @@ export function getViewport(frame: MapFrame): Viewport {
     latSpanDeg: top.lat - bottom.lat,
     lonSpanDeg: frame.width / getPointsPerDeg(frame),
   };
+}
+
+/** Keeps the line in one piece where it passes the meridian opposite the centre. */
+export function projectLine(frame: MapFrame, line: readonly Position[]) {
+  const [start = frame.center] = line;
+  const startX = projectPosition(frame, start).x;
+  return line.map(position => ({
+    x: startX + (position.lon - start.lon) * getPointsPerDeg(frame),
+    y: projectPosition(frame, position).y,
+  }));
 }

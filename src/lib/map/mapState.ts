@@ -17,29 +17,34 @@ export interface MapState {
   viewport: Viewport;
   /** The point to which the app last moved the map. null on the initial world view. */
   selection: MapPoint | null;
+  /** Each fix moves the map, the first one included. */
+  isFollowing: boolean;
 }
 
 export type MapAction =
   | { type: 'pointSelected'; point: MapPoint; zoom: number | null }
-  | { type: 'locationAcquired'; position: Position }
+  | { type: 'followingStarted'; position: Position }
+  | { type: 'followingStopped' }
+  | { type: 'userMoved'; position: Position }
   | { type: 'viewportChanged'; viewport: Viewport };
 
 const WORLD_CENTER = { lat: 20, lon: 0 };
-// Each platform adjusts the world view to fit its screen, so these limits are wide.
-const WORLD_VIEW_SPAN_FRACTION = 0.15;
-const MIN_WORLD_VIEW_SPAN_DEG = 45;
 
 /** About one point on the screen. */
 const CROSS_SPAN_FRACTION = 0.002;
+
+/** Following keeps the zoom of a view up to this wide, about that of a city. */
+const MAX_FOLLOWED_SPAN_DEG = 0.5;
 
 const WORLD_STATE: MapState = {
   camera: { center: WORLD_CENTER, zoom: ZOOM_LEVELS.world },
   viewport: estimateViewport(WORLD_CENTER, ZOOM_LEVELS.world),
   selection: null,
+  isFollowing: true,
 };
 
 function selectPoint(
-  state: MapState,
+  { viewport }: MapState,
   point: MapPoint,
   zoom: number | null,
 ): MapState {
@@ -47,36 +52,51 @@ function selectPoint(
   return {
     camera: { center, zoom },
     viewport:
-      zoom === null
-        ? { ...state.viewport, center }
-        : estimateViewport(center, zoom),
+      zoom === null ? { ...viewport, center } : estimateViewport(center, zoom),
     selection: point,
+    isFollowing: false,
   };
 }
 
-function isInitialWorldView({ selection, viewport }: MapState): boolean {
-  return (
-    selection === null &&
-    viewport.lonSpanDeg >= MIN_WORLD_VIEW_SPAN_DEG &&
-    isNearCenter(viewport, WORLD_CENTER, WORLD_VIEW_SPAN_FRACTION)
-  );
+function startFollowing(state: MapState, { lat, lon }: Position): MapState {
+  const isZoomedOut = state.viewport.lonSpanDeg > MAX_FOLLOWED_SPAN_DEG;
+  const zoom = isZoomedOut ? ZOOM_LEVELS.street : null;
+  return { ...selectPoint(state, { lat, lon }, zoom), isFollowing: true };
 }
 
-export function createMapState(position: Position | null): MapState {
-  if (position === null) return WORLD_STATE;
+function followUser(state: MapState, { lat, lon }: Position): MapState {
+  const center = { lat, lon };
+  if (state.selection === null) return startFollowing(state, center);
+  if (isNearCenter(state.viewport, center, CROSS_SPAN_FRACTION)) return state;
 
-  const { lat, lon } = position;
-  return selectPoint(WORLD_STATE, { lat, lon }, ZOOM_LEVELS.street);
+  return {
+    ...state,
+    // The zoom is repeated, because a map that was not ready has not applied it.
+    camera: { ...state.camera, center },
+    viewport: { ...state.viewport, center },
+    selection: center,
+  };
+}
+
+/** Opens on `point` if there is one, and otherwise follows the user, who has no `position` before the first fix. */
+export function createMapState(
+  point: MapPoint | null,
+  position: Position | null,
+): MapState {
+  if (point) return selectPoint(WORLD_STATE, point, ZOOM_LEVELS.street);
+  return position ? startFollowing(WORLD_STATE, position) : WORLD_STATE;
 }
 
 export function reduceMapState(state: MapState, action: MapAction): MapState {
   switch (action.type) {
     case 'pointSelected':
       return selectPoint(state, action.point, action.zoom);
-    case 'locationAcquired':
-      return isInitialWorldView(state)
-        ? createMapState(action.position)
-        : state;
+    case 'followingStarted':
+      return startFollowing(state, action.position);
+    case 'followingStopped':
+      return state.isFollowing ? { ...state, isFollowing: false } : state;
+    case 'userMoved':
+      return state.isFollowing ? followUser(state, action.position) : state;
     case 'viewportChanged':
       return { ...state, viewport: action.viewport };
   }
@@ -92,7 +112,7 @@ export function getCrossPoint({ selection, viewport }: MapState): MapPoint {
     : viewport.center;
 }
 
-/** The waypoint of the tapped marker, or else the first one at exactly this position. */
+/** The chosen waypoint, or else the first one at exactly this position. */
 export function findWaypointAt(
   waypoints: readonly Waypoint[],
   { lat, lon, waypointId }: MapPoint,

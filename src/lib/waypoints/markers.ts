@@ -31,12 +31,12 @@ function thinByGrid(
 
 /**
  * Returns at most 100 of the waypoints in `viewport`, spread over it when there are more, and in addition
- * those of `requiredIds`, such as the target and the selected waypoint.
+ * the one with `selectedId`.
  */
 export function selectMarkers(
   waypoints: readonly Waypoint[],
   viewport: Viewport,
-  requiredIds: readonly string[] = [],
+  selectedId?: string,
 ): Waypoint[] {
   const { center, latSpanDeg, lonSpanDeg } = viewport;
   const visible = waypoints.filter(
@@ -46,7 +46,7 @@ export function selectMarkers(
   );
   const markers =
     visible.length > MAX_MARKER_COUNT ? thinByGrid(visible, viewport) : visible;
-  const required = waypoints.filter(({ id }) => requiredIds.includes(id));
+  const selected = waypoints.filter(({ id }) => id === selectedId);
 
-  return [...new Set([...markers, ...required])];
+  return [...new Set([...markers, ...selected])];
 }

@@ -4,7 +4,7 @@ import type { Waypoint } from '~/lib/waypoints/types';
 
 /** Drags the map, so that the cross moves `right` and `down` by these points. */
 export async function panMap(page: Page, right: number, down: number) {
-  const [x, y] = [160, 250];
+  const [x, y] = [160, 220];
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x - right, y - down, { steps: 10 });

@@ -17,12 +17,16 @@ function moveMap(state: MapState, center: Position, spanDeg = 0.01) {
 }
 
 function selectTower(zoom: number | null = 16) {
-  const state = moveMap(createMapState(LONDON), LONDON);
+  const state = moveMap(createMapState(null, LONDON), LONDON);
   return reduceMapState(state, { type: 'pointSelected', point: TOWER, zoom });
 }
 
-function acquireLocation(state: MapState) {
-  return reduceMapState(state, { type: 'locationAcquired', position: LONDON });
+function moveUser(state: MapState, position = LONDON) {
+  return reduceMapState(state, { type: 'userMoved', position });
+}
+
+function stopFollowing(state: MapState) {
+  return reduceMapState(state, { type: 'followingStopped' });
 }
 
 describe('the cross', () => {
@@ -52,7 +56,7 @@ describe('the cross', () => {
   });
 
   it('takes -180 and 180 for one meridian', () => {
-    const state = moveMap(createMapState({ lat: 0, lon: 180 }), {
+    const state = moveMap(createMapState({ lat: 0, lon: 180 }, null), {
       lat: 0,
       lon: -180,
     });
@@ -65,19 +69,48 @@ it('keeps the span for a selection without a zoom', () => {
   expect(selectTower(null).viewport.lonSpanDeg).toBe(0.01);
 });
 
-describe('the first fix', () => {
-  it('moves a world view that the platform has adjusted', () => {
-    const state = moveMap(createMapState(null), { lat: 12, lon: 0 }, 100);
+describe('following', () => {
+  const WORLD_VIEW = createMapState(null, null);
+  const FURTHER_NORTH = { lat: 51.501, lon: -0.12 };
 
-    expect(acquireLocation(state).camera).toEqual({ center: LONDON, zoom: 16 });
+  it('moves the world view to the first fix', () => {
+    expect(moveUser(WORLD_VIEW).camera).toEqual({ center: LONDON, zoom: 16 });
+  });
+
+  it('repeats the zoom with a later fix', () => {
+    expect(moveUser(moveUser(WORLD_VIEW), FURTHER_NORTH).camera).toEqual({
+      center: FURTHER_NORTH,
+      zoom: 16,
+    });
+  });
+
+  it('ignores a move of less than a point', () => {
+    const state = moveUser(WORLD_VIEW);
+
+    expect(moveUser(state, { lat: 51.500005, lon: -0.12 })).toBe(state);
   });
 
   it.each([
-    ['panned', moveMap(createMapState(null), { lat: 20, lon: 60 }, 137)],
-    ['zoomed', moveMap(createMapState(null), { lat: 20, lon: 0 }, 10)],
-    ['searched', selectTower()],
-  ])('leaves a map that the user has %s', (_, state) => {
-    expect(acquireLocation(state)).toBe(state);
+    ['a gesture before the first fix', stopFollowing(WORLD_VIEW)],
+    ['a gesture', stopFollowing(moveUser(WORLD_VIEW))],
+    ['a search', selectTower()],
+    ['opening on a point', createMapState(TOWER, LONDON)],
+  ])('ends with %s', (_, state) => {
+    expect(moveUser(state, FURTHER_NORTH)).toBe(state);
+  });
+
+  it.each([
+    ['keeps the zoom of a close view', 0.1, null],
+    ['zooms in from a wide view', 5, 16],
+  ])('%s when it starts again', (_, spanDeg, zoom) => {
+    const state = moveMap(selectTower(), TOWER, spanDeg);
+
+    expect(
+      reduceMapState(state, { type: 'followingStarted', position: LONDON }),
+    ).toMatchObject({
+      isFollowing: true,
+      camera: { center: LONDON, zoom },
+    });
   });
 });
 

@@ -43,10 +43,16 @@ it('keeps an isolated waypoint when it thins a cluster', () => {
   ]);
 });
 
-it('adds a required waypoint once', () => {
-  expect(selectMarkers(CLUSTER, createViewport(0), ['id-0', 'id-7'])).toEqual([
+it('adds the selected waypoint', () => {
+  expect(selectMarkers(CLUSTER, createViewport(0), 'id-7')).toEqual([
     CLUSTER[0],
     CLUSTER[7],
+  ]);
+});
+
+it('does not repeat a selected waypoint that has a marker', () => {
+  expect(selectMarkers(CLUSTER, createViewport(0), 'id-0')).toEqual([
+    CLUSTER[0],
   ]);
 });
 

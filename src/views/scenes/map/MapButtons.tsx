@@ -1,21 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useActionMenu } from '~/hooks/useActionMenu';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
 import { useChangeSettings } from '~/hooks/useSettings';
-import { createThemedStyles } from '~/hooks/useTheme';
 import { useToast } from '~/hooks/useToast';
 import { MAP_TYPES } from '~/lib/settings/schema';
+import { SCREEN_MARGIN } from '~/util/theme';
 import { IconButton } from '~/views/components/IconButton';
 
-import { getFloatingStyle, MARGIN } from './layout';
 import { useMapType } from './useMapType';
 
 const MapTypeButton = () => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { mapType, hasTerrain } = useMapType();
   const changeSettings = useChangeSettings();
   const showMenu = useActionMenu();
@@ -41,54 +39,56 @@ const MapTypeButton = () => {
 
   return (
     <IconButton
+      variant="floating"
       icon="layers-outline"
       label={t('Map type: {{type}}', { type: labels[mapType] })}
       onPress={openMenu}
-      style={styles.button}
     />
   );
 };
 
 interface Props {
-  onCenterOnUser: () => void;
+  isOnUser: boolean;
+  onStartFollowing: () => void;
+  onStopFollowing: () => void;
 }
 
-export const MapButtons = memo(function MapButtons({ onCenterOnUser }: Props) {
+export const MapButtons = memo(function MapButtons({
+  isOnUser,
+  onStartFollowing,
+  onStopFollowing,
+}: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const notice = useLocationNotice();
   const showToast = useToast();
+
+  const toggleFollowing = () => {
+    if (notice) showToast({ message: notice.title, action: notice.action });
+    else if (isOnUser) onStopFollowing();
+    else onStartFollowing();
+  };
 
   return (
     <View style={styles.buttons}>
       <MapTypeButton />
       <IconButton
-        icon="locate-outline"
-        label={t('Centre on me')}
-        color={notice ? 'textMuted' : 'accent'}
-        onPress={
-          notice
-            ? () => showToast({ message: notice.title, action: notice.action })
-            : onCenterOnUser
-        }
-        style={styles.button}
+        variant={isOnUser ? 'filled' : 'floating'}
+        icon={isOnUser ? 'navigate' : 'navigate-outline'}
+        label={t('Follow me')}
+        color={notice ? 'textMuted' : undefined}
+        isSelected={isOnUser}
+        onPress={toggleFollowing}
       />
     </View>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
-    right: MARGIN,
-    bottom: MARGIN,
-    gap: 8,
+    right: SCREEN_MARGIN,
+    bottom: SCREEN_MARGIN,
+    gap: 10,
     pointerEvents: 'box-none',
   },
-  button: {
-    ...getFloatingStyle(colors),
-    width: 48,
-    height: 48,
-    borderRadius: 24,
-  },
-}));
+});

@@ -1,45 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTimeFormatter } from '~/hooks/useFormatters';
+import { createThemedStyles } from '~/hooks/useTheme';
 import { useTimeMs } from '~/hooks/useTimeMs';
+import { SCREEN_MARGIN } from '~/util/theme';
 import { MINUTE_MS } from '~/util/time';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Text } from '~/views/components/Text';
 
-/** Two lines fill the header's fixed height at this factor. */
-const MAX_FONT_SCALE = 1.15;
+import { getFloatingStyle, SEARCH_BAR_BOTTOM } from './layout';
 
-const MapClock = () => {
+const TEXT_PROPS = {
+  variant: 'caption',
+  isTabular: true,
+  maxFontScale: MAX_BAR_FONT_SCALE,
+} as const;
+
+/** The local date and time, and GMT with its date where that differs. */
+export const MapClock = memo(function MapClock() {
+  const styles = useStyles();
   const nowMs = useTimeMs(MINUTE_MS);
   const { formatLocalTime, formatGmtTime } = useTimeFormatter();
-  const localDate = formatLocalTime(nowMs, 'weekdayDayMonth');
-  const gmtDate = formatGmtTime(nowMs, 'weekdayDayMonth');
-  const gmtTime = `${formatGmtTime(nowMs, 'time')} GMT`;
-  const lineProps = {
-    align: 'center',
-    isTabular: true,
-    numberOfLines: 1,
-    maxFontScale: MAX_FONT_SCALE,
-  } as const;
+  const isSameDate =
+    formatGmtTime(nowMs, 'dayMonth') === formatLocalTime(nowMs, 'dayMonth');
+  const gmtDate = isSameDate ? '' : `${formatGmtTime(nowMs, 'dayMonth')} `;
 
   return (
-    <View accessible role="heading">
-      <Text variant="title" color="onPrimary" {...lineProps}>
-        {`${localDate} · ${formatLocalTime(nowMs, 'time')}`}
-      </Text>
-      <Text variant="caption" color="onPrimaryMuted" {...lineProps}>
-        {gmtDate === localDate ? gmtTime : `${gmtDate} · ${gmtTime}`}
+    <View style={styles.pill}>
+      <Text {...TEXT_PROPS} testID="map-clock">
+        {`${formatLocalTime(nowMs, 'weekdayDayMonth')} · `}
+        <Text {...TEXT_PROPS} weight="semibold">
+          {formatLocalTime(nowMs, 'time')}
+        </Text>
+        {` · ${gmtDate}${formatGmtTime(nowMs, 'time')} GMT`}
       </Text>
     </View>
   );
-};
+});
 
-/** Puts the local date and time, and GMT, in the header. */
-export const useClockHeader = () => {
-  const navigation = useNavigation();
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ headerTitle: () => <MapClock /> });
-  }, [navigation]);
-};
+const useStyles = createThemedStyles(colors => ({
+  pill: {
+    ...getFloatingStyle(colors),
+    alignSelf: 'flex-start',
+    marginTop: SEARCH_BAR_BOTTOM + 8,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 14,
+    pointerEvents: 'none',
+  },
+}));

@@ -9,8 +9,6 @@ import { useAppSelector } from '~/store/hooks';
 import { Banner, type BannerProps } from '~/views/components/Banner';
 import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 
-import { MARGIN } from './layout';
-
 const useMapNotice = (): BannerProps | null => {
   const { t } = useTranslation();
   const isOnline = useAppSelector(state => state.system.isOnline);
@@ -23,7 +21,7 @@ const useMapNotice = (): BannerProps | null => {
       title: t('Offline – the map may not load'),
     };
   }
-  if (locationNotice) return { ...locationNotice, tone: 'neutral' };
+  if (locationNotice) return locationNotice;
   if (!waypoints.isError) return null;
 
   return {
@@ -33,7 +31,7 @@ const useMapNotice = (): BannerProps | null => {
   };
 };
 
-/** One banner at most, so that it never reaches the cross. "Centre on me" repeats the location notice. */
+/** It is part of the sheet, so it cannot cover the cross. "Follow me" repeats the location notice. */
 export const MapNotice = memo(function MapNotice() {
   const notice = useMapNotice();
   const isActive = useIsSceneActive();
@@ -51,5 +49,5 @@ export const MapNotice = memo(function MapNotice() {
 });
 
 const styles = StyleSheet.create({
-  banner: { marginTop: 8, marginHorizontal: MARGIN },
+  banner: { minHeight: 32, marginTop: 6, marginBottom: 2 },
 });

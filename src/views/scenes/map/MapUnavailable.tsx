@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '~/store/hooks';
+import { selectLocationStatus } from '~/store/selectors';
 import { EmptyState } from '~/views/components/EmptyState';
 
-import { useHasFix } from './useHasFix';
+interface Props {
+  isOnUser: boolean;
+  onStartFollowing: () => void;
+}
 
-export const MapUnavailable = ({
-  onCenterOnUser,
-}: {
-  onCenterOnUser: () => void;
-}) => {
+export const MapUnavailable = ({ isOnUser, onStartFollowing }: Props) => {
   const { t } = useTranslation();
-  const hasFix = useHasFix();
+  const hasFix = useAppSelector(selectLocationStatus) === 'available';
 
   return (
     <EmptyState
@@ -18,8 +19,8 @@ export const MapUnavailable = ({
       title={t('Map unavailable')}
       message={t('This version has no map key. Search and sharing still work.')}
       action={
-        hasFix
-          ? { label: t('Use my position'), onPress: onCenterOnUser }
+        hasFix && !isOnUser
+          ? { label: t('Use my position'), onPress: onStartFollowing }
           : undefined
       }
     />

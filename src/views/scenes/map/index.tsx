@@ -1,78 +1,99 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '~/hooks/useTheme';
+import { useKeepAwake } from '~/hooks/useKeepAwake';
+import { createThemedStyles } from '~/hooks/useTheme';
 import { useWaypoints } from '~/hooks/useWaypoints';
 import { findWaypointAt } from '~/lib/map/mapState';
+import { getMetresPerPoint, TYPICAL_MAP_SIZE } from '~/lib/map/viewport';
 import type { Waypoint } from '~/lib/waypoints/types';
 import { useServices } from '~/services/context';
 
-import { CrossCard } from './CrossCard';
-import { MARGIN, SEARCH_BAR_HEIGHT } from './layout';
+import { PointCard } from './card/PointCard';
+import { UserCard } from './card/UserCard';
+import { Cross } from './Cross';
 import { MapButtons } from './MapButtons';
-import { useClockHeader } from './MapClock';
+import { MapClock } from './MapClock';
 import { MapLayer } from './MapLayer';
 import { MapNotice } from './MapNotice';
+import { MapSheet } from './MapSheet';
 import { MapUnavailable } from './MapUnavailable';
+import { ScaleBar } from './ScaleBar';
 import { PlaceSearch } from './search';
+import { ShownTrackRow } from './ShownTrackRow';
 import { useMapState } from './useMapState';
+import { useShownTrack } from './useShownTrack';
 
 const NO_WAYPOINTS: Waypoint[] = [];
 
-/** On a shorter screen a floating card would reach the cross. */
-const MIN_FLOATING_CARD_FRAME_HEIGHT = 660;
-
 export const MapScene = () => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const hasMap = useServices().map.getProvider() !== 'none';
-  const { hasLargeText } = useTheme();
-  const frame = useSafeAreaFrame();
   const [isSearching, setIsSearching] = useState(false);
+  const [mapSize, setMapSize] = useState(TYPICAL_MAP_SIZE);
   const map = useMapState();
+  const { track, hideTrack } = useShownTrack(mapSize, map.selectPoint);
   const waypoints = useWaypoints().data ?? NO_WAYPOINTS;
   const crossWaypoint = useMemo(
     () => findWaypointAt(waypoints, map.crossPoint),
     [waypoints, map.crossPoint],
   );
-  useClockHeader();
+  const metresPerPoint = getMetresPerPoint(map.settledViewport, mapSize.width);
+  useKeepAwake(hasMap && map.isOnUser);
 
-  const isCardDocked =
-    !hasMap || hasLargeText || frame.height < MIN_FLOATING_CARD_FRAME_HEIGHT;
-  const card = (hasMap || map.hasSelection) && (
-    <CrossCard
-      point={map.crossPoint}
-      waypoint={crossWaypoint}
-      isDocked={isCardDocked}
-    />
-  );
+  const measureMap = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A hidden tab can be laid out with no size.
+    if (layout.width > 0) setMapSize(layout);
+  };
 
   return (
-    <View style={styles.fill}>
-      <View collapsable={false} aria-hidden={isSearching} style={styles.fill}>
-        <View style={styles.fill}>
-          {hasMap && (
+    <View style={[styles.scene, { paddingTop: insets.top }]}>
+      <View
+        collapsable={false}
+        aria-hidden={isSearching}
+        style={styles.content}
+      >
+        {hasMap ? (
+          <View style={styles.map} onLayout={measureMap}>
             <MapLayer
               camera={map.camera}
               viewport={map.settledViewport}
+              metresPerPoint={metresPerPoint}
               waypoints={waypoints}
               crossWaypointId={crossWaypoint?.id}
+              shownTrackId={track?.id}
               onSelect={map.selectPoint}
               onViewportChange={map.setViewport}
+              onGesture={map.stopFollowing}
             />
-          )}
-          <View style={styles.overlay}>
-            <MapNotice />
-            <View style={styles.middle}>
-              {hasMap ? (
-                <MapButtons onCenterOnUser={map.centerOnUser} />
-              ) : (
-                <MapUnavailable onCenterOnUser={map.centerOnUser} />
-              )}
-            </View>
-            {!isCardDocked && card}
+            {!map.isOnUser && <Cross />}
+            <MapClock />
+            <ScaleBar metresPerPoint={metresPerPoint} />
+            <MapButtons
+              isOnUser={map.isOnUser}
+              onStartFollowing={map.startFollowing}
+              onStopFollowing={map.stopFollowing}
+            />
           </View>
-        </View>
-        {isCardDocked && card}
+        ) : (
+          <>
+            <MapClock />
+            <MapUnavailable
+              isOnUser={map.isOnUser}
+              onStartFollowing={map.startFollowing}
+            />
+          </>
+        )}
+        <MapSheet>
+          <MapNotice />
+          {track && <ShownTrackRow name={track.name} onHide={hideTrack} />}
+          {map.isOnUser && <UserCard />}
+          {!map.isOnUser && (hasMap || map.hasSelection) && (
+            <PointCard point={map.crossPoint} waypoint={crossWaypoint} />
+          )}
+        </MapSheet>
       </View>
       <PlaceSearch
         viewport={map.settledViewport}
@@ -84,12 +105,9 @@ export const MapScene = () => {
   );
 };
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  overlay: {
-    flex: 1,
-    paddingTop: MARGIN + SEARCH_BAR_HEIGHT,
-    pointerEvents: 'box-none',
-  },
-  middle: { flex: 1, pointerEvents: 'box-none' },
-});
+const useStyles = createThemedStyles(colors => ({
+  // The status bar keeps the header's colour, because its light text is illegible on a map.
+  scene: { flex: 1, backgroundColor: colors.primary },
+  content: { flex: 1, backgroundColor: colors.background },
+  map: { flex: 1 },
+}));

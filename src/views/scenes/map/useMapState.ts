@@ -1,15 +1,10 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import {
-  useNavigation,
-  useRoute,
-  type RouteProp,
-} from '@react-navigation/native';
 import { useCallback, useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
+import { useIsSceneActive } from '~/hooks/useIsSceneActive';
+import { useReadPosition } from '~/hooks/usePositionReading';
 import { useToast } from '~/hooks/useToast';
-import type { Position } from '~/lib/geo/types';
 import {
   createMapState,
   getCrossPoint,
@@ -17,34 +12,38 @@ import {
   type MapPoint,
 } from '~/lib/map/mapState';
 import { MAX_MAP_LAT, ZOOM_LEVELS } from '~/lib/map/viewport';
-import type { TabRoutes } from '~/views/navigation/routes';
 import { useServices } from '~/services/context';
 import type { Viewport } from '~/services/geocoder';
-import { useAppStore } from '~/store/hooks';
-import { selectFix } from '~/store/selectors';
+import { useAppSelector, useAppStore } from '~/store/hooks';
+import { selectFix, selectLocationStatus } from '~/store/selectors';
+import { watchSelector } from '~/store/watchSelector';
 
-import { useHasFix } from './useHasFix';
+import { useMapParams, useMapRequest, type MapRequest } from './useMapRequest';
 
 const VIEWPORT_DEBOUNCE_MS = 150;
 
 /** A `zoom` of null keeps the present one. */
 export type SelectPoint = (point: MapPoint, zoom: number | null) => void;
 
-/** Where the map is. A fix moves it only from the initial world view. */
+function getRequestedPoint(request: MapRequest | undefined): MapPoint | null {
+  if (request === undefined || !('center' in request)) return null;
+
+  const { center, name, waypointId } = request;
+  return { lat: center.lat, lon: center.lon, name, waypointId };
+}
+
+/** Where the map is. It follows the user until they move it or choose a point. */
 export const useMapState = () => {
   const { t } = useTranslation();
   const { map } = useServices();
   const store = useAppStore();
   const showToast = useToast();
-  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Map'>>();
-  const requestedCenter =
-    useRoute<RouteProp<TabRoutes, 'Map'>>().params?.center;
-  const hasFix = useHasFix();
+  const readPosition = useReadPosition();
+  const isActive = useIsSceneActive();
+  const hasFix = useAppSelector(selectLocationStatus) === 'available';
 
-  const [state, dispatch] = useReducer(
-    reduceMapState,
-    requestedCenter ?? selectFix(store.getState()),
-    createMapState,
+  const [state, dispatch] = useReducer(reduceMapState, useMapParams(), params =>
+    createMapState(getRequestedPoint(params), readPosition()),
   );
   const [settledViewport] = useDebounce(state.viewport, VIEWPORT_DEBOUNCE_MS);
 
@@ -65,36 +64,39 @@ export const useMapState = () => {
     [map, showToast, t],
   );
 
-  const centerOnPosition = useCallback(
-    ({ lat, lon }: Position) => selectPoint({ lat, lon }, ZOOM_LEVELS.street),
-    [selectPoint],
+  const startFollowing = useCallback(() => {
+    const position = readPosition();
+    if (position) dispatch({ type: 'followingStarted', position });
+  }, [readPosition]);
+
+  const stopFollowing = useCallback(
+    () => dispatch({ type: 'followingStopped' }),
+    [],
   );
 
-  const centerOnUser = useCallback(() => {
-    const fix = selectFix(store.getState());
-    if (fix) centerOnPosition(fix);
-  }, [store, centerOnPosition]);
-
   useEffect(() => {
-    const position = selectFix(store.getState());
-    if (position) dispatch({ type: 'locationAcquired', position });
-  }, [hasFix, store]);
+    if (!isActive || !state.isFollowing) return;
+    return watchSelector(store, selectFix, position => {
+      if (position) dispatch({ type: 'userMoved', position });
+    });
+  }, [store, isActive, state.isFollowing]);
 
-  useEffect(() => {
-    if (!requestedCenter) return;
-    centerOnPosition(requestedCenter);
-    // Clearing it makes a second request for the same position a change.
-    navigation.setParams({ center: undefined });
-  }, [requestedCenter, centerOnPosition, navigation]);
+  useMapRequest(request => {
+    const point = getRequestedPoint(request);
+    if (point) selectPoint(point, ZOOM_LEVELS.street);
+  });
 
   return {
     camera: state.camera,
     crossPoint: getCrossPoint(state),
     hasSelection: state.selection !== null,
+    /** The map is following a position that it has, so the card describes the user. */
+    isOnUser: state.isFollowing && hasFix,
     /** The viewport without the changes in the course of a pan. */
     settledViewport,
     setViewport,
     selectPoint,
-    centerOnUser,
+    startFollowing,
+    stopFollowing,
   };
 };

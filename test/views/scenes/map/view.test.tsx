@@ -1,85 +1,57 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
-  advanceTime,
   chooseMenuAction,
   openTab,
   pressButton,
   restartApp,
 } from '~test/support/app';
 import { FakeGeocoder } from '~test/support/FakeGeocoder';
-import {
-  getCardCoordinates,
-  launchMap,
-  submitSearchText,
-} from '~test/support/map';
-
-const FIX_INTERVAL_MS = 1000;
+import { launchMap, submitSearchText } from '~test/support/map';
 
 const queryBaseMap = (mapType: string) =>
   screen.queryByTestId(`map-${mapType}`, { includeHiddenElements: true });
 
-describe('the header', () => {
+describe('the clock', () => {
   it('shows the local date and time, and GMT', async () => {
     await launchMap();
 
-    expect(screen.getByText('Sat 12 Jun · 14:32')).toBeOnTheScreen();
-    expect(screen.getByText('13:32 GMT')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-clock')).toHaveTextContent(
+      'Sat 12 Jun · 14:32 · 13:32 GMT',
+    );
   });
 
   it('adds the GMT date when it is another day', async () => {
     await launchMap({ simulator: { timeZone: 'Pacific/Auckland' } });
 
-    expect(screen.getByText('Sun 13 Jun · 01:32')).toBeOnTheScreen();
-    expect(screen.getByText('Sat 12 Jun · 13:32 GMT')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-clock')).toHaveTextContent(
+      'Sun 13 Jun · 01:32 · 12 Jun 13:32 GMT',
+    );
   });
 });
 
-describe('the user’s location', () => {
-  it('is marked, and under the cross at first', async () => {
-    await launchMap();
+describe('the scale bar', () => {
+  // A point is 1.487 m here.
+  it.each([
+    ['metric', '100 m', 67.3],
+    ['imperial', '500 ft', 102.5],
+  ] as const)('is a round %s length', async (units, label, width) => {
+    await launchMap({ settings: { units } });
 
-    expect(screen.getByTestId('user-dot')).toBeOnTheScreen();
-    expect(getCardCoordinates()).toHaveTextContent('51.500000, -0.120000');
+    expect(screen.getByLabelText(`Scale: ${label}`)).toBeOnTheScreen();
+    expect(
+      StyleSheet.flatten(screen.getByTestId('scale-bar').props.style).width,
+    ).toBeCloseTo(width, 0);
   });
+});
 
-  it('returns under the cross with "Centre on me"', async () => {
-    const { setSimulator } = await launchMap();
-    await setSimulator({ lat: 51.6 });
-    await advanceTime(FIX_INTERVAL_MS);
-    expect(getCardCoordinates()).toHaveTextContent('51.500000, -0.120000');
+it('opens Places', async () => {
+  await launchMap();
 
-    await pressButton('Centre on me');
+  await pressButton('Places');
 
-    expect(getCardCoordinates()).toHaveTextContent('51.600000, -0.120000');
-  });
-
-  it('is replaced by a world view and "Grant" when denied', async () => {
-    await launchMap({ simulator: { locationPermission: 'blocked' } });
-
-    expect(getCardCoordinates()).toHaveTextContent('20.000000, 0.000000');
-    expect(screen.getByRole('button', { name: 'Grant' })).toBeOnTheScreen();
-    expect(screen.queryByTestId('user-dot')).toBeNull();
-  });
-
-  it('moves the world view when the first fix arrives', async () => {
-    const { setSimulator } = await launchMap({
-      simulator: { hasGpsSignal: false },
-    });
-
-    await setSimulator({ hasGpsSignal: true });
-    await advanceTime(FIX_INTERVAL_MS);
-
-    expect(getCardCoordinates()).toHaveTextContent('51.500000, -0.120000');
-  });
-
-  it('is explained by "Centre on me" while it is missing', async () => {
-    await launchMap({ simulator: { hasGpsSignal: false, isOnline: false } });
-
-    await pressButton('Centre on me');
-
-    expect(screen.getByText('Waiting for location…')).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('heading', { name: 'Places' })).toBeOnTheScreen();
 });
 
 describe('the map type', () => {

@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUnitFormatter } from '~/hooks/useFormatters';
 import { useSetting } from '~/hooks/useSettings';
-import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
+import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
+import { getDistanceAndBearing } from '~/lib/geo/geodesic';
 import type { Position } from '~/lib/geo/types';
 import { ZOOM_LEVELS } from '~/lib/map/viewport';
 import type { SearchResult } from '~/services/geocoder';
 import { useAppSelector } from '~/store/hooks';
-import { describeOutOfRange } from '~/util/coordinateError';
+import { selectCoarsePosition } from '~/store/selectors';
+import { describeCoordinateError } from '~/util/coordinateError';
+import { joinMeasurement } from '~/util/units';
 import { Banner } from '~/views/components/Banner';
 import { EmptyState } from '~/views/components/EmptyState';
 
 import { Attribution } from '../Attribution';
 import type { SelectPoint } from '../useMapState';
+import { SearchFailure } from './SearchFailure';
 import { SearchRows, SearchSkeleton, type SearchRow } from './SearchRows';
 import type { PlaceSearchState } from './usePlaceSearch';
 
@@ -23,13 +28,22 @@ interface Props {
 
 /** What the open search shows below its bar. */
 export const SearchContent = ({
-  search: { query, isSearchable, coordinates, suggestions, status, results },
+  search: {
+    query,
+    isSearchable,
+    coordinates,
+    suggestions,
+    status,
+    error,
+    results,
+  },
   onSearchAllPlaces,
   onSelect,
 }: Props) => {
   const { t } = useTranslation();
   const coordFormat = useSetting('coordFormat');
-  const isOnline = useAppSelector(state => state.system.isOnline);
+  const { formatWholeDistance } = useUnitFormatter();
+  const userPosition = useAppSelector(selectCoarsePosition);
 
   const createPlaceRow = (place: SearchResult, zoom: number): SearchRow => ({
     icon: 'location-outline',
@@ -39,9 +53,23 @@ export const SearchContent = ({
   });
   const createCoordinatesRow = (position: Position): SearchRow => ({
     icon: 'locate-outline',
-    title: formatCoordinatesWithFallback(position, coordFormat),
+    title: formatCoordinatesForDisplay(position, coordFormat),
     subtitle: t('Show on map'),
     onPress: () => onSelect(position, ZOOM_LEVELS.street),
+  });
+  // Two grid references can look alike, so a choice shows its hemispheres and says how far away it is.
+  const createChoiceRow = (position: Position): SearchRow => ({
+    ...createCoordinatesRow(position),
+    title: formatCoordinatesForDisplay(position, 'DMS'),
+    subtitle: userPosition
+      ? t('{{distance}} from you', {
+          distance: joinMeasurement(
+            formatWholeDistance(
+              getDistanceAndBearing(userPosition, position).distanceM,
+            ),
+          ),
+        })
+      : t('Show on map'),
   });
   const cityRows = suggestions.map(city =>
     createPlaceRow(city, ZOOM_LEVELS.city),
@@ -63,15 +91,38 @@ export const SearchContent = ({
     return <SearchRows rows={[createCoordinatesRow(coordinates.position)]} />;
   }
 
+  if (coordinates.status === 'ambiguous') {
+    return (
+      <>
+        <Banner
+          icon="help-circle-outline"
+          title={t(
+            'This can mean more than one position. Choose the right one.',
+          )}
+        />
+        <SearchRows rows={coordinates.positions.map(createChoiceRow)} />
+      </>
+    );
+  }
+
+  const coordinateError = coordinates.status !== 'unrecognized' && (
+    <Banner
+      icon="alert-circle-outline"
+      title={describeCoordinateError(coordinates, t)}
+    />
+  );
+
   if (!isSearchable) {
     return (
-      <EmptyState
-        icon="search"
-        title={t('Find a place')}
-        message={t(
-          'Type a name or an address, or paste coordinates or a map link.',
-        )}
-      />
+      coordinateError || (
+        <EmptyState
+          icon="search"
+          title={t('Find a place')}
+          message={t(
+            'Type a name or an address, or paste coordinates or a map link.',
+          )}
+        />
+      )
     );
   }
 
@@ -79,12 +130,7 @@ export const SearchContent = ({
     case 'idle':
       return (
         <>
-          {coordinates.status === 'outOfRange' && (
-            <Banner
-              icon="alert-circle-outline"
-              title={describeOutOfRange(coordinates.field, t)}
-            />
-          )}
+          {coordinateError}
           <SearchRows rows={[...cityRows, searchAllRow]} />
         </>
       );
@@ -93,17 +139,7 @@ export const SearchContent = ({
     case 'error':
       return (
         <>
-          <Banner
-            icon="cloud-offline-outline"
-            title={t('Search unavailable')}
-            message={
-              isOnline
-                ? t(
-                    'The server gave no answer. Cities and coordinates still work.',
-                  )
-                : t('You are offline. Cities and coordinates still work.')
-            }
-          />
+          <SearchFailure error={error} />
           <SearchRows rows={[retryRow, ...cityRows]} />
         </>
       );

@@ -12,17 +12,18 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { ZOOM_LEVELS } from '~/lib/map/viewport';
 import type { Viewport } from '~/services/geocoder';
-import { CARD_RADIUS, HEADER_HEIGHT, MIN_TOUCH_SIZE } from '~/util/theme';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '~/util/theme';
 import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Icon } from '~/views/components/Icon';
 import { IconButton } from '~/views/components/IconButton';
-import { useTextStyle } from '~/views/components/Text';
 import { TextInput } from '~/views/components/TextInput';
 
-import { getFloatingStyle, MARGIN, SEARCH_BAR_HEIGHT } from '../layout';
+import { getFloatingStyle, SEARCH_BAR_HEIGHT } from '../layout';
+import { useMapRequest } from '../useMapRequest';
 import type { SelectPoint } from '../useMapState';
 import { SearchContent } from './SearchContent';
 import { usePlaceSearch } from './usePlaceSearch';
@@ -57,7 +58,7 @@ export const PlaceSearch = memo(function PlaceSearch({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontSize } = useTextStyle({ maxFontScale: MAX_BAR_FONT_SCALE });
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const inputRef = useRef<NativeTextInput>(null);
   const search = usePlaceSearch(viewport, isOpen);
@@ -69,6 +70,12 @@ export const PlaceSearch = memo(function PlaceSearch({
   useBackButton(isOpen, closeSearch);
   // Leaving the tab closes the search, so that "Show on map" finds the map uncovered.
   useFocusEffect(useCallback(() => closeSearch, [closeSearch]));
+
+  useMapRequest(request => {
+    if (!('query' in request)) return closeSearch();
+    search.changeText(request.query);
+    onOpenChange(true);
+  });
 
   const selectPoint: SelectPoint = (point, zoom) => {
     search.changeText('');
@@ -96,10 +103,13 @@ export const PlaceSearch = memo(function PlaceSearch({
   };
 
   return (
-    // Flattening this view while it is closed would reparent the input on opening, which takes its focus.
-    <View
+    // It stays mounted, because it only learns of a keyboard that opens after it has mounted.
+    <KeyboardAvoidingView
+      testID="search-layer"
+      behavior="padding"
+      // Flattening it while it is closed would reparent the input on opening, which takes its focus.
       collapsable={false}
-      style={[styles.layer, isOpen && styles.openLayer]}
+      style={[styles.layer, { top: insets.top }, isOpen && styles.openLayer]}
     >
       <View style={styles.bar}>
         {isOpen ? (
@@ -127,9 +137,16 @@ export const PlaceSearch = memo(function PlaceSearch({
           autoCorrect={false}
           autoCapitalize="none"
           autoComplete="off"
-          style={[styles.input, { fontSize }]}
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          style={styles.input}
         />
-        {search.text !== '' && (
+        {search.text === '' ? (
+          <IconButton
+            icon="flag-outline"
+            label={t('Places')}
+            onPress={() => navigation.navigate('Waypoints')}
+          />
+        ) : (
           <IconButton
             icon="close-circle"
             label={t('Clear search')}
@@ -139,41 +156,41 @@ export const PlaceSearch = memo(function PlaceSearch({
         )}
       </View>
       {isOpen && (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={insets.top + HEADER_HEIGHT}
-          style={styles.list}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.listContent}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.listContent}
-          >
-            <SearchContent
-              search={search}
-              onSearchAllPlaces={searchAllPlaces}
-              onSelect={selectPoint}
-            />
-          </ScrollView>
-        </KeyboardAvoidingView>
+          <SearchContent
+            search={search}
+            onSearchAllPlaces={searchAllPlaces}
+            onSelect={selectPoint}
+          />
+        </ScrollView>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
   openLayer: { backgroundColor: colors.background, pointerEvents: 'auto' },
   bar: {
     ...getFloatingStyle(colors),
     height: SEARCH_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    margin: MARGIN,
-    borderRadius: CARD_RADIUS,
+    margin: SCREEN_MARGIN,
+    paddingRight: 4,
+    borderRadius: SEARCH_BAR_HEIGHT / 2,
   },
-  list: { flex: 1 },
-  listContent: { gap: MARGIN, padding: MARGIN, paddingTop: 0 },
+  listContent: { gap: SCREEN_MARGIN, padding: SCREEN_MARGIN, paddingTop: 0 },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
   input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0 },
 }));

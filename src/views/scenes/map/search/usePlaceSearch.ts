@@ -1,56 +1,49 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { useGeocoding } from '~/hooks/useGeocoding';
+import { useSearchResults, type SearchRequest } from '~/hooks/data/geocoding';
+import { useLanguage } from '~/hooks/useFormatters';
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
-import { parseCoordinates } from '~/lib/geo/parseCoordinates';
+import { containsLink, parseCoordinates } from '~/lib/geo/parseCoordinates';
 import { suggestCities } from '~/lib/geocoding/cityIndex';
 import {
   MIN_QUERY_LENGTH,
   normalizeQuery,
 } from '~/lib/geocoding/requestParameters';
 import type { Viewport } from '~/services/geocoder';
+import { useAppSelector } from '~/store/hooks';
+import { selectCoarsePosition } from '~/store/selectors';
 
 const SUGGESTION_DEBOUNCE_MS = 400;
 
-interface SearchRequest {
-  query: string;
-  viewport: Viewport;
-  /** Part of the query key, so that submitting again repeats a failed request. */
-  attemptCount: number;
-}
-
 /** Typing searches on the device. Only `searchAllPlaces` sends a request, as Nominatim's policy requires. */
 export const usePlaceSearch = (viewport: Viewport, isOpen: boolean) => {
-  const geocoding = useGeocoding();
+  const language = useLanguage();
   const isActive = useIsSceneActive();
+  const userPosition = useAppSelector(selectCoarsePosition);
   const [text, setText] = useState('');
   const [request, setRequest] = useState<SearchRequest | null>(null);
 
   const query = normalizeQuery(text);
-  const isSearchable = query.length >= MIN_QUERY_LENGTH;
-  const coordinates = useMemo(() => parseCoordinates(text), [text]);
+  const isSearchable = query.length >= MIN_QUERY_LENGTH && !containsLink(text);
+  // Rounded, so that a map that follows the user does not repeat the search at each fix.
+  const lat = Number(viewport.center.lat.toFixed(1));
+  const lon = Number(viewport.center.lon.toFixed(1));
+  const coordinates = useMemo(
+    () =>
+      parseCoordinates(text, { language, near: userPosition ?? { lat, lon } }),
+    [text, language, userPosition, lat, lon],
+  );
 
   const [settledQuery] = useDebounce(query, SUGGESTION_DEBOUNCE_MS);
   const suggestions = useMemo(
-    () => (isSearchable ? suggestCities(settledQuery, viewport.center) : []),
-    [isSearchable, settledQuery, viewport],
+    () => (isSearchable ? suggestCities(settledQuery, { lat, lon }) : []),
+    [isSearchable, settledQuery, lat, lon],
   );
 
-  const activeRequest = isOpen && isActive ? request : null;
-  const { data, status } = useQuery({
-    queryKey: [...geocoding.queryKey, 'search', activeRequest],
-    queryFn: activeRequest
-      ? ({ signal }) =>
-          geocoding.searchPlaces(
-            activeRequest.query,
-            activeRequest.viewport,
-            signal,
-          )
-      : skipToken,
-    staleTime: Infinity,
-  });
+  const { data, status, error, refetch } = useSearchResults(
+    isOpen && isActive ? request : null,
+  );
 
   return {
     text,
@@ -59,6 +52,7 @@ export const usePlaceSearch = (viewport: Viewport, isOpen: boolean) => {
     coordinates,
     suggestions,
     status: request === null ? ('idle' as const) : status,
+    error,
     results: data ?? [],
 
     changeText(newText: string) {
@@ -67,9 +61,8 @@ export const usePlaceSearch = (viewport: Viewport, isOpen: boolean) => {
     },
 
     searchAllPlaces() {
-      if (request !== null && status !== 'error') return;
-      const attemptCount = (request?.attemptCount ?? 0) + 1;
-      setRequest({ query, viewport, attemptCount });
+      if (request === null) setRequest({ query, viewport });
+      else if (status === 'error') void refetch();
     },
   };
 };

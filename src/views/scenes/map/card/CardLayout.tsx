@@ -1,0 +1,164 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useAppNavigation } from '~/hooks/useAppNavigation';
+import {
+  useLocationSharing,
+  type SharedLocation,
+} from '~/hooks/useLocationSharing';
+import { useSetting } from '~/hooks/useSettings';
+import { useTheme } from '~/hooks/useTheme';
+import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
+import type { Position } from '~/lib/geo/types';
+import { MIN_TOUCH_SIZE } from '~/util/theme';
+import { Button } from '~/views/components/Button';
+import { IconButton } from '~/views/components/IconButton';
+import { Text } from '~/views/components/Text';
+import type { TabRoutes } from '~/views/navigation/routes';
+
+import { Attribution } from '../Attribution';
+import { MAX_CARD_FONT_SCALE } from '../layout';
+
+/** On a narrower screen the coordinates and the status would wrap at times, which moves the map. */
+const MIN_WIDE_FRAME_WIDTH = 375;
+
+interface Props {
+  title: ReactNode;
+  position: Position;
+  /** How `position` relates to the user. */
+  status: ReactNode;
+  /** What Copy, SMS and Share send. */
+  location: SharedLocation;
+  weatherParams: TabRoutes['Weather'];
+  saveButton: ReactNode;
+  onGoTo?: () => void;
+}
+
+/** The card of the user and of any other point. Both have one height, so the map holds still when a pan starts. */
+export const CardLayout = ({
+  title,
+  position,
+  status,
+  location,
+  weatherParams,
+  saveButton,
+  onGoTo,
+}: Props) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const coordFormat = useSetting('coordFormat');
+  const { copyLocation, sendSms, shareLocation } = useLocationSharing();
+  const { hasLargeText } = useTheme();
+  const isWide =
+    useSafeAreaFrame().width >= MIN_WIDE_FRAME_WIDTH && !hasLargeText;
+  const buttonProps = {
+    size: isWide ? 'regular' : 'small',
+    maxFontScale: MAX_CARD_FONT_SCALE,
+    style: styles.button,
+  } as const;
+
+  return (
+    <View testID="cross-card">
+      <View style={styles.titleRow}>
+        {title}
+        <IconButton
+          icon="partly-sunny-outline"
+          label={t('Weather here')}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Weather',
+              params: weatherParams,
+            })
+          }
+        />
+        <IconButton
+          icon="copy-outline"
+          label={t('Copy')}
+          onPress={() => copyLocation(location)}
+        />
+        {saveButton}
+      </View>
+      <View style={isWide && styles.detailRow}>
+        <Text
+          testID="cross-coordinates"
+          variant="secondary"
+          weight="medium"
+          isTabular
+          maxFontScale={MAX_CARD_FONT_SCALE}
+        >
+          {formatCoordinatesForDisplay(position, coordFormat)}
+        </Text>
+        {status}
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          icon={isWide ? 'chatbubble-outline' : undefined}
+          label={t('SMS')}
+          onPress={() => sendSms(location)}
+        />
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          icon={isWide ? 'share-outline' : undefined}
+          label={t('Share')}
+          onPress={() => shareLocation(location)}
+        />
+        {onGoTo && (
+          <Button
+            {...buttonProps}
+            icon={isWide ? 'compass-outline' : undefined}
+            label={t('Go to')}
+            onPress={onGoTo}
+          />
+        )}
+      </View>
+      <Attribution />
+    </View>
+  );
+};
+
+export const StatusText = ({
+  isWarning,
+  children,
+}: {
+  isWarning: boolean;
+  children: string;
+}) => (
+  <Text
+    variant="secondary"
+    color={isWarning ? 'warning' : 'textMuted'}
+    isTabular
+    maxFontScale={MAX_CARD_FONT_SCALE}
+  >
+    {children}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    marginTop: 8,
+    marginBottom: 4,
+  },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: '28%',
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+  },
+});
