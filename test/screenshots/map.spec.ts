@@ -7,6 +7,8 @@ import {
   typeSearchText,
 } from '~test/e2e/support/map';
 import { openTab, setSimulator, tapButton } from '~test/e2e/support/preview';
+import { recordTravelEast } from '~test/e2e/support/recording';
+import { TRACK_GPX } from '~test/support/mapTrack';
 import {
   createBearingTarget,
   createWaypointTarget,
@@ -44,7 +46,41 @@ async function showCoast(page: Page) {
   await page.mouse.wheel(0, 3600);
 }
 
+async function openTrack(page: Page) {
+  await page.evaluate(
+    text =>
+      window.phone.services.incomingLinks.openFile(
+        new TextEncoder().encode(text),
+        'walk.gpx',
+      ),
+    TRACK_GPX,
+  );
+  await tapButton(page, /^River walk/);
+}
+
 captureStates('map', {
+  followedTrack: {
+    simulator: { headingDeg: 300 },
+    async prepare(page) {
+      await openTrack(page);
+      await tapButton(page, 'Follow');
+      await prepareMap('Westminster Bridge Road')(page);
+    },
+  },
+  shownTrack: {
+    async prepare(page) {
+      await openTrack(page);
+      await tapButton(page, 'Show on map');
+      await waitForText(page, 'London Eye');
+    },
+    isMain: true,
+  },
+  recording: {
+    async prepare(page) {
+      await recordTravelEast(page);
+      await prepareMap(/^You, /)(page);
+    },
+  },
   following: {
     target: createBearingTarget(40),
     simulator: { headingDeg: 300 },

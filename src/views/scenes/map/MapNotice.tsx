@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
-import { useWaypoints } from '~/hooks/useWaypoints';
+import { useWaypoints } from '~/hooks/data/waypoints';
 import { useAppSelector } from '~/store/hooks';
 import { Banner, type BannerProps } from '~/views/components/Banner';
 import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';

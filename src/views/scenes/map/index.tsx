@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeepAwake } from '~/hooks/useKeepAwake';
 import { createThemedStyles } from '~/hooks/useTheme';
-import { useWaypoints } from '~/hooks/useWaypoints';
+import { useWaypoints } from '~/hooks/data/waypoints';
 import { findWaypointAt } from '~/lib/map/mapState';
 import { getMetresPerPoint, TYPICAL_MAP_SIZE } from '~/lib/map/viewport';
 import type { Waypoint } from '~/lib/waypoints/types';

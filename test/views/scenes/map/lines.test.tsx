@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, openTab, pressButton } from '~test/support/app';
-import { getCardCoordinates, launchMap, TRACK_GPX } from '~test/support/map';
+import { getCardCoordinates, launchMap } from '~test/support/map';
+import { TRACK_GPX } from '~test/support/mapTrack';
 import {
   createBearingTarget,
   createWaypointTarget,

@@ -10,6 +10,7 @@ import { getApproximateDistanceM } from '~/lib/geo/geodesic';
 import type { Position } from '~/lib/geo/types';
 import type { PositionReading } from '~/lib/location/reading';
 import { PLACE_RADIUS_M } from '~/lib/photos/placeName';
+import { createDraftFromReading } from '~/lib/waypoints/draft';
 import { useAppSelector } from '~/store/hooks';
 import { selectPositionReading } from '~/store/selectors';
 
@@ -54,7 +55,7 @@ const ReadingCard = ({ reading }: { reading: PositionReading }) => {
 
   const readDraft = () => {
     const position = readPosition();
-    return position && { ...position, name };
+    return position && { ...createDraftFromReading(position, t), name };
   };
 
   return (
