@@ -20,6 +20,95 @@ jest.mock('react-native-maps', () => {
       const testID = props.title ?? (props.image ? 'Image' : name);
       return createElement(name, { testID, ...props });
     };
+
+  return Object.fromEntries(
+    ['Marker', 'Polyline', 'Polygon', 'Circle'].map(name => [
+      name,
+      createMock(name),
+    ]),
+  );
+});
+
+type Props = ComponentProps<typeof MapOverlays>;
+
+const USER = { lat: 51.5, lon: -0.12, accuracyM: 30, color: '#1A73E8' };
+const LINE = {
+  id: 'track 0',
+  positions: [USER, { lat: 51.6, lon: -0.1 }],
+  color: '#B0219B',
+  width: 4,
+  hasEndDot: false,
+};
+
+const createPin = (name: string) => ({ ...USER, id: name, name });
+const getProps = (testId: string) => screen.getByTestId(testId).props;
+
+async function renderOverlays(overrides: Partial<Props> = {}) {
+  const heading = createObservable<number | null>(90);
+  const props: Props = {
+    themeName: 'classic',
+    metresPerPoint: 2,
+    lines: [LINE],
+    user: USER,
+    heading: {
+      getHeadingDeg: heading.getState,
+      watchHeading: heading.watchState,
+    },
+    markers: [createPin('Car')],
+    onMarkerPress: jest.fn(),
+    ...overrides,
+  };
+  await renderAsync(
+    <View>
+      <MapOverlays {...props} />
+    </View>,
+  );
+
+  return {
+    setHeading: (headingDeg: number | null) =>
+      act(async () => heading.setState(headingDeg)),
+    updateProps: (changes: Partial<Props>) =>
+      screen.rerenderAsync(
+        <View>
+          <MapOverlays {...props} {...changes} />
+        </View>,
+      ),
+  };
+}
+
+beforeEach(() => {
+  mockProvider = 'google';
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a line', () => {
+  it('lies over a wider halo', async () => {
+    await renderOverlays();
+
+    expect(
+      screen.getAllByTestId('Polyline').map(({ props }) => props),
+    ).toMatchObject([
+      { strokeColor: '#FFFFFF', strokeWidth: 8, zIndex: 0 },
+      {
+        strokeColor: '#B0219B',
+        strokeWidth: 4,
+        zIndex: 1,
+        coordinates: [
+          { latitude: 51.5, longitude: -0.12 },
+          { latitude: 51.6, longitude: -0.1 },
+        ],
+      },
+    ]);
+  });
+
+  it('has a dot at its end', async () => {
+    await renderOverlays({ user: null, lines: [{ ...LINE, hasEndDot: true }] });
+
+    expect(getProps('Marker').coordinate).toEqual({
+      latitude: 51.6,
+      longitude: -0.1,
+    });
   });
 
   it('is not rebuilt when the user moves', async () => {
