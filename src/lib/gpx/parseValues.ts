@@ -10,8 +10,8 @@ const AMBIGUOUS_LENGTH_PATTERN = /^\s*-?[1-9]\d{0,2},\d{3}\s*$/;
 const TIME_PATTERN =
   /^(\d{4})-(\d\d?)-(\d\d?)(?:[T ](\d\d?):(\d\d?)(?::(\d\d?(?:[.,]\d{1,12})?))?)? ?(?:Z|UTC|([-+])(\d\d):?(\d\d)?)?$/i;
 
-// Some writers give year 1 for an unknown time.
-const MIN_YEAR = 1900;
+// Writers give year 1, 1901 or 1970 for an unknown time.
+const MIN_YEAR = 1971;
 
 /** Accepts a decimal comma, which some apps take from their locale. */
 function parseDecimal(text: string, maxMagnitude: number): number | null {

@@ -24,7 +24,9 @@ const MATCH_MARGIN_M = 40;
 /** A coarser fix is placed on the track, but changes no stored progress. */
 const MAX_RELIABLE_ACCURACY_M = 100;
 
-const FINISH_RADIUS_M = 20;
+/** The radius is twice the fix's accuracy, within these bounds. */
+const MIN_FINISH_RADIUS_M = 20;
+const MAX_FINISH_RADIUS_M = 30;
 const MAX_FINISH_ACCURACY_M = 50;
 
 // Each of these is reduced to a quarter of the length of a short track.
@@ -156,9 +158,11 @@ export function createPathFollower(
         excludeLoopEnd(matches, fix),
         isReliable,
       );
+      const finishRadiusM = Math.min(
+ Math.max(2 * fix.accuracyM, MIN_FINISH_RADIUS_M), MAX_FINISH_RADIUS_M);
       const isAtEnd =
-        lengthM - distanceM <= Math.min(FINISH_RADIUS_M, lengthM / 2) &&
-        getApproximateDistanceM(fix, end) <= FINISH_RADIUS_M &&
+        lengthM - distanceM <= Math.min(finishRadiusM, lengthM / 2) &&
+        getApproximateDistanceM(fix, end) <= finishRadiusM &&
         fix.accuracyM <= MAX_FINISH_ACCURACY_M;
 
       if (isReliable) {

@@ -10,11 +10,15 @@ const JUMP_COST = 12;
 /** The cost of treating one fix as an outlier. */
 const OUTLIER_COST = 7;
 
-/** Prefers the earlier of two passes that fit equally. Walking 10 m outweighs it. */
-const LATE_JOIN_COST = 0.5;
+/** When the user joins, each pass costs this much more than the one before. Walking 15 m outweighs it. */
+const LATER_PASS_COST = 1.5;
 
-/** Makes the nearer pass win a tie, and is too small to accumulate to a jump during a rest. */
-const OFFSET_TIE_COST = 0.01;
+/** Most users join at the start, so a pass beyond this distance costs more again. */
+const START_ZONE_M = 50;
+const LATE_JOIN_COST = 4;
+
+/** Added at each step to all but the best hypothesis, so that noise cannot make an equally good pass win. */
+const RIVAL_COST = 0.2;
 
 const ADVANCE_TOLERANCE_M = 10;
 const RELATIVE_ADVANCE_TOLERANCE = 0.5;
@@ -36,8 +40,16 @@ export interface Observation {
 }
 
 function getOffsetCost({ offsetM }: Match, toleranceM: number): number {
-  const ratio = offsetM / toleranceM;
-  return Math.max(ratio - 1, 0) ** 2 + ratio * OFFSET_TIE_COST;
+  return Math.max(offsetM / toleranceM - 1, 0) ** 2;
+}
+
+/** Without earlier evidence, the offset counts within the tolerance too. */
+function getJoinCost(match: Match, passIndex: number, toleranceM: number) {
+  return (
+    passIndex * LATER_PASS_COST +
+    (match.distanceM > START_ZONE_M ? LATE_JOIN_COST : 0) +
+    (match.offsetM / toleranceM) ** 2
+  );
 }
 
 /** Returns the hypotheses after an observation, best first. `previous` is empty when the user joins the track. */
@@ -47,27 +59,24 @@ export function updateHypotheses(
 ): Hypothesis[] {
   const advanceToleranceM =
     ADVANCE_TOLERANCE_M + RELATIVE_ADVANCE_TOLERANCE * expectedAdvanceM;
-  const firstDistanceM = matches[0]?.distanceM ?? 0;
-  const spanM = (matches[matches.length - 1]?.distanceM ?? 0) - firstDistanceM;
 
   function getTransitionCost({ distanceM }: Match): number {
-    // This also breaks the tie between jumps.
-    const joinCost =
-      (LATE_JOIN_COST * (distanceM - firstDistanceM)) / spanM || 0;
-    if (previous.length === 0) return joinCost;
-
-    let cost = JUMP_COST + joinCost;
+    let minCost = JUMP_COST;
     for (const hypothesis of previous) {
       const errorM = distanceM - hypothesis.distanceM - expectedAdvanceM;
-      const total = hypothesis.cost + Math.abs(errorM) / advanceToleranceM;
-      if (total < cost) cost = total;
+      const cost = hypothesis.cost + Math.abs(errorM) / advanceToleranceM;
+      if (cost < minCost) minCost = cost;
     }
-    return cost;
+    return minCost;
   }
 
-  const candidates = matches.map(match => ({
+  const candidates = matches.map((match, passIndex) => ({
     distanceM: match.distanceM,
-    cost: getTransitionCost(match) + getOffsetCost(match, toleranceM),
+    cost:
+      getOffsetCost(match, toleranceM) +
+      (previous.length > 0
+        ? getTransitionCost(match)
+        : getJoinCost(match, passIndex, toleranceM)),
   }));
 
   const [best] = previous;
@@ -76,11 +85,11 @@ export function updateHypotheses(
   }
 
   const kept = candidates
-    .sort((a, b) => a.cost - b.cost)
+    .sort((a, b) => a.cost - b.cost || a.distanceM - b.distanceM)
     .slice(0, MAX_HYPOTHESIS_COUNT);
   const minCost = kept[0]?.cost ?? 0;
-  return kept.map(({ distanceM, cost }) => ({
+  return kept.map(({ distanceM, cost }, index) => ({
     distanceM,
-    cost: cost - minCost,
+    cost: index === 0 ? 0 : cost - minCost + RIVAL_COST,
   }));
 }

@@ -18,13 +18,43 @@ const MAX_PACED_GAP_S = 20 * 60;
 const MIN_PACED_DISPLACEMENT_M = 30;
 
 const DEFAULT_PACE_MS = 1.2;
-const PACE_SMOOTHING = 0.1;
+/** Pace is measured over at least this long, so that noise hardly adds to it. */
+const PACE_WINDOW_S = 60;
+const PACE_SMOOTHING = 0.3;
+/** A faster advance than this multiple of the straight-line speed was a change of pass. */
+const MAX_WINDING_FACTOR = 3;
 
 /** A place on the track at a time. */
-export interface Placement {
+interface Placement {
   distanceM: number;
   position: Position;
   time: number;
+}
+
+function createPaceMeter() {
+  let paceMs = DEFAULT_PACE_MS;
+  let windowStart: Placement | null = null;
+
+  return {
+    getPaceMs: () => paceMs,
+
+    addStep(step: Placement) {
+      windowStart ??= step;
+      const elapsedS = (step.time - windowStart.time) / 1000;
+      if (elapsedS < PACE_WINDOW_S) return;
+
+      // A longer window holds a rest or a gap.
+      if (elapsedS < 2 * PACE_WINDOW_S) {
+        const advanceM = Math.min(
+          Math.abs(step.distanceM - windowStart.distanceM),
+          MAX_WINDING_FACTOR *
+            getApproximateDistanceM(windowStart.position, step.position),
+        );
+        paceMs += (advanceM / elapsedS - paceMs) * PACE_SMOOTHING;
+      }
+      windowStart = step;
+    },
+  };
 }
 
 /** Decides on which pass of the track the user is, from the fixes so far. */
@@ -32,9 +62,9 @@ export function createLocator(start: Placement | null) {
   let hypotheses: Hypothesis[] = start
     ? [{ distanceM: start.distanceM, cost: 0 }]
     : [];
-  let lastStep: Omit<Placement, 'distanceM'> | null = start;
+  let lastStep = start;
   let lastReliableTime = start?.time ?? 0;
-  let paceMs = DEFAULT_PACE_MS;
+  const paceMeter = createPaceMeter();
 
   /** Returns the distance along the track. A fix that is not `isReliable` has no effect on later ones. */
   return function locateFix(
@@ -49,7 +79,7 @@ export function createLocator(start: Placement | null) {
     const isGap = gapS > MIN_GAP_S;
     const pacedAdvanceM =
       isGap && displacementM > MIN_PACED_DISPLACEMENT_M
-        ? paceMs * Math.min(gapS, MAX_PACED_GAP_S)
+        ? paceMeter.getPaceMs() * Math.min(gapS, MAX_PACED_GAP_S)
         : 0;
     const nearestOffsetM = Math.min(...matches.map(({ offsetM }) => offsetM));
 
@@ -60,17 +90,15 @@ export function createLocator(start: Placement | null) {
       canBeOutlier: !isGap,
     });
 
-    if (isReliable) {
-      lastReliableTime = fix.time;
-      if (!lastStep || displacementM >= Math.max(STEP_M, fix.accuracyM)) {
-        const stepS = lastStep ? (fix.time - lastStep.time) / 1000 : 0;
-        if (stepS > 0 && stepS < 2 * MIN_GAP_S) {
-          paceMs += (displacementM / stepS - paceMs) * PACE_SMOOTHING;
-        }
-        hypotheses = updated;
-        lastStep = { position: fix, time: fix.time };
-      }
+    const distanceM = updated[0]?.distanceM ?? 0;
+    if (!isReliable) return distanceM;
+
+    lastReliableTime = fix.time;
+    if (!lastStep || displacementM >= Math.max(STEP_M, 2 * fix.accuracyM)) {
+      hypotheses = updated;
+      lastStep = { distanceM, position: fix, time: fix.time };
+      paceMeter.addStep(lastStep);
     }
-    return updated[0]?.distanceM ?? 0;
+    return distanceM;
   };
 }
