@@ -14,6 +14,8 @@ const URI =
     ? 'file:///tmp/app-Inbox/trip.gpx'
     : 'content://downloads/document/7';
 
+const DOCUMENT = { uri: URI, name: 'trip.gpx', sizeBytes: 2 };
+
 function pickDocument(size?: number) {
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
@@ -54,23 +56,23 @@ it('reports an unknown size as null', async () => {
 
 it('reads the bytes of the picked URI', async () => {
   mockFile.bytes.mockResolvedValue(Uint8Array.of(60, 103));
-  const document = await pickDocument(2);
 
-  expect(await document?.readBytes()).toEqual(Uint8Array.of(60, 103));
+  expect(await documentPickerService.readDocument(DOCUMENT)).toEqual(
+    Uint8Array.of(60, 103),
+  );
   expect(File).toHaveBeenCalledWith(URI);
 });
 
-it('deletes the copy on iOS and leaves the original on Android', async () => {
-  (await pickDocument())?.release();
+it('deletes the copy on iOS and leaves the original on Android', () => {
+  documentPickerService.releaseDocument(DOCUMENT);
 
   expect(mockFile.delete).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
-it('does not throw when the copy cannot be deleted', async () => {
+it('does not throw when the copy cannot be deleted', () => {
   mockFile.delete.mockImplementationOnce(() => {
     throw new Error('path does not exist');
   });
-  const document = await pickDocument();
 
-  expect(() => document?.release()).not.toThrow();
+  expect(() => documentPickerService.releaseDocument(DOCUMENT)).not.toThrow();
 });

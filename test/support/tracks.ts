@@ -56,7 +56,15 @@ export function createFix(
   accuracyM = 5,
 ): Fix {
   const time = WALK_START_TIME + elapsedS * 1000;
-  return { lat, lon, accuracyM, altM: null, speedMs: null, courseDeg: null, time };
+  return {
+    lat,
+    lon,
+    accuracyM,
+    altM: null,
+    speedMs: null,
+    courseDeg: null,
+    time,
+  };
 }
 
 /** A fix a second, from one end of `corners` to the other. */
@@ -88,7 +96,8 @@ export function createNewTrack(overrides: Partial<NewTrack> = {}): NewTrack {
 export function createLongTrack(pointCount: number): TrackPoint[] {
   return Array.from({ length: pointCount }, (_, index) => ({
     lat: ORIGIN.lat + index * 8e-6 + 1e-5 * Math.sin(index / 3),
-    lon: ORIGIN.lon + 6e-4 * Math.sin(index / 45) + 0.02 * Math.sin(index / 4000),
+    lon:
+      ORIGIN.lon + 6e-4 * Math.sin(index / 45) + 0.02 * Math.sin(index / 4000),
     altM: 1500 + 400 * Math.sin(index / 3000) + 2 * Math.sin(index / 7),
     time: WALK_START_TIME + index * 1000,
   }));

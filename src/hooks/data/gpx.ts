@@ -25,7 +25,7 @@ import { useRuntime } from '../useRuntime';
 import { useShareFile } from '../useShareFile';
 import { useStorageErrorToast } from '../useStorageErrorToast';
 import { useToast } from '../useToast';
-import { useWriteWaypoints } from '../useWaypoints';
+import { WAYPOINTS_QUERY_KEY } from './waypoints';
 
 const EXPORT_MUTATION_KEY = ['exportGpx'];
 
@@ -35,10 +35,11 @@ const loadImporter = () =>
 
 const useRefreshLists = () => {
   const queryClient = useQueryClient();
-  const writeWaypoints = useWriteWaypoints();
   return () =>
-    writeWaypoints(() =>
-      queryClient.invalidateQueries({ queryKey: TRACKS_QUERY_KEY }),
+    Promise.all(
+      [WAYPOINTS_QUERY_KEY, TRACKS_QUERY_KEY].map(queryKey =>
+        queryClient.invalidateQueries({ queryKey }),
+      ),
     );
 };
 

@@ -14,7 +14,11 @@ export function readGeoLink(url: string): GeoLinkTarget | null {
   const link = url.replaceAll(' ', '%20');
   const result = parseCoordinates(link);
   const query = getParameter(link, 'q')?.trim();
-  if (result.status !== 'valid') return query ? { query } : null;
+  // Apps write 0,0 when they have no position.
+  const hasPosition =
+    result.status === 'valid' &&
+    (result.position.lat !== 0 || result.position.lon !== 0);
+  if (!hasPosition) return query ? { query } : null;
 
   const label = /\(([^()]+)\)$/.exec(query ?? decodeComponent(link))?.[1];
   return { center: result.position, name: label?.trim() || undefined };

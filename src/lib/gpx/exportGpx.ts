@@ -38,7 +38,13 @@ function* joinNextPieces(pieces: Iterator<string>): Task<string> {
 export async function writeGpxFile(
   path: FilePath,
   { waypoints, tracks }: GpxSelection,
-  { files, database }: { files: FileService; database: SqlDatabase },
+  {
+    files,
+    database,
+  }: {
+    files: Pick<FileService, 'writeFile' | 'appendFile'>;
+    database: SqlDatabase;
+  },
 ): Promise<void> {
   async function appendPieces(pieces: Iterator<string>) {
     for (let text; (text = await runTask(joinNextPieces(pieces)));) {

@@ -7,7 +7,7 @@ import { createPlane, getPlaneDistanceM, type PlanePoint } from './plane';
 import type { PathVertex, TrackPoint } from './types';
 
 /** Sideways movement below this is treated as GPS noise, and adds no length. */
-const NOISE_TOLERANCE_M = 2;
+const NOISE_TOLERANCE_M = 3;
 
 /** Douglas–Peucker is quadratic at worst, so it runs on batches. */
 const BATCH_POINT_COUNT = 128;

@@ -159,7 +159,9 @@ export function createPathFollower(
         isReliable,
       );
       const finishRadiusM = Math.min(
- Math.max(2 * fix.accuracyM, MIN_FINISH_RADIUS_M), MAX_FINISH_RADIUS_M);
+        Math.max(2 * fix.accuracyM, MIN_FINISH_RADIUS_M),
+        MAX_FINISH_RADIUS_M,
+      );
       const isAtEnd =
         lengthM - distanceM <= Math.min(finishRadiusM, lengthM / 2) &&
         getApproximateDistanceM(fix, end) <= finishRadiusM &&

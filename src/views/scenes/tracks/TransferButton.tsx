@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useExportGpx } from '~/hooks/data/gpx';
 import { useTracks } from '~/hooks/data/tracks';
+import { useWaypoints } from '~/hooks/data/waypoints';
 import { useActionMenu, type MenuAction } from '~/hooks/useActionMenu';
-import { useWaypoints } from '~/hooks/useWaypoints';
 import { splitIntoExportParts } from '~/lib/gpx/exportParts';
 
 import { ExportMenuButton } from './ExportMenuButton';
