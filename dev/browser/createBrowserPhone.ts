@@ -1,6 +1,5 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Asset } from 'expo-asset';
 
 import { createSimulatedPhone } from '~dev/services';
@@ -10,7 +9,7 @@ import { createSimulator, simulatorStateSchema } from '~dev/simulator/state';
 
 import { chooseBrowserFile } from './chooseBrowserFile';
 
-const STAMP_FONTS = { Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+const STAMP_FONTS = { Inter_500Medium, Inter_600SemiBold };
 
 async function loadFont(name: keyof typeof STAMP_FONTS): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(STAMP_FONTS[name]).uri);

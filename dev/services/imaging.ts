@@ -2,12 +2,20 @@ import type * as SkiaWeb from '@shopify/react-native-skia/lib/typescript/src/ski
 import type CanvasKitInit from 'canvaskit-wasm';
 import type { CanvasKit } from 'canvaskit-wasm';
 
-import type { ImagingService, SkiaModule } from '~/services/imaging';
+import { createSkiaContext, selectSkiaExports } from '~/lib/photos/skiaContext';
+import type {
+  FontFiles,
+  ImagingService,
+  SkiaContext,
+  SkiaModule,
+} from '~/services/imaging';
 
 interface SimulatedImagingOptions {
   /** The URL or file path of CanvasKit's full build. */
   wasmLocation: string;
-  loadFont: (name: 'Inter_500Medium' | 'Inter_700Bold') => Promise<Uint8Array>;
+  loadFont: (
+    name: 'Inter_500Medium' | 'Inter_600SemiBold',
+  ) => Promise<Uint8Array>;
 }
 
 /** Phones draw on premultiplied surfaces. CanvasKit's default is unpremultiplied, which takes Skia's slow blending path. */
@@ -53,22 +61,32 @@ async function loadCanvasKitSkia(wasmLocation: string): Promise<SkiaModule> {
   const canvasKit = await initCanvasKit({ locateFile: () => wasmLocation });
   canvasKit.MakeSurface = (width, height) =>
     createPremultipliedSurface(canvasKit, width, height);
-  return { ...enums, Skia: JsiSkApi(canvasKit) };
+  return selectSkiaExports({ ...enums, Skia: JsiSkApi(canvasKit) });
 }
 
-/** Real Skia, compiled to WebAssembly. */
+/** Real Skia, compiled to WebAssembly. Operations run on the calling thread. */
 export function createSimulatedImaging({
   wasmLocation,
   loadFont,
 }: SimulatedImagingOptions): ImagingService {
-  let skia: Promise<SkiaModule> | undefined;
+  let context: Promise<SkiaContext> | undefined;
+  let fonts: Promise<FontFiles> | undefined;
+
+  const readFonts = async () => ({
+    title: await loadFont('Inter_600SemiBold'),
+    body: await loadFont('Inter_500Medium'),
+  });
+  const loadStampFonts = () => (fonts ??= readFonts());
+
+  const loadContext = async () =>
+    createSkiaContext(
+      await loadCanvasKitSkia(wasmLocation),
+      await loadStampFonts(),
+    );
 
   return {
-    loadSkia: () => (skia ??= loadCanvasKitSkia(wasmLocation)),
-
-    loadStampFonts: async () => ({
-      title: await loadFont('Inter_700Bold'),
-      body: await loadFont('Inter_500Medium'),
-    }),
+    loadStampFonts,
+    runOperation: async (operation, input) =>
+      operation(await (context ??= loadContext()), input),
   };
 }

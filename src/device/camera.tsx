@@ -5,9 +5,11 @@ import type {
   CameraDevice,
   CameraPhotoOutput,
   CameraRef,
+  Constraint,
   DeviceFilter,
 } from 'react-native-vision-camera';
 
+import { logError } from '~/lib/diagnostics/logError';
 import type {
   CameraPreviewProps,
   CameraService,
@@ -32,6 +34,20 @@ const DEVICE_FILTER = Platform.select<DeviceFilter>({
 // Android names the two landscape orientations the other way round, which mirrors the reported angle.
 const ROTATION_SIGN = Platform.OS === 'android' ? -1 : 1;
 
+// iOS would capture in Display P3. Skia's surface has no colour space, so those values would be saved as sRGB.
+const COLOR_CONSTRAINTS = Platform.select<Constraint[]>({
+  ios: [
+    {
+      videoDynamicRange: {
+        bitDepth: 'sdr-8-bit',
+        colorSpace: 'srgb',
+        colorRange: 'full',
+      },
+    },
+  ],
+  default: [],
+});
+
 // Importing the package starts the native camera provider.
 const loadVisionCamera = (): typeof import('react-native-vision-camera') =>
   require('react-native-vision-camera');
@@ -49,6 +65,18 @@ function getBaseZoom(device: CameraDevice): number {
     device.physicalDevices.some(lens => lens.type === 'ultra-wide-angle')
     ? firstSwitchFactor
     : 1;
+}
+
+/**
+ * iOS reports the 35 mm equivalent from version 26, for a single lens. Android reports the physical length, which
+ * gives no field of view without the sensor's size.
+ */
+function getFocalLengthMm(device: CameraDevice): number | null {
+  if (Platform.OS !== 'ios') return null;
+
+  const mainLens =
+    device.physicalDevices.find(lens => lens.type === 'wide-angle') ?? device;
+  return mainLens.focalLength || null;
 }
 
 /** Android takes an index whose step the library does not expose; its range typically ends at +2 EV. */
@@ -70,6 +98,7 @@ function createRunningCamera(
   return {
     // On iOS the maximum depends on the format, which is known only once the session is configured.
     zoomRange: { baseZoom, maxZoom: Math.max(baseZoom, controller.maxZoom) },
+    focalLengthMm: getFocalLengthMm(device),
     hasFlashlight: device.hasTorch,
 
     setZoom: deviceZoom => controller.setZoom(deviceZoom),
@@ -127,6 +156,7 @@ const CameraSession = ({
       constraints={[
         { resolutionBias: photoOutput },
         { previewStabilizationMode: 'off' },
+        ...COLOR_CONSTRAINTS,
       ]}
       // The interface stays in portrait, so the photo's orientation must come from the accelerometer.
       orientationSource="device"
@@ -138,7 +168,10 @@ const CameraSession = ({
       onInterruptionStarted={reportInterruption}
       // Android reports the end of an interruption before the camera has reopened, and then calls onStarted.
       onInterruptionEnded={Platform.OS === 'ios' ? reportRunning : undefined}
-      onError={() => onStateChange({ status: 'failed' })}
+      onError={error => {
+        logError('cameraSession', error);
+        onStateChange({ status: 'failed' });
+      }}
       onUIRotationChanged={angleDeg =>
         onRotationChange(ROTATION_SIGN * angleDeg)
       }
@@ -156,7 +189,10 @@ const CameraPreview = (props: CameraPreviewProps) => {
         rearCamera
           ? setDevice(rearCamera)
           : onStateChange({ status: 'missing' }),
-      () => onStateChange({ status: 'failed' }),
+      error => {
+        logError('findRearCamera', error);
+        onStateChange({ status: 'failed' });
+      },
     );
   }, [onStateChange]);
 

@@ -1,8 +1,10 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
+import { createSkiaContext, selectSkiaExports } from '~/lib/photos/skiaContext';
 import type { ImagingService } from '~/services/imaging';
 
 async function readAssetBytes(moduleId: number): Promise<Uint8Array> {
@@ -10,11 +12,36 @@ async function readAssetBytes(moduleId: number): Promise<Uint8Array> {
   return new File(localUri ?? uri).bytes();
 }
 
-export const imagingService: ImagingService = {
-  loadSkia: async () => require('@shopify/react-native-skia'),
+const loadStampFonts = async () => ({
+  title: await readAssetBytes(Inter_600SemiBold),
+  body: await readAssetBytes(Inter_500Medium),
+});
 
-  loadStampFonts: async () => ({
-    title: await readAssetBytes(Inter_700Bold),
-    body: await readAssetBytes(Inter_500Medium),
-  }),
+// Skia's cache of host functions has no lock, so this thread only holds Skia's objects and never calls them.
+async function startWorker() {
+  const fonts = await loadStampFonts();
+  const module = selectSkiaExports(require('@shopify/react-native-skia'));
+  const runtime = createWorkletRuntime({ name: 'imaging' });
+  const skia = await runOnRuntimeAsync(
+    runtime,
+    createSkiaContext,
+    module,
+    fonts,
+  );
+  return { runtime, skia };
+}
+
+let worker: ReturnType<typeof startWorker> | undefined;
+
+export const imagingService: ImagingService = {
+  loadStampFonts,
+
+  async runOperation(operation, input) {
+    worker ??= startWorker().catch(error => {
+      worker = undefined;
+      throw error;
+    });
+    const { runtime, skia } = await worker;
+    return runOnRuntimeAsync(runtime, operation, skia, input);
+  },
 };

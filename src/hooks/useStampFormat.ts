@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { StampFormat } from '~/lib/photos/stampLines';
+import type { StampFormat } from '~/lib/photos/photoValues';
 
 import { useLanguage, useUnitFormatter } from './useFormatters';
 import { useSetting } from './useSettings';

@@ -10,6 +10,8 @@ export const FRAME_ASPECT_RATIO = 3 / 4;
 /** Valid until the preview reports another state or unmounts. A setter can reject when a later call supersedes it. */
 export interface RunningCamera {
   zoomRange: DeviceZoomRange;
+  /** The 35 mm equivalent at 1x, or null if the camera does not report it. */
+  focalLengthMm: number | null;
   hasFlashlight: boolean;
   setZoom(deviceZoom: number): Promise<void>;
   setExposureRaised(isRaised: boolean): Promise<void>;

@@ -10,7 +10,7 @@ const IS_IOS = Platform.OS === 'ios';
 
 const DEVICE = {
   zoomLensSwitchFactors: [] as number[],
-  physicalDevices: [] as { type: string }[],
+  physicalDevices: [] as { type: string; focalLength?: number }[],
   hasTorch: true,
   supportsExposureBias: true,
   maxExposureBias: 12,
@@ -123,6 +123,37 @@ it('asks for a 4:3 JPEG', async () => {
       targetResolution: { width: 3024, height: 4032 },
     }),
   );
+});
+
+it('asks iOS for sRGB, which the saved photo is read as', async () => {
+  const { viewProps } = await mountPreview();
+
+  expect(
+    viewProps?.constraints?.filter(
+      constraint => 'videoDynamicRange' in constraint,
+    ),
+  ).toMatchObject(
+    IS_IOS ? [{ videoDynamicRange: { colorSpace: 'srgb' } }] : [],
+  );
+});
+
+it("reports the main lens's focal length on iOS, where it is a 35 mm equivalent", async () => {
+  const camera = await startCamera({
+    physicalDevices: [
+      { type: 'ultra-wide-angle', focalLength: 13 },
+      { type: 'wide-angle', focalLength: 24 },
+    ],
+  });
+
+  expect(camera.focalLengthMm).toBe(IS_IOS ? 24 : null);
+});
+
+it('reports no focal length where iOS gives 0', async () => {
+  const camera = await startCamera({
+    physicalDevices: [{ type: 'wide-angle', focalLength: 0 }],
+  });
+
+  expect(camera.focalLengthMm).toBeNull();
 });
 
 it('orients photos by the device, not by the interface', async () => {

@@ -1,4 +1,5 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 
 import { mediaLibraryService } from '~/device/mediaLibrary';
 
@@ -8,6 +9,9 @@ jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 
+const setSystemVersion = (version: number) =>
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
 it('requests write-only access and no media permission', async () => {
   await mediaLibraryService.requestPermission();
 
@@ -15,7 +19,17 @@ it('requests write-only access and no media permission', async () => {
 });
 
 it('reports a final refusal as blocked', async () => {
+  setSystemVersion(29);
+
   expect(await mediaLibraryService.getPermission()).toBe('blocked');
+});
+
+it('needs no permission on Android from API 30', async () => {
+  setSystemVersion(30);
+
+  expect(await mediaLibraryService.getPermission()).toBe(
+    Platform.OS === 'android' ? 'granted' : 'blocked',
+  );
 });
 
 it('adds a photo as an asset', async () => {

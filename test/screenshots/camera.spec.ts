@@ -7,6 +7,7 @@ import {
   tapZoomSlider,
 } from '~test/e2e/support/camera';
 import { openTab, setSimulator, tapButton } from '~test/e2e/support/preview';
+import { START_TIME } from '~test/support/storedState';
 
 import { captureStates, waitForText, type ScreenState } from './captureStates';
 
@@ -46,8 +47,55 @@ const actOnCamera = (runAction: (page: Page) => Promise<unknown>) => ({
   },
 });
 
+const showSight = (
+  simulator: ScreenState['simulator'],
+  runAction?: (page: Page) => Promise<unknown>,
+): ScreenState => ({
+  simulator: { ...UPRIGHT, ...simulator },
+  settings: { projectName: 'Mill Lane', north: 'true' },
+  target: {
+    kind: 'bearing',
+    bearingDeg: 199,
+    reference: 'true',
+    setAt: START_TIME,
+  },
+  async prepare(page) {
+    await openCamera(page);
+    await page.getByRole('switch', { name: 'Sight' }).tap();
+    await runAction?.(page);
+  },
+});
+
 captureStates('camera', {
   ready: { ...actOnCamera(takePhoto), isMain: true },
+  sight: { ...showSight({ pitchDeg: 102.4 }, takePhoto), isMain: true },
+  sightLandscape: showSight({ pitchDeg: 8, rollDeg: -90, headingDeg: 120 }),
+  sightZoomed: showSight({}, page => tapZoomSlider(page, 0.95)),
+  sightInaccurate: {
+    ...showSight({ interferenceUt: 60 }, page =>
+      waitForText(page, 'Heading too rough'),
+    ),
+    isMain: true,
+  },
+  sightSteep: showSight({ pitchDeg: 10 }),
+  coarseFix: showText('too rough for a place name', { accuracyM: 2000 }),
+  otherSite: {
+    ...actOnCamera(async page => {
+      await takePhoto(page);
+      await setSimulator(page, { lat: 51.53 });
+      await waitForText(page, 'Still at');
+    }),
+    settings: { projectName: 'Mill Lane' },
+    isMain: true,
+  },
+  waitingForRoom: actOnCamera(async page => {
+    await page.evaluate(() => {
+      window.phone.services.files.writeFile = () =>
+        Promise.reject(new Error('ENOSPC'));
+    });
+    await takePhoto(page);
+    await waitForText(page, 'waiting to be saved');
+  }),
   permissionExplanation: showText('Photos that show where and when', {
     cameraPermission: 'prompt',
   }),
@@ -71,14 +119,17 @@ captureStates('camera', {
   landscape: showText('© OpenStreetMap', { pitchDeg: 0, rollDeg: -90 }),
   nightMode: actOnCamera(async page => {
     await page.getByRole('switch', { name: 'Night mode' }).tap();
-    await tapZoomSlider(page, 0.5);
+    await tapZoomSlider(page, 0.39);
   }),
   flashlight: actOnCamera(page =>
     page.getByRole('switch', { name: 'Flashlight' }).tap(),
   ),
   project: {
-    ...actOnCamera(page => tapButton(page, 'Zoom to 30x')),
-    settings: { projectName: 'Harbour wall survey', coordFormat: 'DMS' },
+    ...actOnCamera(page => tapZoomSlider(page, 0.95)),
+    settings: {
+      projectName: 'Harbour wall survey, north quay and approaches',
+      coordFormat: 'DMS',
+    },
   },
   saving: actOnCamera(async page => {
     await page.evaluate(() => {

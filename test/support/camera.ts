@@ -17,11 +17,11 @@ import {
   type TestPhone,
 } from './app';
 import { FakeGeocoder } from './FakeGeocoder';
-import { nodeImaging } from './imaging';
+import { loadSkia } from './imaging';
 import type { LaunchOptions } from './storedState';
 
-/** Covers the simulated shutter lag and the pause before stamping. */
-export const SAVE_TIME_MS = 400;
+/** Covers the simulated shutter lag and the refetch of the photo queries. */
+export const SAVE_TIME_MS = 100;
 
 /** Long waits are cheap without motion samples. */
 export const WITHOUT_COMPASS = { simulator: { hasMagnetometer: false } };
@@ -35,14 +35,12 @@ export async function launchCamera(
   preparePhone?: (phone: TestPhone) => void,
 ) {
   // CanvasKit and the fonts load in real time, which fake timers cannot wait for.
-  await nodeImaging.loadSkia();
-  const fonts = await nodeImaging.loadStampFonts();
+  await loadSkia();
 
   const phone = createTestPhone({
     ...options,
     simulator: { pitchDeg: 90, ...options.simulator },
   });
-  phone.services.imaging.loadStampFonts = async () => fonts;
   phone.services.camera.longEdgePx = 480;
   const geocoder = new FakeGeocoder();
   phone.services.geocoder = geocoder;

@@ -18,3 +18,6 @@ export const nodeImaging = createSimulatedImaging({
     return new Uint8Array(await readFile(path));
   },
 });
+
+/** For tests and benchmarks that draw or decode an image themselves. */
+export const loadSkia = () => nodeImaging.runOperation(skia => skia, null);

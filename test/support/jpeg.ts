@@ -4,7 +4,7 @@ import { insertExifSegment } from '~/lib/photos/exifSegment';
 import { requireResult, runInSkiaScope } from '~/lib/photos/skiaScope';
 import type { ImageSize } from '~/lib/photos/types';
 
-import { nodeImaging } from './imaging';
+import { loadSkia } from './imaging';
 
 interface Rectangle extends ImageSize {
   x: number;
@@ -25,7 +25,7 @@ export async function createJpeg({
   rectangles = [],
   exifOrientation = 1,
 }: JpegOptions): Promise<Uint8Array> {
-  const { Skia, ImageFormat } = await nodeImaging.loadSkia();
+  const { Skia, ImageFormat } = await loadSkia();
 
   const jpegBytes = runInSkiaScope(trackObject => {
     const surface = trackObject(Skia.Surface.Make(width, height), 'surface');
@@ -45,7 +45,7 @@ export async function createJpeg({
 
 /** Decodes a JPEG. The tests draw in grey, so the green channel serves as the brightness, from 0 to 255. */
 export async function decodeJpeg(bytes: Uint8Array) {
-  const { Skia } = await nodeImaging.loadSkia();
+  const { Skia } = await loadSkia();
 
   return runInSkiaScope(trackObject => {
     const image = trackObject(

@@ -67,7 +67,8 @@ function getCaptureSize(longEdgePx: number, rotationDeg: number) {
 export function createSimulatedCamera({
   simulator,
   files,
-  imaging,
+  // The camera keeps working when a test replaces the app's `runOperation`.
+  imaging: { runOperation },
 }: Dependencies): SimulatedCamera {
   const listeners = new Set<() => void>();
   let settings: CameraSettings | null = null;
@@ -91,6 +92,7 @@ export function createSimulatedCamera({
     publishSettings({ ...requireSettings(), ...changes });
 
   const controls: SimulatedCamera['controls'] = {
+    focalLengthMm: 26,
     hasFlashlight: true,
 
     async setZoom(deviceZoom) {
@@ -116,7 +118,10 @@ export function createSimulatedCamera({
 
       const size = getCaptureSize(service.longEdgePx, getRotationDeg(state));
       return files.addExternalFile(
-        renderSceneJpeg(await imaging.loadSkia(), size, exposedSettings),
+        await runOperation(renderSceneJpeg, {
+          ...size,
+          settings: exposedSettings,
+        }),
       );
     },
   };

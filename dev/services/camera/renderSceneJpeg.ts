@@ -11,8 +11,7 @@ const CLAMP_TILE_MODE = 0;
 
 export function renderSceneJpeg(
   { Skia, ImageFormat }: SkiaModule,
-  { width, height }: ImageSize,
-  settings: CameraSettings,
+  { width, height, settings }: ImageSize & { settings: CameraSettings },
 ): Uint8Array {
   return runInSkiaScope(trackObject => {
     const surface = trackObject(Skia.Surface.Make(width, height), 'surface');

@@ -1,13 +1,11 @@
-import type { ClockService } from '~/services/clock';
+import type { Services } from '~/services';
 
-import type { PhotoRenderer } from './renderer';
 import type { PhotoRepository } from './repository';
-import type { PhotoFiles } from './stepTimeout';
 
-/** What saving, deleting and recovery work on. The photo store runs them one at a time. */
-export interface PhotoContext {
-  files: PhotoFiles;
-  clock: ClockService;
+/** What saving, deleting and recovery work on. The photo queue runs them one at a time. */
+export interface PhotoContext extends Pick<
+  Services,
+  'files' | 'clock' | 'imaging'
+> {
   repository: PhotoRepository;
-  loadRenderer(): Promise<PhotoRenderer>;
 }

@@ -2,11 +2,18 @@ import type { Language } from '~/lib/settings/schema';
 import { formatTime } from '~/util/time';
 
 import { getLocalTime } from './photoTime';
+import { formatProjectPhoto } from './photoValues';
 import type { Photo } from './types';
 
-/** Returns text such as "Mill Lane #7", or null without a project. */
-export function formatProjectPhoto({ projectName, projectNumber }: Photo) {
-  return projectName === null ? null : `${projectName} #${projectNumber}`;
+export { formatProjectPhoto };
+
+/** Returns the project and number on the image, such as "Mill Lane #7", if the photo has been moved since. */
+export function formatFormerProject(photo: Photo): string | null {
+  const stampedText = formatProjectPhoto({
+    projectName: photo.stampedProjectName,
+    projectNumber: photo.stampedProjectNumber,
+  });
+  return stampedText === formatProjectPhoto(photo) ? null : stampedText;
 }
 
 /** Identifies a photo inside the app: "12 Jun 2027 14:32:08, Mill Lane #7". It has the time even if the stamp has not. */

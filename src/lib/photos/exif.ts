@@ -1,23 +1,44 @@
 import piexif from 'piexifjs';
 
-import { formatNorthSuffix } from '~/util/direction';
+import { logError } from '~/lib/diagnostics/logError';
+import { formatNorthSuffix, roundDirectionDeg } from '~/util/direction';
 import { formatTime } from '~/util/time';
 
 import { insertExifSegment, readExifSegment } from './exifSegment';
 import { getGmtTime, getLocalTime } from './photoTime';
-import { type CaptureRecord, captureRecordSchema } from './types';
+import {
+  captureRecordSchema,
+  type CaptureRecord,
+  type ImageSize,
+} from './types';
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
-// piexifjs predates EXIF 2.31, which added this tag.
+// piexifjs predates EXIF 2.31, which added the first two tags, and has the wrong type for the third.
 const OFFSET_TIME_ORIGINAL = 0x9011;
-piexif.TAGS.Exif[OFFSET_TIME_ORIGINAL] = {
-  name: 'OffsetTimeOriginal',
-  type: 'Ascii',
-};
+const CAMERA_ELEVATION_ANGLE = 0x9405;
+Object.assign(piexif.TAGS.Exif, {
+  [OFFSET_TIME_ORIGINAL]: { name: 'OffsetTimeOriginal', type: 'Ascii' },
+  [CAMERA_ELEVATION_ANGLE]: { name: 'CameraElevationAngle', type: 'SRational' },
+  [ExifIFD.UserComment]: { name: 'UserComment', type: 'Undefined' },
+});
 
-const UPRIGHT_ORIENTATION = 1;
 const SECOND_DENOMINATOR = 10_000;
+const ASCII_CHARACTER_CODE = 'ASCII\0\0\0';
+
+// The standard requires these tags in every JPEG, with the pixel dimensions.
+const REQUIRED_IMAGE_TAGS = {
+  [ImageIFD.XResolution]: [72, 1],
+  [ImageIFD.YResolution]: [72, 1],
+  [ImageIFD.ResolutionUnit]: 2, // Inches
+  [ImageIFD.YCbCrPositioning]: 1, // Centred
+};
+const REQUIRED_EXIF_TAGS = {
+  [ExifIFD.ExifVersion]: '0231',
+  [ExifIFD.ComponentsConfiguration]: '\x01\x02\x03\x00', // Y, Cb, Cr
+  [ExifIFD.FlashpixVersion]: '0100',
+  [ExifIFD.ColorSpace]: 1, // sRGB
+};
 
 type Rational = [numerator: number, denominator: number];
 type Tags = Record<number, string | number | number[] | Rational[]>;
@@ -58,8 +79,7 @@ function buildGpsTags(record: CaptureRecord): Tags {
   }
   if (headingDeg !== null && northReference !== null) {
     tags[GPSIFD.GPSImgDirectionRef] = formatNorthSuffix(northReference);
-    // The tag's range ends at 359.99.
-    tags[GPSIFD.GPSImgDirection] = [Math.round(headingDeg * 100) % 36_000, 100];
+    tags[GPSIFD.GPSImgDirection] = toRational(roundDirectionDeg(headingDeg, 2));
   }
   return Object.keys(tags).length === 0
     ? tags
@@ -78,6 +98,19 @@ function buildTimeTags(record: CaptureRecord): Tags {
   };
 }
 
+function buildAngleTags({ elevationDeg, headingAccuracyDeg }: CaptureRecord) {
+  const tags: Tags = {};
+  if (elevationDeg !== null) {
+    tags[CAMERA_ELEVATION_ANGLE] = [Math.round(elevationDeg * 100), 100];
+  }
+  if (headingAccuracyDeg !== null) {
+    // EXIF has no tag for this accuracy.
+    tags[ExifIFD.UserComment] =
+      `${ASCII_CHARACTER_CODE}Heading accuracy: ${Math.ceil(headingAccuracyDeg)} degrees`;
+  }
+  return tags;
+}
+
 /** The result is ASCII, which is all that piexifjs writes. It omits a time that is switched off. */
 function encodeRecord({ takenAt, utcOffsetMinutes, ...rest }: CaptureRecord) {
   return encodeURIComponent(
@@ -93,16 +126,21 @@ function encodeRecord({ takenAt, utcOffsetMinutes, ...rest }: CaptureRecord) {
 export function addExifTags(
   jpegBytes: Uint8Array,
   record: CaptureRecord,
+  { width, height }: ImageSize,
 ): Uint8Array {
   const payload = piexif.dump({
     '0th': {
-      [ImageIFD.Orientation]: UPRIGHT_ORIENTATION,
+      ...REQUIRED_IMAGE_TAGS,
+      [ImageIFD.Orientation]: 1, // Upright
       [ImageIFD.Software]: 'Northmark',
     },
     Exif: {
-      [ExifIFD.ExifVersion]: '0231',
+      ...REQUIRED_EXIF_TAGS,
+      [ExifIFD.PixelXDimension]: width,
+      [ExifIFD.PixelYDimension]: height,
       [ExifIFD.MakerNote]: encodeRecord(record),
       ...buildTimeTags(record),
+      ...buildAngleTags(record),
     },
     GPS: buildGpsTags(record),
   });
@@ -121,7 +159,8 @@ export function readCaptureRecord(
     return captureRecordSchema
       .partial()
       .parse(JSON.parse(decodeURIComponent(makerNote)));
-  } catch {
+  } catch (error) {
+    logError('readCaptureRecord', error);
     return {};
   }
 }

@@ -1,13 +1,9 @@
-import { awaitWithTimeout } from '~/lib/async/timeout';
+import { logError } from '~/lib/diagnostics/logError';
 import type { MediaLibraryService } from '~/services/mediaLibrary';
-import { MINUTE_MS } from '~/util/time';
-
-// Long enough for the user to read the permission prompt.
-const COPY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export type LibraryCopyResult = 'copied' | 'refused' | 'failed';
 
-/** Returns a function that copies a photo to the device's library. Its promise always resolves. */
+/** Returns a function that copies a photo to the device's library. Its promise never rejects. */
 export function createLibraryCopier(mediaLibrary: MediaLibraryService) {
   // The photos of a burst share one prompt.
   let permissionRequest: Promise<unknown> | undefined;
@@ -26,9 +22,8 @@ export function createLibraryCopier(mediaLibrary: MediaLibraryService) {
   }
 
   return (fileUri: string): Promise<LibraryCopyResult> =>
-    awaitWithTimeout(
-      copyPhoto(fileUri),
-      'library copy',
-      COPY_TIMEOUT_MS / 1000,
-    ).catch(() => 'failed');
+    copyPhoto(fileUri).catch(error => {
+      logError('copyToLibrary', error);
+      return 'failed';
+    });
 }

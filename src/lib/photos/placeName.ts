@@ -5,11 +5,10 @@ import { MINUTE_MS } from '~/util/time';
 /** A photo is never stamped with a name that was looked up further away. */
 export const PLACE_RADIUS_M = 100;
 
-/** A circle in which a name may be stamped. */
+/** The circle of `PLACE_RADIUS_M` in which a name may be stamped. */
 export interface NamedArea {
   placeName: string | null;
   center: Position;
-  radiusM: number;
 }
 
 export interface PlaceLookup {
@@ -23,9 +22,9 @@ export function findPlaceName(
   position: Position,
 ): string | null {
   const area = areas.find(
-    ({ placeName, center, radiusM }) =>
+    ({ placeName, center }) =>
       placeName !== null &&
-      getApproximateDistanceM(center, position) <= radiusM,
+      getApproximateDistanceM(center, position) <= PLACE_RADIUS_M,
   );
   return area?.placeName ?? null;
 }

@@ -6,15 +6,16 @@ export function normalizeProjectName(text: string): string | null {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim() || null;
 }
 
-/** Returns the earlier project's spelling of a name that differs from it only in case, as keyboards capitalise unasked. */
+/** Names that differ only in case are one project. SQLite cannot decide this: its NOCASE covers only ASCII. */
+export function isSameProject(first: string | null, second: string | null) {
+  return first?.toLowerCase() === second?.toLowerCase();
+}
+
+/** Returns the earlier project's spelling of `name`, which a keyboard may have capitalised. */
 export function matchProjectName(
   name: string,
   earlierNames: readonly string[],
 ): string {
   if (earlierNames.includes(name)) return name;
-  const lowerCaseName = name.toLowerCase();
-  return (
-    earlierNames.find(earlier => earlier.toLowerCase() === lowerCaseName) ??
-    name
-  );
+  return earlierNames.find(earlier => isSameProject(earlier, name)) ?? name;
 }

@@ -1,5 +1,5 @@
-import { TimeoutError } from '~/lib/async/timeout';
-import { isDiskFullError } from '~/lib/storage/diskFull';
+import { logError } from '~/lib/diagnostics/logError';
+import type { FilePath } from '~/services/files';
 
 import type { PhotoContext } from './context';
 import { finishDeletion } from './deletePhoto';
@@ -12,134 +12,143 @@ import {
   PHOTO_EXTENSION,
 } from './paths';
 import {
-  claimPendingCapture,
   deletePendingCapture,
+  findKillCount,
+  getCaptureImagePath,
   getPendingCaptureId,
-  readPendingCapture,
-  releasePendingCapture,
+  readCaptureData,
+  type CaptureData,
 } from './pendingCapture';
-import { savePhoto } from './savePhoto';
+import { summarizePhoto } from './renderer';
+import { createPhoto } from './savePhoto';
 import type { CaptureRecord } from './types';
 
-const EMPTY_RECORD: Omit<CaptureRecord, 'takenAt' | 'utcOffsetMinutes'> = {
-  isLocalTimeStamped: false,
-  isGmtStamped: false,
-  lat: null,
-  lon: null,
-  accuracyM: null,
-  altM: null,
-  headingDeg: null,
-  northReference: null,
-  placeName: null,
-  projectName: null,
-  projectNumber: null,
-  zoom: 1,
-  nightMode: false,
-};
-
-export interface RecoveryResult {
-  restoredCount: number;
-  /** Files that could not be handled. A stamped one stays as it is until the next start. */
-  failedCount: number;
+/** A capture that an earlier process stored and did not stamp. */
+export interface RecoveredCapture {
+  id: string;
+  data: CaptureData;
+  /** null if it has no data file. */
+  killCount: number | null;
 }
 
-async function restorePhoto(
-  { files, clock, repository, loadRenderer }: PhotoContext,
-  fileName: string,
-): Promise<void> {
+/** Returns a record that claims nothing, and takes the gallery's time from the file. */
+async function createEmptyRecord(
+  { files, clock }: PhotoContext,
+  path: FilePath,
+): Promise<CaptureRecord> {
+  const timeMs = (await files.getInfo(path))?.modifiedAtMs ?? clock.getTimeMs();
+
+  return {
+    takenAt: new Date(timeMs).toISOString(),
+    utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs),
+    isLocalTimeStamped: false,
+    isGmtStamped: false,
+    lat: null,
+    lon: null,
+    accuracyM: null,
+    altM: null,
+    headingDeg: null,
+    northReference: null,
+    headingAccuracyDeg: null,
+    elevationDeg: null,
+    placeName: null,
+    projectName: null,
+    projectNumber: null,
+    zoom: 1,
+    nightMode: false,
+  };
+}
+
+async function restorePhoto(context: PhotoContext, fileName: string) {
+  const { files, imaging, repository } = context;
   const path = getPhotoPath(fileName);
   const jpegBytes = await files.readBytes(path);
-  const fileInfo = await files.getInfo(path);
-  const fileTimeMs = fileInfo?.modifiedAtMs ?? clock.getTimeMs();
-
-  const renderer = await loadRenderer();
-  const { thumbnailBytes, ...size } = renderer.summarizePhoto(jpegBytes);
+  const { thumbnailBytes, ...size } = await imaging.runOperation(
+    summarizePhoto,
+    jpegBytes,
+  );
   await files.writeFile(getThumbnailPath(fileName), thumbnailBytes);
 
-  await repository.insertPhoto({
-    ...EMPTY_RECORD,
-    takenAt: new Date(fileTimeMs).toISOString(),
-    utcOffsetMinutes: clock.getUtcOffsetMinutes(fileTimeMs),
+  const id = fileName.slice(0, -PHOTO_EXTENSION.length);
+  const record = {
+    ...(await createEmptyRecord(context, path)),
     ...readCaptureRecord(jpegBytes),
-    ...size,
-    id: fileName.slice(0, -PHOTO_EXTENSION.length),
-    fileName,
-    note: '',
-  });
-}
-
-/** Stamps the captures that were still queued, oldest first, and removes their unstamped files. */
-async function savePendingCaptures(
-  context: PhotoContext,
-  ids: ReadonlySet<string>,
-  result: RecoveryResult,
-): Promise<void> {
-  const { files } = context;
-  const captures = [];
-  for (const id of ids) {
-    const isStamped = await files.getInfo(getPhotoPath(id + PHOTO_EXTENSION));
-    const capture = isStamped
-      ? null
-      : await readPendingCapture(files, id).catch(() => null);
-    if (capture) {
-      captures.push({ id, capture });
-      continue;
-    }
-    if (!isStamped) result.failedCount++;
-    await deletePendingCapture(files, id);
-  }
-  captures.sort(
-    (a, b) =>
-      Date.parse(a.capture.record.takenAt) -
-      Date.parse(b.capture.record.takenAt),
+  };
+  await repository.insertPhoto(
+    createPhoto(id, record, { ...size, stampHeight: null }),
   );
-
-  for (const { id, capture } of captures) {
-    try {
-      await claimPendingCapture(files, id);
-      await savePhoto(context, id, capture);
-      result.restoredCount++;
-    } catch (error) {
-      result.failedCount++;
-      if (isDiskFullError(error) || error instanceof TimeoutError) {
-        // A capture whose claim failed has nothing to release.
-        await releasePendingCapture(files, id).catch(() => undefined);
-        continue;
-      }
-    }
-    await deletePendingCapture(files, id);
-  }
 }
 
-/** Settles what a kill interrupted. When nothing was, it costs one directory listing and one query. */
+/** An image whose data was lost is saved without a stamp. */
+async function readCapture(
+  context: PhotoContext,
+  id: string,
+  fileNames: ReadonlySet<string>,
+): Promise<RecoveredCapture> {
+  const killCount = findKillCount(id, fileNames);
+  const storedData =
+    killCount === null
+      ? null
+      : await readCaptureData(context.files, id, killCount);
+  const data = storedData ?? {
+    record: await createEmptyRecord(context, getCaptureImagePath(id)),
+    stampLines: [],
+    cropFactor: 1,
+  };
+  return { id, data, killCount };
+}
+
+/**
+ * Completes what a kill interrupted, and returns the captures that are still to be stamped, oldest first. When nothing
+ * was interrupted, it costs one directory listing and one query. `isCaptureQueued` tells this process's own captures.
+ */
 export async function recoverPhotos(
   context: PhotoContext,
-  queuedCaptureIds: ReadonlySet<string>,
-): Promise<RecoveryResult> {
+  isCaptureQueued: (id: string) => boolean,
+) {
   const { files, repository } = context;
   const namesWithRow = new Set(await repository.listFileNames());
-  const result = { restoredCount: 0, failedCount: 0 };
-  const pendingIds = new Set<string>();
+  const fileNames = new Set(await files.listNames('photos'));
+  const visitedIds = new Set<string>();
+  const captures: RecoveredCapture[] = [];
+  let failedCount = 0;
 
-  for (const name of await files.listNames('photos')) {
-    if (namesWithRow.has(name)) continue;
+  async function recoverCapture(id: string) {
+    if (visitedIds.has(id) || isCaptureQueued(id)) return;
+    visitedIds.add(id);
 
-    const pendingId = getPendingCaptureId(name);
-    try {
-      if (pendingId !== null) {
-        if (!queuedCaptureIds.has(pendingId)) pendingIds.add(pendingId);
-      } else if (name.endsWith(PARTIAL_SUFFIX)) {
-        await files.deleteFile(getPhotoPath(name));
-      } else if (name.endsWith(DELETED_SUFFIX)) {
-        await finishDeletion(context, name.slice(0, -DELETED_SUFFIX.length));
-      } else if (name.endsWith(PHOTO_EXTENSION)) {
-        await restorePhoto(context, name);
-        result.restoredCount++;
-      }
-    } catch {
-      result.failedCount++;
+    const isStamped = fileNames.has(id + PHOTO_EXTENSION);
+    if (isStamped || !(await files.getInfo(getCaptureImagePath(id)))) {
+      await deletePendingCapture(files, id);
+    } else {
+      captures.push(await readCapture(context, id, fileNames));
     }
   }
-  await savePendingCaptures(context, pendingIds, result);
-  return result;
+
+  async function recoverFile(name: string) {
+    const captureId = getPendingCaptureId(name);
+    if (captureId !== null) {
+      await recoverCapture(captureId);
+    } else if (name.endsWith(PARTIAL_SUFFIX)) {
+      await files.deleteFile(getPhotoPath(name));
+    } else if (name.endsWith(DELETED_SUFFIX)) {
+      await finishDeletion(context, name.slice(0, -DELETED_SUFFIX.length));
+    } else if (name.endsWith(PHOTO_EXTENSION)) {
+      await restorePhoto(context, name);
+    }
+  }
+
+  for (const name of fileNames) {
+    if (namesWithRow.has(name)) continue;
+    await recoverFile(name).catch(error => {
+      // The file stays as it is until the next start.
+      logError('recoverFile', error);
+      failedCount++;
+    });
+  }
+
+  const getTimeMs = ({ data }: RecoveredCapture) =>
+    Date.parse(data.record.takenAt);
+  captures.sort((first, second) => getTimeMs(first) - getTimeMs(second));
+  return { captures, failedCount };
 }

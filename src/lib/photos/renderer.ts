@@ -1,158 +1,174 @@
 import type {
-  FilterMode as SkFilterMode,
-  SkCanvas,
+  FilterMode,
   SkImage,
+  SkRect,
+  SkSurface,
 } from '@shopify/react-native-skia';
 
-import type { ImagingService } from '~/services/imaging';
+import type { SkiaContext } from '~/services/imaging';
 
+import { getBrighteningStrength } from './nightMode';
 import { requireResult, runInSkiaScope, type TrackObject } from './skiaScope';
-import type { StampLine } from './stampLines';
-import { createStampPainter } from './stampPainter';
+import { drawStamp, type Stamp } from './stampPainter';
 import type { ImageSize } from './types';
 import { getCropLayout, scaleSize } from './zoom';
 
 export const PHOTO_JPEG_QUALITY = 92;
 const THUMBNAIL_JPEG_QUALITY = 80;
-const THUMBNAIL_SHORT_EDGE_PX = 360;
+const THUMBNAIL_SHORT_EDGE_PX = 480;
+const BRIGHTNESS_SAMPLE_SIZE = { width: 48, height: 48 };
 
-interface RenderOptions {
+export interface RenderRequest {
+  captureBytes: Uint8Array;
   cropFactor: number;
   nightMode: boolean;
-  stampLines: readonly StampLine[];
+  stamp: Stamp;
 }
 
-/** The photo's size, and its thumbnail as a JPEG. */
-interface PhotoSummary extends ImageSize {
-  thumbnailBytes: Uint8Array;
+interface Scope {
+  skia: SkiaContext;
+  trackObject: TrackObject;
 }
 
-function getBounds(image: SkImage) {
+function getBounds(image: SkImage): SkRect {
+  'worklet';
   return { x: 0, y: 0, width: image.width(), height: image.height() };
 }
 
-export async function loadPhotoRenderer(imaging: ImagingService) {
-  const skiaModule = await imaging.loadSkia();
-  const { Skia, BlendMode, FilterMode, ImageFormat, MipmapMode } = skiaModule;
-  const drawStamp = createStampPainter(
-    skiaModule,
-    await imaging.loadStampFonts(),
+/** The result is upright, because Skia applies the EXIF orientation. */
+function decodeImage({ skia, trackObject }: Scope, bytes: Uint8Array) {
+  'worklet';
+  const data = trackObject(skia.Skia.Data.fromBytes(bytes), 'data');
+  return trackObject(
+    skia.Skia.Image.MakeImageFromEncoded(data),
+    'decoded image',
   );
-
-  /** The result is upright, because Skia applies the EXIF orientation. */
-  function decodeImage(bytes: Uint8Array, trackObject: TrackObject) {
-    const data = trackObject(Skia.Data.fromBytes(bytes), 'data');
-    return trackObject(Skia.Image.MakeImageFromEncoded(data), 'decoded image');
-  }
-
-  function encodeJpeg(image: SkImage, quality: number) {
-    return requireResult(
-      image.encodeToBytes(ImageFormat.JPEG, quality),
-      'JPEG',
-    );
-  }
-
-  function drawImage(
-    { width, height }: ImageSize,
-    trackObject: TrackObject,
-    drawContent: (canvas: SkCanvas) => void,
-  ): SkImage {
-    const surface = trackObject(Skia.Surface.Make(width, height), 'surface');
-    drawContent(surface.getCanvas());
-    return trackObject(surface.makeImageSnapshot(), 'snapshot');
-  }
-
-  function resizeImage(
-    image: SkImage,
-    size: ImageSize,
-    filterMode: SkFilterMode,
-    trackObject: TrackObject,
-  ): SkImage {
-    return drawImage(size, trackObject, canvas =>
-      canvas.drawImageRectOptions(
-        image,
-        getBounds(image),
-        { x: 0, y: 0, ...size },
-        filterMode,
-        MipmapMode.None,
-      ),
-    );
-  }
-
-  function summarizeImage(
-    image: SkImage,
-    trackObject: TrackObject,
-  ): PhotoSummary {
-    const { width, height } = getBounds(image);
-    const scale = Math.min(
-      1,
-      THUMBNAIL_SHORT_EDGE_PX / Math.min(width, height),
-    );
-    const size = scaleSize({ width, height }, scale);
-
-    // Halving a double-size copy averages four samples per pixel, at a fraction of the cost of mipmaps.
-    const samples = resizeImage(
-      image,
-      scaleSize(size, 2),
-      FilterMode.Nearest,
-      trackObject,
-    );
-    const thumbnail = resizeImage(
-      samples,
-      size,
-      FilterMode.Linear,
-      trackObject,
-    );
-    return {
-      width,
-      height,
-      thumbnailBytes: encodeJpeg(thumbnail, THUMBNAIL_JPEG_QUALITY),
-    };
-  }
-
-  return {
-    /** Crops, brightens and stamps in one pass. The JPEG has no EXIF tags. */
-    renderPhoto: (
-      captureBytes: Uint8Array,
-      { cropFactor, nightMode, stampLines }: RenderOptions,
-    ) =>
-      runInSkiaScope(trackObject => {
-        const capture = decodeImage(captureBytes, trackObject);
-        const { cropRect, outputSize } = getCropLayout(
-          getBounds(capture),
-          cropFactor,
-        );
-        const paint = trackObject(Skia.Paint(), 'paint');
-        const drawCapture = (canvas: SkCanvas) =>
-          canvas.drawImageRectOptions(
-            capture,
-            cropRect,
-            { x: 0, y: 0, ...outputSize },
-            FilterMode.Linear,
-            MipmapMode.None,
-            paint,
-          );
-
-        const photo = drawImage(outputSize, trackObject, canvas => {
-          drawCapture(canvas);
-          if (nightMode) {
-            // Screening an image with itself doubles the shadows and, unlike a gain, clips no highlights.
-            paint.setBlendMode(BlendMode.Screen);
-            drawCapture(canvas);
-          }
-          drawStamp(canvas, outputSize, stampLines);
-        });
-        return {
-          ...summarizeImage(photo, trackObject),
-          jpegBytes: encodeJpeg(photo, PHOTO_JPEG_QUALITY),
-        };
-      }),
-
-    summarizePhoto: (jpegBytes: Uint8Array) =>
-      runInSkiaScope(trackObject =>
-        summarizeImage(decodeImage(jpegBytes, trackObject), trackObject),
-      ),
-  };
 }
 
-export type PhotoRenderer = Awaited<ReturnType<typeof loadPhotoRenderer>>;
+function encodeJpeg({ skia }: Scope, image: SkImage, quality: number) {
+  'worklet';
+  const bytes = image.encodeToBytes(skia.ImageFormat.JPEG, quality);
+  return requireResult(bytes, 'JPEG');
+}
+
+function takeSnapshot({ trackObject }: Scope, surface: SkSurface): SkImage {
+  'worklet';
+  return trackObject(surface.makeImageSnapshot(), 'snapshot');
+}
+
+/** Returns a surface of `size` that shows `sourceRect` of the image. */
+function resizeImage(
+  { skia, trackObject }: Scope,
+  image: SkImage,
+  size: ImageSize,
+  filterMode: FilterMode,
+  sourceRect?: SkRect,
+): SkSurface {
+  'worklet';
+  const { width, height } = size;
+  const surface = trackObject(skia.Skia.Surface.Make(width, height), 'surface');
+  surface
+    .getCanvas()
+    .drawImageRectOptions(
+      image,
+      sourceRect ?? getBounds(image),
+      { x: 0, y: 0, width, height },
+      filterMode,
+      skia.MipmapMode.None,
+    );
+  return surface;
+}
+
+/** It measures the surface, because each use of the encoded capture would decode it again. */
+function brightenSurface(scope: Scope, surface: SkSurface): void {
+  'worklet';
+  const { Skia, AlphaType, ColorType, FilterMode } = scope.skia;
+  const image = takeSnapshot(scope, surface);
+  // An image's readPixels() would create a GPU context on phones. A canvas's does not.
+  const pixels = resizeImage(
+    scope,
+    image,
+    BRIGHTNESS_SAMPLE_SIZE,
+    FilterMode.Nearest,
+  )
+    .getCanvas()
+    .readPixels(0, 0, {
+      ...BRIGHTNESS_SAMPLE_SIZE,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Premul,
+    });
+  const strength = getBrighteningStrength(requireResult(pixels, 'pixels'));
+  if (strength === 0) return;
+
+  const paint = scope.trackObject(Skia.Paint(), 'paint');
+  paint.setColorFilter(
+    scope.trackObject(Skia.ColorFilter.MakeLinearToSRGBGamma(), 'filter'),
+  );
+  paint.setAlphaf(strength);
+  surface.getCanvas().drawImage(image, 0, 0, paint);
+}
+
+function summarizeImage(scope: Scope, image: SkImage) {
+  'worklet';
+  const { Nearest, Linear } = scope.skia.FilterMode;
+  const { width, height } = getBounds(image);
+  const scale = Math.min(1, THUMBNAIL_SHORT_EDGE_PX / Math.min(width, height));
+  const size = scaleSize({ width, height }, scale);
+
+  // Halving a double-size copy averages four samples per pixel, at a fraction of the cost of mipmaps.
+  const samples = resizeImage(scope, image, scaleSize(size, 2), Nearest);
+  const thumbnail = resizeImage(
+    scope,
+    takeSnapshot(scope, samples),
+    size,
+    Linear,
+  );
+  const thumbnailBytes = encodeJpeg(
+    scope,
+    takeSnapshot(scope, thumbnail),
+    THUMBNAIL_JPEG_QUALITY,
+  );
+  return { width, height, thumbnailBytes };
+}
+
+/** Crops, brightens and stamps, with one decode and one encode. The JPEG has no EXIF tags. */
+export function renderPhoto(
+  skia: SkiaContext,
+  { captureBytes, cropFactor, nightMode, stamp }: RenderRequest,
+) {
+  'worklet';
+  return runInSkiaScope(trackObject => {
+    const scope = { skia, trackObject };
+    const capture = decodeImage(scope, captureBytes);
+    const { cropRect, outputSize } = getCropLayout(
+      getBounds(capture),
+      cropFactor,
+    );
+
+    const surface = resizeImage(
+      scope,
+      capture,
+      outputSize,
+      skia.FilterMode.Linear,
+      cropRect,
+    );
+    if (nightMode) brightenSurface(scope, surface);
+    const stampHeight = drawStamp(skia, surface.getCanvas(), outputSize, stamp);
+
+    const photo = takeSnapshot(scope, surface);
+    return {
+      ...summarizeImage(scope, photo),
+      stampHeight,
+      jpegBytes: encodeJpeg(scope, photo, PHOTO_JPEG_QUALITY),
+    };
+  });
+}
+
+/** Returns a stamped photo's size, and its thumbnail as a JPEG. */
+export function summarizePhoto(skia: SkiaContext, jpegBytes: Uint8Array) {
+  'worklet';
+  return runInSkiaScope(trackObject => {
+    const scope = { skia, trackObject };
+    return summarizeImage(scope, decodeImage(scope, jpegBytes));
+  });
+}

@@ -1,6 +1,10 @@
 import type { SqlDatabase, SqlStatement, SqlValue } from '~/services/storage';
 
 import { getLocalDate } from './photoTime';
+import {
+  buildCounterUpdate,
+  createProjectRepository,
+} from './projectRepository';
 import type { Photo } from './types';
 
 export const MAX_NOTE_LENGTH = 2000;
@@ -87,18 +91,7 @@ function buildWhereClause({ projectName, localDate, cursor }: PageRequest) {
   return { where: `WHERE ${conditions.join(' AND ')}`, parameters };
 }
 
-function buildCounterUpdate(
-  projectName: string,
-  projectNumber: number,
-): SqlStatement {
-  return {
-    sql: `INSERT INTO projectCounter VALUES (?, ?)
-      ON CONFLICT (projectName) DO UPDATE SET lastNumber = MAX(lastNumber, excluded.lastNumber)`,
-    parameters: [projectName, projectNumber],
-  };
-}
-
-/** Rows only. Saving and deleting go through the photo store, which keeps files and rows consistent. */
+/** Rows only. Saving and deleting go through the photo queue, which keeps files and rows consistent. */
 export function createPhotoRepository(database: SqlDatabase) {
   async function findPhoto(clause: string, parameters: SqlValue[] = []) {
     const [row] = await database.query<PhotoRow>(
@@ -108,19 +101,19 @@ export function createPhotoRepository(database: SqlDatabase) {
     return row ? toPhoto(row) : null;
   }
 
-  async function getNextProjectNumber(projectName: string): Promise<number> {
-    const [row] = await database.query<{ lastNumber: number }>(
-      'SELECT lastNumber FROM projectCounter WHERE projectName = ?',
-      [projectName],
-    );
-    return (row?.lastNumber ?? 0) + 1;
-  }
-
   return {
+    ...createProjectRepository(database),
+
     getPhoto: (id: string) => findPhoto('WHERE id = ?', [id]),
 
     /** The photo saved last, even if the clock or the time zone has since gone back. */
     getLatestPhoto: () => findPhoto('ORDER BY sequence DESC'),
+
+    getLatestPositionedPhoto: (projectName: string) =>
+      findPhoto(
+        'WHERE projectName = ? AND lat IS NOT NULL ORDER BY sequence DESC',
+        [projectName],
+      ),
 
     async listPhotos(request: PageRequest = {}): Promise<PhotoPage> {
       const { pageSize = DEFAULT_PAGE_SIZE } = request;
@@ -166,31 +159,11 @@ export function createPhotoRepository(database: SqlDatabase) {
       );
     },
 
-    /** Lists the projects that have photos, most recently used first. */
-    listProjects: () =>
-      database.query<{ projectName: string; photoCount: number }>(
-        `SELECT projectName, COUNT(*) AS photoCount FROM photo WHERE projectName IS NOT NULL
-          GROUP BY projectName ORDER BY MAX(sequence) DESC`,
-      ),
-
     async listFileNames(): Promise<string[]> {
       const rows = await database.query<{ fileName: string }>(
         'SELECT fileName FROM photo',
       );
       return rows.map(row => row.fileName);
-    },
-
-    getNextProjectNumber,
-
-    /** Commits the number before it is stamped, so a crash can skip a number but not repeat one. Calls must not overlap. */
-    async reserveProjectNumber(projectName: string): Promise<number> {
-      const projectNumber = await getNextProjectNumber(projectName);
-      const { sql, parameters } = buildCounterUpdate(
-        projectName,
-        projectNumber,
-      );
-      await database.execute(sql, parameters);
-      return projectNumber;
     },
 
     /** Also advances the project's counter, which a recovered photo can be ahead of. */

@@ -1,4 +1,4 @@
-import { TimeoutError } from '~/lib/async/timeout';
+import { logError } from '~/lib/diagnostics/logError';
 
 import type { PhotoContext } from './context';
 import { addExifTags } from './exif';
@@ -8,69 +8,65 @@ import {
   PARTIAL_SUFFIX,
   PHOTO_EXTENSION,
 } from './paths';
-import { getCaptureImagePath, type PendingCapture } from './pendingCapture';
-import { addProjectNumber, type StampFormat } from './stampLines';
-import type { CaptureRecord, CaptureSnapshot, Photo } from './types';
+import { getCaptureImagePath, type CaptureData } from './pendingCapture';
+import { renderPhoto } from './renderer';
+import { addProjectNumber } from './stampLines';
+import type { CaptureRecord, Photo } from './types';
 
-export interface CaptureOptions {
-  snapshot: CaptureSnapshot;
-  stampFormat: StampFormat;
-  zoom: number;
-  cropFactor: number;
-  nightMode: boolean;
-  /** Resolves when stamping may block the JavaScript thread. */
-  waitUntilIdle?: () => Promise<void>;
+/** Returns the row of a photo that has not been moved or annotated. */
+export function createPhoto(
+  id: string,
+  record: CaptureRecord,
+  image: Pick<Photo, 'width' | 'height' | 'stampHeight'>,
+): Photo {
+  return {
+    ...record,
+    ...image,
+    id,
+    fileName: id + PHOTO_EXTENSION,
+    stampedProjectName: record.projectName,
+    stampedProjectNumber: record.projectNumber,
+    note: '',
+  };
 }
 
-/** Writes the file, the thumbnail and then the row. A failure other than a timeout removes what was written. */
+/** Stamps a pending capture, and writes the file, the thumbnail and then the row. A failure removes what was written. */
 export async function savePhoto(
-  { files, repository, loadRenderer }: PhotoContext,
+  { files, imaging, repository }: PhotoContext,
   id: string,
-  capture: PendingCapture,
-  waitUntilIdle?: CaptureOptions['waitUntilIdle'],
+  { record, stampLines, cropFactor }: CaptureData,
 ): Promise<Photo> {
-  const renderer = await loadRenderer();
-  const captureBytes = await files.readBytes(getCaptureImagePath(id));
-
-  const { projectName, nightMode } = capture.record;
-  const projectNumber =
-    projectName === null
-      ? null
-      : await repository.reserveProjectNumber(projectName);
-  const record: CaptureRecord = { ...capture.record, projectNumber };
-
-  await waitUntilIdle?.();
-  const { jpegBytes, thumbnailBytes, width, height } = renderer.renderPhoto(
-    captureBytes,
+  const { jpegBytes, thumbnailBytes, ...image } = await imaging.runOperation(
+    renderPhoto,
     {
-      cropFactor: capture.cropFactor,
-      nightMode,
-      stampLines: addProjectNumber(capture.stampLines, record),
+      captureBytes: await files.readBytes(getCaptureImagePath(id)),
+      cropFactor,
+      nightMode: record.nightMode,
+      stamp: {
+        lines: addProjectNumber(stampLines, record),
+        headingDeg: record.headingDeg,
+      },
     },
   );
 
-  const fileName = id + PHOTO_EXTENSION;
-  const photo: Photo = { ...record, id, fileName, width, height, note: '' };
-  const partialPath = getPhotoPath(fileName + PARTIAL_SUFFIX);
-  const photoPath = getPhotoPath(fileName);
-  const thumbnailPath = getThumbnailPath(fileName);
+  const photo = createPhoto(id, record, image);
+  const partialPath = getPhotoPath(photo.fileName + PARTIAL_SUFFIX);
+  const photoPath = getPhotoPath(photo.fileName);
+  const thumbnailPath = getThumbnailPath(photo.fileName);
 
   try {
     // The rename is atomic, so a file under its final name is always complete.
-    await files.writeFile(partialPath, addExifTags(jpegBytes, record));
+    await files.writeFile(partialPath, addExifTags(jpegBytes, record, image));
     await files.moveFile(partialPath, photoPath);
     await files.writeFile(thumbnailPath, thumbnailBytes);
     await repository.insertPhoto(photo);
     return photo;
   } catch (error) {
-    // A step that timed out can still be applied. If the row is not, recovery adds it at the next start.
-    if (error instanceof TimeoutError) throw error;
-
-    await Promise.allSettled(
+    await Promise.all(
       [thumbnailPath, photoPath, partialPath].map(path =>
         files.deleteFile(path),
       ),
-    );
+    ).catch(deleteError => logError('deleteUnsavedPhoto', deleteError));
     throw error;
   }
 }

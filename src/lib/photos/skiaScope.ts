@@ -1,3 +1,5 @@
+// Every function that uses Skia is a worklet: see `ImagingService`.
+
 interface SkiaObject {
   dispose(): void;
 }
@@ -9,6 +11,7 @@ export type TrackObject = <Value extends SkiaObject>(
 ) => Value;
 
 export function requireResult<Value>(value: Value | null, name: string): Value {
+  'worklet';
   if (value === null) throw new Error(`Skia could not create the ${name}`);
   return value;
 }
@@ -17,6 +20,7 @@ export function requireResult<Value>(value: Value | null, name: string): Value {
 export function runInSkiaScope<Result>(
   runOperation: (trackObject: TrackObject) => Result,
 ): Result {
+  'worklet';
   const objects: SkiaObject[] = [];
   try {
     return runOperation((value, name) => {

@@ -1,63 +1,93 @@
-import { convertFromMagnetic, type DisplayNorth } from '~/lib/geo/north';
-import type { Fix } from '~/lib/geo/types';
+import {
+  convertFromMagnetic,
+  type Direction,
+  type DisplayNorth,
+} from '~/lib/geo/north';
 import type { HeadingEstimate } from '~/lib/heading/types';
+import type { PositionReading } from '~/lib/location/reading';
 import type { Settings, StampField } from '~/lib/settings/schema';
 import { MINUTE_MS, type ZonedTime } from '~/util/time';
 
+import { findPlaceName, PLACE_RADIUS_M, type NamedArea } from './placeName';
 import type { CaptureSnapshot } from './types';
 
-const MAX_FIX_AGE_MS = MINUTE_MS;
+const MAX_POSITION_AGE_MS = MINUTE_MS;
 const MAX_CAMERA_ELEVATION_DEG = 60;
+const MAX_HEADING_ACCURACY_DEG = 45;
+
+export type CameraHeading = Pick<
+  HeadingEstimate,
+  'cameraAzimuthDeg' | 'cameraElevationDeg' | 'accuracyDeg'
+>;
 
 export interface LiveState {
   time: ZonedTime;
-  /** Its `time` must be on the device clock, which can differ from the satellites'. */
-  fix: Fix | null;
-  heading: Pick<
-    HeadingEstimate,
-    'cameraAzimuthDeg' | 'cameraElevationDeg'
-  > | null;
+  position: PositionReading | null;
+  heading: CameraHeading | null;
   north: DisplayNorth;
-  /** A name that is cached for the fix's surroundings. */
-  placeName: string | null;
+  /** The areas whose names are known, best first. */
+  areas: readonly NamedArea[];
 }
 
-/** A fix from the future is refused too: after the clock was set back, its age is unknown. */
-export function getStampableFix(fix: Fix | null, timeMs: number): Fix | null {
-  return fix && Math.abs(timeMs - fix.time) <= MAX_FIX_AGE_MS ? fix : null;
+export function getStampablePosition(position: PositionReading | null) {
+  return position && position.ageMs <= MAX_POSITION_AGE_MS ? position : null;
 }
 
-function getCameraDirection({ heading, north }: LiveState) {
-  return heading &&
-    Math.abs(heading.cameraElevationDeg) <= MAX_CAMERA_ELEVATION_DEG
+/** The position for which a name may be looked up and stamped. A less accurate one can be in another street. */
+export function getNameablePosition(reading: PositionReading | null) {
+  const position = getStampablePosition(reading);
+  return position && position.accuracyM <= PLACE_RADIUS_M ? position : null;
+}
+
+/** Returns why the camera's azimuth cannot be stamped or steered by, or null if it can. */
+export function getAzimuthFault(heading: CameraHeading) {
+  if (Math.abs(heading.cameraElevationDeg) > MAX_CAMERA_ELEVATION_DEG) {
+    return 'steep';
+  }
+  return heading.accuracyDeg > MAX_HEADING_ACCURACY_DEG ? 'inaccurate' : null;
+}
+
+export function getCameraDirection(
+  heading: CameraHeading | null,
+  north: DisplayNorth,
+): Direction | null {
+  return heading && getAzimuthFault(heading) === null
     ? convertFromMagnetic(heading.cameraAzimuthDeg, north)
     : null;
 }
 
-/** Drops what is stale or switched off, so that the stamp, the row and the EXIF tags cannot disagree. */
+/** Drops what is stale, inaccurate or switched off, so that the stamp, the row and the EXIF tags cannot disagree. */
 export function createCaptureSnapshot(
-  state: LiveState,
+  { time, position: reading, heading, north, areas }: LiveState,
   { stampFields, projectName }: Pick<Settings, 'stampFields' | 'projectName'>,
 ): CaptureSnapshot {
-  const selectField = <Value>(field: StampField, value: Value) =>
-    stampFields.includes(field) ? value : null;
+  const selectField = <Value>(field: StampField, value: Value | undefined) =>
+    stampFields.includes(field) ? (value ?? null) : null;
 
-  const fix = getStampableFix(state.fix, state.time.timeMs);
-  const position = selectField('coordinates', fix);
-  const direction = selectField('heading', getCameraDirection(state));
+  const position = getStampablePosition(reading);
+  const nameablePosition = getNameablePosition(reading);
+  const direction = getCameraDirection(heading, north);
 
   return {
-    takenAt: new Date(state.time.timeMs).toISOString(),
-    utcOffsetMinutes: state.time.utcOffsetMinutes,
+    takenAt: new Date(time.timeMs).toISOString(),
+    utcOffsetMinutes: time.utcOffsetMinutes,
     isLocalTimeStamped: stampFields.includes('localTime'),
     isGmtStamped: stampFields.includes('gmt'),
-    lat: position?.lat ?? null,
-    lon: position?.lon ?? null,
-    accuracyM: position?.accuracyM ?? null,
-    altM: selectField('altitude', fix?.altM ?? null),
-    headingDeg: direction?.angleDeg ?? null,
-    northReference: direction?.reference ?? null,
-    placeName: selectField('placeName', fix && state.placeName),
+    lat: selectField('coordinates', position?.lat),
+    lon: selectField('coordinates', position?.lon),
+    accuracyM: selectField('coordinates', position?.accuracyM),
+    altM: selectField('altitude', position?.altM),
+    headingDeg: selectField('heading', direction?.angleDeg),
+    northReference: selectField('heading', direction?.reference),
+    headingAccuracyDeg: selectField(
+      'heading',
+      direction && heading?.accuracyDeg,
+    ),
+    elevationDeg: selectField('elevation', heading?.cameraElevationDeg),
+    placeName: selectField(
+      'placeName',
+      nameablePosition && findPlaceName(areas, nameablePosition),
+    ),
     projectName: selectField('project', projectName),
     projectNumber: null,
   };

@@ -1,98 +1,25 @@
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { roundDirectionDeg } from '~/lib/geo/angles';
-import { formatCoordinatesWithFallback } from '~/lib/geo/formatCoordinates';
-import type { CoordinateFormat } from '~/lib/geo/types';
-import type { Language } from '~/lib/settings/schema';
-import { formatCompassPoint, formatNorthSuffix } from '~/util/direction';
-import { formatTime, isSameDay, type ZonedTime } from '~/util/time';
-import { joinMeasurement, type UnitFormatter } from '~/util/units';
-
-import { getGmtTime, getLocalTime } from './photoTime';
-import type { CaptureSnapshot } from './types';
-
-export interface StampFormat {
-  coordFormat: CoordinateFormat;
-  language: Language;
-  unitFormatter: UnitFormatter;
-  t: TFunction;
-}
+import {
+  formatPhotoValues,
+  formatProjectPhoto,
+  type StampFormat,
+} from './photoValues';
+import type { CaptureSnapshot, ProjectNumber } from './types';
 
 export const stampLineSchema = z.object({
-  /** Unique within a stamp. */
-  kind: z.enum([
-    'placeName',
-    'project',
-    'position',
-    'altitudeAndHeading',
-    'time',
-  ]),
+  /** Unique within a stamp. A pending capture from an earlier release calls its direction line 'altitudeAndHeading'. */
+  kind: z
+    .enum(['project', 'placeName', 'position', 'direction', 'time'])
+    .catch('direction'),
   text: z.string(),
   isTitle: z.boolean(),
 });
 
 export type StampLine = z.infer<typeof stampLineSchema>;
 
-function joinParts(parts: (string | null)[], separator = ' · '): string {
-  return parts.filter(part => part !== null).join(separator);
-}
-
-function formatProject({ projectName, projectNumber }: CaptureSnapshot) {
-  return joinParts([
-    projectName,
-    projectNumber === null ? null : `#${projectNumber}`,
-  ]);
-}
-
-function formatPosition(
-  { lat, lon, accuracyM }: CaptureSnapshot,
-  { coordFormat, unitFormatter }: StampFormat,
-): string {
-  if (lat === null || lon === null) return '';
-
-  const coordinates = formatCoordinatesWithFallback({ lat, lon }, coordFormat);
-  return joinParts(
-    [
-      coordinates,
-      accuracyM === null ? null : unitFormatter.formatAccuracy(accuracyM),
-    ],
-    ' ',
-  );
-}
-
-function formatAltitudeAndHeading(
-  { altM, headingDeg, northReference }: CaptureSnapshot,
-  { unitFormatter, t }: StampFormat,
-): string {
-  return joinParts([
-    altM === null ? null : joinMeasurement(unitFormatter.formatAltitude(altM)),
-    headingDeg === null || northReference === null
-      ? null
-      : `${roundDirectionDeg(headingDeg)}° ${formatCompassPoint(headingDeg, t)} ${formatNorthSuffix(northReference)}`,
-  ]);
-}
-
-function formatTimes(
-  snapshot: CaptureSnapshot,
-  { language }: StampFormat,
-): string {
-  const formatDateTime = (time: ZonedTime) =>
-    `${formatTime(time, 'date', language)} ${formatTime(time, 'timeWithSeconds')}`;
-
-  const local = getLocalTime(snapshot);
-  const gmt = getGmtTime(snapshot);
-  const gmtText =
-    snapshot.isLocalTimeStamped && isSameDay(local, gmt)
-      ? formatTime(gmt, 'timeWithSeconds')
-      : formatDateTime(gmt);
-
-  return joinParts([
-    snapshot.isLocalTimeStamped
-      ? `${formatDateTime(local)} ${formatTime(local, 'utcOffset')}`
-      : null,
-    snapshot.isGmtStamped ? `${gmtText} GMT` : null,
-  ]);
+function joinParts(parts: (string | null)[], separator = ' · ') {
+  return parts.filter(part => part !== null).join(separator) || null;
 }
 
 /** Builds the text for both the preview overlay and the saved image. A line without data is left out. */
@@ -100,27 +27,32 @@ export function buildStampLines(
   snapshot: CaptureSnapshot,
   format: StampFormat,
 ): StampLine[] {
-  const lines: Omit<StampLine, 'isTitle'>[] = [
-    { kind: 'placeName', text: snapshot.placeName ?? '' },
-    { kind: 'project', text: formatProject(snapshot) },
-    { kind: 'position', text: formatPosition(snapshot, format) },
-    {
-      kind: 'altitudeAndHeading',
-      text: formatAltitudeAndHeading(snapshot, format),
-    },
-    { kind: 'time', text: formatTimes(snapshot, format) },
+  const { t } = format;
+  const values = formatPhotoValues(snapshot, format);
+  const position = joinParts([values.coordinates, values.accuracy], ' ');
+  const tilt =
+    values.elevation && t('Tilt {{angle}}', { angle: values.elevation });
+  const titleKind = values.project === null ? 'placeName' : 'project';
+
+  const lines: [StampLine['kind'], string | null][] = [
+    ['project', values.project],
+    ['placeName', values.placeName],
+    ['position', joinParts([position, values.altitude])],
+    ['direction', joinParts([values.heading, tilt])],
+    ['time', joinParts([values.localTime, values.gmtTime])],
   ];
-  return lines
-    .filter(line => line.text !== '')
-    .map(line => ({ ...line, isTitle: line.kind === 'placeName' }));
+  return lines.flatMap(([kind, text]) =>
+    text === null ? [] : { kind, text, isTitle: kind === titleKind },
+  );
 }
 
-/** Updates lines that were built before `snapshot` had its project number. */
+/** Updates lines that were built before the project number was assigned. */
 export function addProjectNumber(
   lines: readonly StampLine[],
-  snapshot: CaptureSnapshot,
+  project: ProjectNumber,
 ): StampLine[] {
+  const text = formatProjectPhoto(project);
   return lines.map(line =>
-    line.kind === 'project' ? { ...line, text: formatProject(snapshot) } : line,
+    line.kind === 'project' && text !== null ? { ...line, text } : line,
   );
 }

@@ -1,5 +1,4 @@
 import { awaitWithTimeout, TimeoutError } from '~/lib/async/timeout';
-import type { FileService } from '~/services/files';
 
 const STEP_TIMEOUT_MS = 15_000;
 const GRACE_PERIOD_MS = 5000;
@@ -23,24 +22,3 @@ export async function awaitStep<Result>(
     );
   }
 }
-
-/** The file calls of the photo store, each of which settles, so that none can block its queue. */
-export function addFileTimeouts(files: FileService) {
-  return {
-    getInfo: path => awaitStep(files.getInfo(path), 'getInfo'),
-    listNames: path => awaitStep(files.listNames(path), 'listNames'),
-    readBytes: path => awaitStep(files.readBytes(path), 'readBytes'),
-    readText: path => awaitStep(files.readText(path), 'readText'),
-    writeFile: (path, content) =>
-      awaitStep(files.writeFile(path, content), 'writeFile'),
-    moveFile: (source, destination) =>
-      awaitStep(files.moveFile(source, destination), 'moveFile'),
-    moveExternalFile: (uri, destination) =>
-      awaitStep(files.moveExternalFile(uri, destination), 'moveExternalFile'),
-    deleteFile: path => awaitStep(files.deleteFile(path), 'deleteFile'),
-    deleteDirectory: path =>
-      awaitStep(files.deleteDirectory(path), 'deleteDirectory'),
-  } satisfies Partial<FileService>;
-}
-
-export type PhotoFiles = ReturnType<typeof addFileTimeouts>;

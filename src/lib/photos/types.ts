@@ -10,10 +10,15 @@ const captureSnapshotSchema = z.object({
   isGmtStamped: z.boolean(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
+  /** As the fix's age and the user's speed leave it. */
   accuracyM: z.number().nullable(),
   altM: z.number().nullable(),
   headingDeg: z.number().nullable(),
   northReference: z.enum(NORTH_REFERENCES).nullable(),
+  // Records from earlier releases lack these two.
+  headingAccuracyDeg: z.number().nullable().default(null),
+  /** The camera's angle above the horizon. */
+  elevationDeg: z.number().nullable().default(null),
   placeName: z.string().nullable(),
   projectName: z.string().nullable(),
   /** Assigned when the photo is saved. */
@@ -32,14 +37,25 @@ export type CaptureSnapshot = z.infer<typeof captureSnapshotSchema>;
 /** The snapshot and the camera's settings. */
 export type CaptureRecord = z.infer<typeof captureRecordSchema>;
 
+export type ProjectNumber = Pick<
+  CaptureSnapshot,
+  'projectName' | 'projectNumber'
+>;
+
 export interface ImageSize {
   width: number;
   height: number;
 }
 
+/** `projectName` and `projectNumber` are the present ones, which a move changes. */
 export interface Photo extends CaptureRecord, ImageSize {
   id: string;
   fileName: string;
+  /** The project on the image and in its maker note. */
+  stampedProjectName: string | null;
+  stampedProjectNumber: number | null;
+  /** In pixels. null for a row from an earlier release, or one that recovery rebuilt. */
+  stampHeight: number | null;
   /** Empty without a note. */
   note: string;
 }

@@ -2,6 +2,8 @@ import type { ImageSize } from './types';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 30;
+export const ZOOM_STOPS = [MIN_ZOOM, 2, 5, 10, MAX_ZOOM];
+const STOP_INTERVAL_COUNT = ZOOM_STOPS.length - 1;
 
 // A 15x crop of 12 MP is 269 pixels wide, which is too few for legible text.
 const MIN_LONG_EDGE_PX = 1920;
@@ -38,16 +40,34 @@ export function snapZoom(zoom: number): number {
   return Number(clampedZoom.toFixed(clampedZoom < 10 ? 1 : 0));
 }
 
-/** The slider is logarithmic, so equal travel multiplies the zoom by an equal factor. Its positions are 0 to 1. */
-export function getSliderPosition(zoom: number): number {
-  return Math.log(zoom) / Math.log(MAX_ZOOM);
+function getStopPair(index: number) {
+  return {
+    lower: ZOOM_STOPS[index] ?? MIN_ZOOM,
+    upper: ZOOM_STOPS[index + 1] ?? MAX_ZOOM,
+  };
 }
 
-export function getSliderZoom(position: number): number {
-  return snapZoom(MAX_ZOOM ** position);
+/** The slider's positions are 0 to 1. Its stops are equally spaced, and it is logarithmic between them. */
+export function getSliderPosition(zoom: number): number {
+  const index = ZOOM_STOPS.slice(1).findIndex(stop => zoom <= stop);
+  const { lower, upper } = getStopPair(index);
+  const fraction = Math.log(zoom / lower) / Math.log(upper / lower);
+  return (index + fraction) / STOP_INTERVAL_COUNT;
+}
+
+/** A `position` within `snapDistance` of a stop gives that stop. */
+export function getSliderZoom(position: number, snapDistance = 0): number {
+  const offset = Math.min(1, Math.max(0, position)) * STOP_INTERVAL_COUNT;
+  const stopIndex = Math.round(offset);
+  if (Math.abs(offset - stopIndex) <= snapDistance * STOP_INTERVAL_COUNT) {
+    return getStopPair(stopIndex).lower;
+  }
+  const { lower, upper } = getStopPair(Math.floor(offset));
+  return snapZoom(lower * (upper / lower) ** (offset % 1));
 }
 
 export function scaleSize(size: ImageSize, factor: number): ImageSize {
+  'worklet';
   return {
     width: Math.round(size.width * factor),
     height: Math.round(size.height * factor),
@@ -56,6 +76,7 @@ export function scaleSize(size: ImageSize, factor: number): ImageSize {
 
 /** Returns the centred area to keep, and the size at which to save it. */
 export function getCropLayout(source: ImageSize, cropFactor: number) {
+  'worklet';
   const crop = scaleSize(source, 1 / cropFactor);
   const minScale = Math.min(
     1,

@@ -1,24 +1,25 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 
-import { useRuntime } from '~/hooks/useRuntime';
+import { usePhotoNotices } from '~/hooks/usePhotoNotices';
 import { useToast } from '~/hooks/useToast';
 
-/** Reports, on every tab, a photo that the queue could not save. */
+/** Reports a photo that could not be saved while another scene is in front. Camera shows the notice until it is resolved. */
 export const PhotoNotice = () => {
-  const { t } = useTranslation();
-  const { photoQueue } = useRuntime();
+  const navigation = useContext(NavigationContainerRefContext);
   const showToast = useToast();
+  const notice = usePhotoNotices().find(({ tone }) => tone !== 'neutral');
+  const text = [notice?.title, notice?.message].join(' ').trim();
 
-  useEffect(
-    () =>
-      photoQueue.watchRecoveryFailures(() =>
-        showToast({
-          message: t('A photo from before the app closed could not be saved.'),
-        }),
-      ),
-    [photoQueue, showToast, t],
-  );
+  const reportFailure = useEffectEvent((message: string) => {
+    if (navigation?.getCurrentRoute()?.name !== 'Camera') {
+      showToast({ message });
+    }
+  });
+
+  useEffect(() => {
+    if (text) reportFailure(text);
+  }, [text]);
 
   return null;
 };

@@ -4,11 +4,11 @@ import { readCaptureRecord } from '~/lib/photos/exif';
 import { getPhotoPath } from '~/lib/photos/paths';
 import type { CaptureSnapshot } from '~/lib/photos/types';
 import { buildSnapshot, SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
-import { setUpPhotoStore } from '~test/support/photoStore';
+import { setUpPhotoQueue } from '~test/support/photoQueue';
 
 async function saveJpeg(overrides: Partial<CaptureSnapshot>) {
-  const { takePhoto, files } = await setUpPhotoStore();
-  const { photo } = await takePhoto({ snapshot: buildSnapshot(overrides) });
+  const { takePhoto, files } = await setUpPhotoQueue();
+  const photo = await takePhoto({ snapshot: buildSnapshot(overrides) });
   return files.readBytes(getPhotoPath(photo.fileName));
 }
 
@@ -57,6 +57,25 @@ it.each([
   ]);
 });
 
+it.each([12.4, -30.25])(
+  'writes the elevation angle %d°',
+  async elevationDeg => {
+    expect(await readTags({ elevationDeg })).toMatchObject({
+      CameraElevationAngle: elevationDeg,
+    });
+  },
+);
+
+it("writes the heading's accuracy as the comment", async () => {
+  const jpeg = await saveJpeg({ headingAccuracyDeg: 7.2 });
+
+  const { userComment } = await exifr.parse(jpeg, { userComment: true });
+
+  expect(String(Buffer.from(userComment))).toBe(
+    'ASCII\0\0\0Heading accuracy: 8 degrees',
+  );
+});
+
 it('writes the local time and its offset', async () => {
   expect(await readTags()).toMatchObject({
     DateTimeOriginal: '2027:06:12 14:32:08',
@@ -71,10 +90,23 @@ it('writes GMT when the local time is off', async () => {
   });
 });
 
-it('writes no position or time tag when those fields are off', async () => {
+it('writes only the required tags when every field is off', async () => {
   const tags = await readTags(SNAPSHOT_WITHOUT_FIELDS);
 
-  expect(Object.keys(tags)).toEqual(['Orientation', 'Software', 'ExifVersion']);
+  expect(Object.keys(tags)).toEqual([
+    'Orientation',
+    'XResolution',
+    'YResolution',
+    'ResolutionUnit',
+    'Software',
+    'YCbCrPositioning',
+    'ExifVersion',
+    'ComponentsConfiguration',
+    'FlashpixVersion',
+    'ColorSpace',
+    'ExifImageWidth',
+    'ExifImageHeight',
+  ]);
 });
 
 it('keeps the time out of the maker note when both times are off', async () => {

@@ -1,7 +1,7 @@
 import { findPlaceName, isLookupDue } from '~/lib/photos/placeName';
 
 const CENTER = { lat: 51.5, lon: -0.12 };
-const AREA = { placeName: 'Lambeth', center: CENTER, radiusM: 100 };
+const AREA = { placeName: 'Lambeth', center: CENTER };
 
 const moveNorth = (distanceM: number) => ({
   ...CENTER,

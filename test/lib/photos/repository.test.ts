@@ -17,6 +17,12 @@ const getIds = ({ photos }: { photos: Photo[] }) => photos.map(({ id }) => id);
 const buildProjectPhoto = (id: string, projectName: string) =>
   buildPhoto(id, { projectName, projectNumber: 1 });
 
+const VALUES_ADDED_IN_VERSION_6 = {
+  headingAccuracyDeg: null,
+  elevationDeg: null,
+  stampHeight: null,
+};
+
 const FRIDAY = buildPhoto('friday', { takenAt: '2027-06-11T10:00:00.000Z' });
 const SATURDAY = buildPhoto('saturday');
 
@@ -147,5 +153,23 @@ it('opens a photo stored at format version 3 unchanged', async () => {
   await migrateDatabase(database);
 
   const { photos } = await createPhotoRepository(database).listPhotos();
-  expect(photos).toEqual([buildPhoto('a')]);
+  expect(photos).toEqual([buildPhoto('a', VALUES_ADDED_IN_VERSION_6)]);
+});
+
+it('takes the project of a photo stored at format version 5 as the stamped one', async () => {
+  const database = await createSimulatedDatabase();
+  await migrateDatabase(database, MIGRATIONS.slice(0, 5));
+  await database.execute(
+    `INSERT INTO photo VALUES (1, 'a', 'a.jpg', '2027-06-12T13:32:08.000Z', 60, '2027-06-12', 1, 1,
+      54.568389, -3.170833, 4, 451, 214, 'true', 'Cat Bells, Cumberland', 1, 0, 3024, 4032, 'Pier', 7, '')`,
+  );
+
+  await migrateDatabase(database);
+
+  expect(await createPhotoRepository(database).getPhoto('a')).toMatchObject({
+    projectName: 'Pier',
+    projectNumber: 7,
+    stampedProjectName: 'Pier',
+    stampedProjectNumber: 7,
+  });
 });

@@ -1,20 +1,19 @@
 import { getPhotoPath, getThumbnailPath } from '~/lib/photos/paths';
-import type { CaptureOptions } from '~/lib/photos/savePhoto';
 import { splitZoom } from '~/lib/photos/zoom';
 import { createJpeg, decodeJpeg } from '~test/support/jpeg';
-import { SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
-import { setUpPhotoStore } from '~test/support/photoStore';
+import { buildSnapshot, SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
+import { setUpPhotoQueue, type CaptureOptions } from '~test/support/photoQueue';
 
 const SENSOR_SIZE = { width: 4032, height: 3024 };
 const SMALL_SIZE = { width: 600, height: 800 };
 
 async function saveImage(
   scene: Parameters<typeof createJpeg>[0],
-  options: Partial<CaptureOptions> = {},
+  options: CaptureOptions = {},
   getPath = getPhotoPath,
 ) {
-  const { takePhoto, files } = await setUpPhotoStore();
-  const { photo } = await takePhoto(options, await createJpeg(scene));
+  const { takePhoto, files } = await setUpPhotoQueue();
+  const photo = await takePhoto(options, await createJpeg(scene));
   return decodeJpeg(await files.readBytes(getPath(photo.fileName)));
 }
 
@@ -103,27 +102,79 @@ it.each([
 
   const bounds = image.findWhiteBounds();
   expect(bounds?.right).toBeLessThan(580);
-  expect(bounds?.top).toBeCloseTo(692, -1);
+  expect(bounds?.top).toBeCloseTo(702, -1);
 });
 
-it('brightens a dark scene in night mode', async () => {
-  const scene = { ...SMALL_SIZE, color: '#202020' };
+it.each([
+  { headingDeg: 90, offsetX: 26, offsetY: 0 },
+  { headingDeg: 180, offsetX: 0, offsetY: 26 },
+  { headingDeg: 270, offsetX: -26, offsetY: 0 },
+])(
+  'points the rose at $headingDeg°',
+  async ({ headingDeg, offsetX, offsetY }) => {
+    const image = await saveImage(
+      { ...SMALL_SIZE, color: 'black' },
+      { snapshot: buildSnapshot({ headingDeg, projectName: 'Pier' }) },
+    );
 
-  const image = await saveImage(scene, { nightMode: true });
+    // The rose's centre is at 66, 724.
+    expect(image.getBrightness(66 + offsetX, 724 + offsetY)).toBeGreaterThan(
+      80,
+    );
+    expect(image.getBrightness(66 - offsetX, 744 - offsetY)).toBeLessThan(20);
+  },
+);
 
-  expect(image.getBrightness(300, 300)).toBeCloseTo(60, -1);
+it('records the height of the band', async () => {
+  const { takePhoto, files } = await setUpPhotoQueue();
+
+  const photo = await takePhoto({}, await createJpeg(SMALL_SIZE));
+
+  const image = await decodeJpeg(
+    await files.readBytes(getPhotoPath(photo.fileName)),
+  );
+  const top = 800 - (photo.stampHeight ?? 0);
+  expect(image.getBrightness(599, top - 1)).toBeGreaterThan(120);
+  expect(image.getBrightness(599, top)).toBeLessThan(55);
 });
 
-it('keeps highlights distinct from white in night mode', async () => {
-  const scene = { ...SMALL_SIZE, color: '#C0C0C0' };
+describe('night mode', () => {
+  const NIGHT_OPTIONS = { nightMode: true, snapshot: SNAPSHOT_WITHOUT_FIELDS };
 
-  const image = await saveImage(scene, { nightMode: true });
+  it.each([
+    [0, 0],
+    [25, 80],
+    [80, 106],
+    [131, 131],
+    [175, 175],
+  ])('takes a mean of %d to %d', async (mean, expected) => {
+    const scene = {
+      width: 60,
+      height: 80,
+      color: `rgb(${mean},${mean},${mean})`,
+    };
 
-  expect(image.getBrightness(300, 300)).toBeCloseTo(239, -1);
+    const image = await saveImage(scene, NIGHT_OPTIONS);
+
+    expect(Math.abs(image.getBrightness(30, 40) - expected)).toBeLessThan(2);
+  });
+
+  it('keeps a lit object in a dark scene distinct from white', async () => {
+    const rectangles = [
+      { x: 0, y: 0, width: 16, height: 16, color: '#C0C0C0' },
+    ];
+
+    const image = await saveImage(
+      { width: 60, height: 80, color: '#101010', rectangles },
+      NIGHT_OPTIONS,
+    );
+
+    expect(image.getBrightness(8, 8)).toBeCloseTo(225, -1);
+  });
 });
 
-it('makes a thumbnail with a short edge of 360 pixels', async () => {
+it('makes a thumbnail with a short edge of 480 pixels', async () => {
   const image = await saveImage(SMALL_SIZE, {}, getThumbnailPath);
 
-  expect([image.width, image.height]).toEqual([360, 480]);
+  expect([image.width, image.height]).toEqual([480, 640]);
 });

@@ -1,79 +1,84 @@
-import type { Fix } from '~/lib/geo/types';
 import { createCaptureSnapshot, type LiveState } from '~/lib/photos/snapshot';
 import { STAMP_FIELDS, type StampField } from '~/lib/settings/schema';
-import { buildSnapshot } from '~test/support/photos';
-
-const TIME_MS = Date.parse('2027-06-12T13:32:08Z');
-
-const FIX: Fix = {
-  lat: 54.568389,
-  lon: -3.170833,
-  accuracyM: 4,
-  altM: 451,
-  speedMs: null,
-  courseDeg: null,
-  time: TIME_MS,
-};
+import {
+  buildLiveState,
+  buildPositionReading,
+  buildSnapshot,
+} from '~test/support/photos';
 
 const COMPLETE_SNAPSHOT = buildSnapshot({ projectName: 'Pier' });
 
 function takeSnapshot(state: Partial<LiveState>, disabledField?: StampField) {
-  return createCaptureSnapshot(
-    {
-      time: { timeMs: TIME_MS, utcOffsetMinutes: 60 },
-      fix: FIX,
-      heading: { cameraAzimuthDeg: 210, cameraElevationDeg: 0 },
-      north: { reference: 'true', declinationDeg: 4 },
-      placeName: 'Cat Bells, Cumberland',
-      ...state,
-    },
-    {
-      stampFields: STAMP_FIELDS.filter(field => field !== disabledField),
-      projectName: 'Pier',
-    },
-  );
+  return createCaptureSnapshot(buildLiveState(state), {
+    stampFields: STAMP_FIELDS.filter(field => field !== disabledField),
+    projectName: 'Pier',
+  });
 }
 
 it('holds the live state, with the heading in the displayed reference', () => {
   expect(takeSnapshot({})).toEqual(COMPLETE_SNAPSHOT);
 });
 
-it('uses a fix that is 60 s old', () => {
-  const fix = { ...FIX, time: TIME_MS - 60_000 };
+it('uses a position that is 60 s old', () => {
+  const position = buildPositionReading({ ageMs: 60_000 });
 
-  expect(takeSnapshot({ fix }).lat).toBe(54.568389);
+  expect(takeSnapshot({ position }).lat).toBe(54.568389);
 });
 
-it.each([61, 600, -3600])(
-  'omits the position, altitude and place of a fix that is %d s old',
-  ageS => {
-    const fix = { ...FIX, time: TIME_MS - ageS * 1000 };
+it('omits the position, altitude and place when they are 61 s old', () => {
+  const position = buildPositionReading({ ageMs: 61_000 });
 
-    expect(takeSnapshot({ fix })).toMatchObject({
-      lat: null,
-      lon: null,
-      accuracyM: null,
-      altM: null,
-      placeName: null,
-    });
-  },
-);
+  expect(takeSnapshot({ position })).toMatchObject({
+    lat: null,
+    lon: null,
+    accuracyM: null,
+    altM: null,
+    placeName: null,
+  });
+});
+
+it.each([
+  [100, 'Cat Bells, Cumberland'],
+  [101, null],
+  [2000, null],
+])('at ±%d m has the place name %p', (accuracyM, placeName) => {
+  const position = buildPositionReading({ accuracyM });
+
+  expect(takeSnapshot({ position })).toMatchObject({ accuracyM, placeName });
+});
 
 it.each([
   [60, 214],
   [61, null],
   [-61, null],
-])('at a camera elevation of %d° has heading %p', (elevationDeg, expected) => {
-  const heading = { cameraAzimuthDeg: 210, cameraElevationDeg: elevationDeg };
+])('at an elevation of %d° has the heading %p', (elevationDeg, headingDeg) => {
+  const heading = {
+    cameraAzimuthDeg: 210,
+    cameraElevationDeg: elevationDeg,
+    accuracyDeg: 5,
+  };
 
-  expect(takeSnapshot({ heading }).headingDeg).toBe(expected);
+  expect(takeSnapshot({ heading })).toMatchObject({ headingDeg, elevationDeg });
+});
+
+it.each([
+  [45, { headingDeg: 214, headingAccuracyDeg: 45 }],
+  [46, { headingDeg: null, headingAccuracyDeg: null, northReference: null }],
+])('at ±%d° has %j', (accuracyDeg, expected) => {
+  const heading = { cameraAzimuthDeg: 210, cameraElevationDeg: 0, accuracyDeg };
+
+  expect(takeSnapshot({ heading })).toMatchObject(expected);
 });
 
 it.each([
   ['placeName', { placeName: null }],
   ['coordinates', { lat: null, lon: null, accuracyM: null }],
   ['altitude', { altM: null }],
-  ['heading', { headingDeg: null, northReference: null }],
+  [
+    'heading',
+    { headingDeg: null, northReference: null, headingAccuracyDeg: null },
+  ],
+  ['elevation', { elevationDeg: null }],
   ['localTime', { isLocalTimeStamped: false }],
   ['gmt', { isGmtStamped: false }],
   ['project', { projectName: null }],

@@ -1,12 +1,9 @@
-import {
-  addProjectNumber,
-  buildStampLines,
-  type StampFormat,
-} from '~/lib/photos/stampLines';
+import type { StampFormat } from '~/lib/photos/photoValues';
+import { addProjectNumber, buildStampLines } from '~/lib/photos/stampLines';
 import type { CaptureSnapshot } from '~/lib/photos/types';
 import { createUnitFormatter } from '~/util/units';
 import { buildSnapshot } from '~test/support/photos';
-import { STAMP_FORMAT } from '~test/support/photoStore';
+import { STAMP_FORMAT } from '~test/support/photoQueue';
 
 const getTexts = (
   snapshot: Partial<CaptureSnapshot>,
@@ -18,17 +15,42 @@ const getTexts = (
 
 it('lists every field', () => {
   expect(getTexts({ projectName: 'Pier', projectNumber: 12 })).toEqual([
+    'Pier #12',
     'Cat Bells, Cumberland',
-    'Pier · #12',
-    '54°34′06.2″N 3°10′15.0″W ±4 m',
-    '451 m · 214° SW T',
+    '54°34′06.2″N 3°10′15.0″W ±4 m · 451 m',
+    '214° SW T ±5° · Tilt +12.4°',
     '12 Jun 2027 14:32:08 +01:00 · 13:32:08 GMT',
   ]);
 });
 
+it.each([
+  ['Pier', 'project'],
+  [null, 'placeName'],
+])('with the project %p has the %s as its title', (projectName, kind) => {
+  const lines = buildStampLines(buildSnapshot({ projectName }), STAMP_FORMAT);
+
+  expect(lines.filter(line => line.isTitle)).toMatchObject([{ kind }]);
+});
+
+it.each([
+  [-3.26, 'Tilt −3.3°'],
+  [-0.04, 'Tilt 0.0°'],
+  [0.04, 'Tilt 0.0°'],
+])('shows an elevation of %d° as %s', (elevationDeg, expected) => {
+  expect(getTexts({ headingDeg: null, elevationDeg })).toContain(expected);
+});
+
 it('omits missing data', () => {
   expect(
-    getTexts({ placeName: null, lat: null, lon: null, altM: null }),
+    getTexts({
+      placeName: null,
+      lat: null,
+      lon: null,
+      accuracyM: null,
+      altM: null,
+      headingAccuracyDeg: null,
+      elevationDeg: null,
+    }),
   ).toEqual(['214° SW T', '12 Jun 2027 14:32:08 +01:00 · 13:32:08 GMT']);
 });
 
@@ -39,12 +61,14 @@ it('follows the unit setting', () => {
     language: 'en',
   });
 
-  expect(getTexts({}, { unitFormatter })).toContain('1480 ft · 214° SW T');
+  expect(getTexts({}, { unitFormatter })).toContain(
+    '54°34′06.2″N 3°10′15.0″W ±14 ft · 1480 ft',
+  );
 });
 
 it('uses decimal degrees where UTM is undefined', () => {
   expect(getTexts({ lat: -85, lon: 10 }, { coordFormat: 'UTM' })).toContain(
-    '-85.000000, 10.000000 ±4 m',
+    '-85.000000, 10.000000 ±4 m · 451 m',
   );
 });
 
@@ -70,10 +94,10 @@ it('adds the project number to lines that were built without it', () => {
   const snapshot = buildSnapshot({ projectName: 'Pier' });
   const lines = buildStampLines(snapshot, STAMP_FORMAT);
 
-  const [, projectLine] = addProjectNumber(lines, {
+  const [projectLine] = addProjectNumber(lines, {
     ...snapshot,
     projectNumber: 7,
   });
 
-  expect(projectLine?.text).toBe('Pier · #7');
+  expect(projectLine?.text).toBe('Pier #7');
 });

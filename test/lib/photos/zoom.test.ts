@@ -41,6 +41,22 @@ it.each([
   expect(snapZoom(zoom)).toBe(expected);
 });
 
-it.each([1, 5, 30])('reads %dx back from its slider position', zoom => {
-  expect(getSliderZoom(getSliderPosition(zoom))).toBe(zoom);
+it('spaces the stops equally', () => {
+  expect([1, 2, 5, 10, 30].map(getSliderPosition)).toEqual([
+    0, 0.25, 0.5, 0.75, 1,
+  ]);
 });
+
+it.each([
+  [0.54, 5],
+  [0.56, 5.9],
+])('snaps the position %d to %dx within 0.05', (position, expected) => {
+  expect(getSliderZoom(position, 0.05)).toBe(expected);
+});
+
+it.each([1, 1.5, 5, 7.3, 18, 30])(
+  'reads %dx back from its slider position',
+  zoom => {
+    expect(getSliderZoom(getSliderPosition(zoom))).toBe(zoom);
+  },
+);

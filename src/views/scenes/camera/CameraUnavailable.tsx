@@ -2,22 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
+import { usePhotoNotices } from '~/hooks/usePhotoNotices';
 import type { PermissionStatus } from '~/services/types';
-import { Banner, type BannerProps } from '~/views/components/Banner';
+import { Banner } from '~/views/components/Banner';
 import { Button } from '~/views/components/Button';
 import { EmptyState } from '~/views/components/EmptyState';
+import { Header } from '~/views/components/Header';
 import type { Action } from '~/views/components/types';
 
 interface Props {
   reason: Exclude<PermissionStatus, 'granted'> | 'missing' | 'failed';
   action?: Action;
-  captureNotice: BannerProps | null;
 }
 
 /** Replaces the camera, and keeps the gallery within reach. */
-export const CameraUnavailable = ({ reason, action, captureNotice }: Props) => {
+export const CameraUnavailable = ({ reason, action }: Props) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const notices = usePhotoNotices();
 
   const explanations = {
     undetermined: {
@@ -52,15 +54,20 @@ export const CameraUnavailable = ({ reason, action, captureNotice }: Props) => {
   } as const;
 
   return (
-    <EmptyState {...explanations[reason]} action={action}>
-      <Button
-        variant="text"
-        icon="images-outline"
-        label={t('Open gallery')}
-        onPress={() => navigation.navigate('Gallery')}
-      />
-      {captureNotice && <Banner {...captureNotice} style={styles.notice} />}
-    </EmptyState>
+    <>
+      <Header title={t('Camera')} />
+      <EmptyState {...explanations[reason]} action={action}>
+        <Button
+          variant="text"
+          icon="images-outline"
+          label={t('Open gallery')}
+          onPress={() => navigation.navigate('Gallery')}
+        />
+        {notices.map(notice => (
+          <Banner key={notice.title} {...notice} style={styles.notice} />
+        ))}
+      </EmptyState>
+    </>
   );
 };
 

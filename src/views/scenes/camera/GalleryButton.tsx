@@ -1,43 +1,27 @@
-import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
+import { useSavingCount } from '~/hooks/data/captures';
+import { useLatestPhoto } from '~/hooks/data/photos';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
-import { getThumbnailPath } from '~/lib/photos/paths';
-import { useServices } from '~/services/context';
 import { Icon } from '~/views/components/Icon';
-import { NightTint } from '~/views/components/NightTint';
+import { PhotoThumbnail } from '~/views/components/PhotoThumbnail';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
 const THUMBNAIL_SIZE = 52;
 const BADGE_SIZE = 20;
 
-const useLatestThumbnailUri = () => {
-  const { files } = useServices();
-  const { repository } = usePhotoStore();
-
-  const { data } = useQuery({
-    queryKey: [...PHOTOS_QUERY_KEY, 'latestThumbnailUri'],
-    async queryFn() {
-      const photo = await repository.getLatestPhoto();
-      return photo && files.getUri(getThumbnailPath(photo.fileName));
-    },
-  });
-  return data ?? null;
-};
-
 /** Shows the latest photo, and how many are still being saved. */
-export const GalleryButton = ({ unsavedCount }: { unsavedCount: number }) => {
+export const GalleryButton = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const uri = useLatestThumbnailUri();
-  const isSaving = unsavedCount > 0;
+  const { data: photo } = useLatestPhoto();
+  const savingCount = useSavingCount();
+  const isSaving = savingCount > 0;
 
   return (
     <Touchable
@@ -46,17 +30,12 @@ export const GalleryButton = ({ unsavedCount }: { unsavedCount: number }) => {
       onPress={() => navigation.navigate('Gallery')}
     >
       <View style={styles.thumbnail}>
-        {!isSaving && <Icon name="images-outline" color="onMedia" />}
-        {uri !== null && (
-          <>
-            <Image
-              testID="latest-thumbnail"
-              source={{ uri }}
-              cachePolicy="none"
-              style={StyleSheet.absoluteFill}
-            />
-            <NightTint />
-          </>
+        {photo ? (
+          <View testID="latest-thumbnail" style={styles.photo}>
+            <PhotoThumbnail photo={photo} />
+          </View>
+        ) : (
+          !isSaving && <Icon name="images-outline" color="onMedia" />
         )}
         {isSaving && (
           <View testID="saving-indicator" style={styles.saving}>
@@ -64,7 +43,7 @@ export const GalleryButton = ({ unsavedCount }: { unsavedCount: number }) => {
           </View>
         )}
       </View>
-      {unsavedCount > 1 && (
+      {savingCount > 1 && (
         <View style={styles.badge}>
           <Text
             variant="caption"
@@ -72,7 +51,7 @@ export const GalleryButton = ({ unsavedCount }: { unsavedCount: number }) => {
             color="onMediaAccent"
             maxFontScale={1}
           >
-            {unsavedCount}
+            {savingCount}
           </Text>
         </View>
       )}
@@ -88,10 +67,11 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: 10,
-    borderWidth: 1.5,
-    borderColor: colors.onMedia,
+    borderWidth: 1,
+    borderColor: colors.chipOutline,
     backgroundColor: colors.mediaSurface,
   },
+  photo: { position: 'absolute', inset: 0 },
   saving: {
     position: 'absolute',
     inset: 0,

@@ -2,45 +2,41 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCompassWarning } from '~/hooks/useCompassWarning';
-import { useUnitFormatter } from '~/hooks/useFormatters';
+import { useHeadingValue } from '~/hooks/useHeading';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
+import { usePhotoNotices } from '~/hooks/usePhotoNotices';
 import { useSetting } from '~/hooks/useSettings';
 import { createThemedStyles } from '~/hooks/useTheme';
-import type { Fix } from '~/lib/geo/types';
-import type { HeadingFeed } from '~/runtime/headingFeed';
-import { getFixAgeMs, STALE_FIX_AGE_MS } from '~/lib/location/fixAge';
-import type { NamedArea } from '~/lib/photos/placeName';
-import { getStampableFix } from '~/lib/photos/snapshot';
+import {
+  getAzimuthFault,
+  getNameablePosition,
+  getStampablePosition,
+} from '~/lib/photos/snapshot';
 import type { StampField } from '~/lib/settings/schema';
-import { Banner, type BannerProps } from '~/views/components/Banner';
+import type { HeadingFeed } from '~/runtime/headingFeed';
+import { useAppSelector } from '~/store/hooks';
+import { selectPositionReading } from '~/store/selectors';
+import { Banner } from '~/views/components/Banner';
 import { Icon, type IconName } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 
-import { useLiveSnapshot } from './useLiveSnapshot';
+import { MAX_OVERLAY_FONT_SCALE } from './layout';
+import { ProjectQuestion } from './ProjectQuestion';
+import type { ProjectQuestionState } from './useProjectQuestion';
 
-/** Larger text would hide the picture. */
-const MAX_FONT_SCALE = 1.3;
+const POSITION_FIELDS: StampField[] = ['placeName', 'coordinates', 'altitude'];
 
-const FIX_FIELDS: StampField[] = ['placeName', 'coordinates', 'altitude'];
-
-interface PillProps {
-  icon: IconName;
-  text: string;
-  isHighlighted?: boolean;
-}
-
-const Pill = ({ icon, text, isHighlighted = false }: PillProps) => {
+const Pill = ({ icon, text }: { icon: IconName; text: string }) => {
   const styles = useStyles();
-  const color = isHighlighted ? 'mediaAccent' : 'onMedia';
 
   return (
     <View style={styles.pill}>
-      <Icon name={icon} size={14} color={color} />
+      <Icon name={icon} size={14} color="warning" />
       <Text
         variant="caption"
-        color={color}
+        color="onMedia"
         isTabular
-        maxFontScale={MAX_FONT_SCALE}
+        maxFontScale={MAX_OVERLAY_FONT_SCALE}
         style={styles.pillText}
       >
         {text}
@@ -49,120 +45,103 @@ const Pill = ({ icon, text, isHighlighted = false }: PillProps) => {
   );
 };
 
-const FixQuality = ({ fix, timeMs }: { fix: Fix; timeMs: number }) => {
+const PositionNotices = () => {
   const { t } = useTranslation();
-  const accuracy = useUnitFormatter().formatAccuracy(fix.accuracyM);
-  const ageMs = getFixAgeMs(fix.time, timeMs);
-
-  return ageMs > STALE_FIX_AGE_MS ? (
-    <Pill
-      icon="time-outline"
-      text={t('GPS {{accuracy}} · {{seconds}} s old', {
-        accuracy,
-        seconds: Math.floor(ageMs / 1000),
-      })}
-      isHighlighted
-    />
-  ) : (
-    <Pill icon="locate" text={t('GPS {{accuracy}}', { accuracy })} />
-  );
-};
-
-const MissingFixBanner = () => {
-  const { t } = useTranslation();
-  const notice = useLocationNotice() ?? {
+  const isNameStamped = useSetting('stampFields').includes('placeName');
+  const position = getStampablePosition(useAppSelector(selectPositionReading));
+  const locationNotice = useLocationNotice() ?? {
     icon: 'time-outline',
     title: t('Your position is out of date'),
   };
 
+  if (position === null) {
+    return (
+      <Banner
+        {...locationNotice}
+        message={t('Photos taken now will have no position.')}
+        maxFontScale={MAX_OVERLAY_FONT_SCALE}
+      />
+    );
+  }
   return (
-    <Banner
-      {...notice}
-      message={t('Photos taken now will have no position.')}
-      maxFontScale={MAX_FONT_SCALE}
-    />
+    <>
+      {position.isStale && (
+        <Pill
+          icon="time-outline"
+          text={t('No GPS signal for {{seconds}} s', {
+            seconds: Math.floor(position.ageMs / 1000),
+          })}
+        />
+      )}
+      {isNameStamped && getNameablePosition(position) === null && (
+        <Pill
+          icon="location-outline"
+          text={t('Position too rough for a place name')}
+        />
+      )}
+    </>
+  );
+};
+
+const HeadingNotice = ({ feed }: { feed: HeadingFeed }) => {
+  const { t } = useTranslation();
+  const warning = useCompassWarning(feed);
+  const fault = useHeadingValue(
+    feed,
+    ({ estimate }) => estimate && getAzimuthFault(estimate),
+  );
+
+  if (fault === 'steep') {
+    const text = t('Aim nearer the horizon to stamp a heading');
+    return <Pill icon="compass-outline" text={text} />;
+  }
+  return (
+    <>
+      {warning && <Banner {...warning} maxFontScale={MAX_OVERLAY_FONT_SCALE} />}
+      {fault === 'inaccurate' && (
+        <Pill icon="compass-outline" text={t('Heading too rough to stamp')} />
+      )}
+    </>
   );
 };
 
 interface Props {
   feed: HeadingFeed;
-  areas: readonly NamedArea[];
-  captureNotice: BannerProps | null;
+  isSightOn: boolean;
+  projectQuestion: ProjectQuestionState;
 }
 
 /** Says before the shot what the stamp will lack or may have wrong, and afterwards what failed. */
-export const Notices = ({ feed, areas, captureNotice }: Props) => {
-  const { t } = useTranslation();
+export const Notices = ({ feed, isSightOn, projectQuestion }: Props) => {
   const styles = useStyles();
-  const { state, snapshot } = useLiveSnapshot(feed, areas);
-  const compassWarning = useCompassWarning(feed);
   const stampFields = useSetting('stampFields');
-  const isFixStamped = stampFields.some(field => FIX_FIELDS.includes(field));
-  const isTooSteep =
-    stampFields.includes('heading') &&
-    state.heading !== null &&
-    snapshot.headingDeg === null;
-  const fix = getStampableFix(state.fix, state.time.timeMs);
+  const photoNotices = usePhotoNotices();
 
   return (
     <View style={styles.notices}>
-      {isFixStamped && fix === null && <MissingFixBanner />}
-      {isFixStamped && fix !== null && (
-        <View style={styles.pills}>
-          <FixQuality fix={fix} timeMs={state.time.timeMs} />
-          {snapshot.placeName !== null && (
-            <View style={styles.credit}>
-              <Text
-                variant="caption"
-                weight="regular"
-                color="onMedia"
-                maxFontScale={1}
-              >
-                © OpenStreetMap
-              </Text>
-            </View>
-          )}
-        </View>
-      )}
-      {isTooSteep && (
-        <Pill
-          icon="compass-outline"
-          text={t('Aim nearer the horizon to stamp a heading')}
+      {photoNotices.map(notice => (
+        <Banner
+          key={notice.title}
+          {...notice}
+          maxFontScale={MAX_OVERLAY_FONT_SCALE}
         />
+      ))}
+      <ProjectQuestion {...projectQuestion} />
+      {stampFields.some(field => POSITION_FIELDS.includes(field)) && (
+        <PositionNotices />
       )}
-      {compassWarning && snapshot.headingDeg !== null && (
-        <Banner {...compassWarning} maxFontScale={MAX_FONT_SCALE} />
-      )}
-      {captureNotice && (
-        <Banner {...captureNotice} maxFontScale={MAX_FONT_SCALE} />
+      {(isSightOn || stampFields.includes('heading')) && (
+        <HeadingNotice feed={feed} />
       )}
     </View>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  notices: {
-    padding: 10,
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    pointerEvents: 'none',
-  },
-  credit: {
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderRadius: 4,
-    backgroundColor: colors.mediaScrim,
-  },
+  notices: { padding: 10, gap: 8, pointerEvents: 'box-none' },
   pillText: { flexShrink: 1 },
   pill: {
-    alignSelf: 'flex-start',
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,72 +1,106 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNextProjectNumber } from '~/hooks/useNextProjectNumber';
+import { useNextCaptureNumber } from '~/hooks/data/captures';
 import { useStampFormat } from '~/hooks/useStampFormat';
 import { createThemedStyles } from '~/hooks/useTheme';
-import type { HeadingFeed } from '~/runtime/headingFeed';
 import type { NamedArea } from '~/lib/photos/placeName';
-import { buildStampLines } from '~/lib/photos/stampLines';
+import { buildStampLines, type StampLine } from '~/lib/photos/stampLines';
+import { hasTabularDigits } from '~/lib/photos/stampPainter';
 import { STAMP_STYLE } from '~/lib/photos/stampStyle';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { Text } from '~/views/components/Text';
 
+import { StampRose } from './StampRose';
 import { useLiveSnapshot } from './useLiveSnapshot';
+
+const Line = ({ line, shortEdge }: { line: StampLine; shortEdge: number }) => {
+  const fontSize =
+    shortEdge *
+    (line.isTitle ? STAMP_STYLE.titleFontSize : STAMP_STYLE.bodyFontSize);
+
+  return (
+    <Text
+      color="onMedia"
+      weight={line.isTitle ? 'semibold' : 'medium'}
+      align="left"
+      isTabular={hasTabularDigits(line.kind)}
+      numberOfLines={STAMP_STYLE.maxWrappedLineCount}
+      allowFontScaling={false}
+      maxFontScale={1}
+      style={{ fontSize, lineHeight: fontSize * STAMP_STYLE.lineHeight }}
+    >
+      {line.text}
+    </Text>
+  );
+};
 
 interface Props {
   feed: HeadingFeed;
   areas: readonly NamedArea[];
-  unsavedProjectNames: readonly (string | null)[];
   /** The frame's short edge, by which the stamp is scaled as it is on the photo. */
   shortEdge: number;
+  /** A control that sits on top of the stamp. */
+  action: ReactNode;
 }
 
-function getTextSize(shortEdge: number, isTitle: boolean) {
-  const fontSize =
-    shortEdge *
-    (isTitle ? STAMP_STYLE.titleFontSize : STAMP_STYLE.bodyFontSize);
-  return { fontSize, lineHeight: fontSize * STAMP_STYLE.lineHeight };
-}
-
-export const StampOverlay = ({
-  feed,
-  areas,
-  unsavedProjectNames,
-  shortEdge,
-}: Props) => {
+export const StampOverlay = ({ feed, areas, shortEdge, action }: Props) => {
   const styles = useStyles();
   const format = useStampFormat();
-  const { snapshot } = useLiveSnapshot(feed, areas);
-  const nextNumber = useNextProjectNumber(snapshot.projectName);
-  const unsavedCount = unsavedProjectNames.filter(
-    name => name === snapshot.projectName,
-  ).length;
-
-  const projectNumber = nextNumber === null ? null : nextNumber + unsavedCount;
+  const snapshot = useLiveSnapshot(feed, areas);
+  const projectNumber = useNextCaptureNumber(snapshot.projectName);
   const lines = buildStampLines({ ...snapshot, projectNumber }, format);
-  if (lines.length === 0) return null;
-
-  const padding = {
+  const spacing = {
+    gap: shortEdge * STAMP_STYLE.horizontalPadding,
     paddingHorizontal: shortEdge * STAMP_STYLE.horizontalPadding,
     paddingVertical: shortEdge * STAMP_STYLE.verticalPadding,
   };
 
   return (
-    <View testID="stamp-overlay" accessible style={[styles.stamp, padding]}>
-      {lines.map(({ kind, text, isTitle }) => (
-        <Text
-          key={kind}
-          color="onMedia"
-          weight={isTitle ? 'semibold' : 'medium'}
-          isTabular={kind !== 'placeName' && kind !== 'project'}
-          numberOfLines={STAMP_STYLE.maxWrappedLineCount}
-          style={getTextSize(shortEdge, isTitle)}
-        >
-          {text}
-        </Text>
-      ))}
-    </View>
+    <>
+      <View style={styles.aboveStamp}>
+        {snapshot.placeName !== null && (
+          <Text
+            variant="caption"
+            weight="regular"
+            color="onMedia"
+            maxFontScale={1}
+            style={styles.credit}
+          >
+            © OpenStreetMap
+          </Text>
+        )}
+        <View style={styles.action}>{action}</View>
+      </View>
+      {lines.length > 0 && (
+        <View testID="stamp-overlay" accessible style={[styles.stamp, spacing]}>
+          {snapshot.headingDeg !== null && (
+            <StampRose headingDeg={snapshot.headingDeg} shortEdge={shortEdge} />
+          )}
+          <View style={styles.lines}>
+            {lines.map(line => (
+              <Line key={line.kind} line={line} shortEdge={shortEdge} />
+            ))}
+          </View>
+        </View>
+      )}
+    </>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  stamp: { backgroundColor: colors.mediaScrim },
+  aboveStamp: { flexDirection: 'row', alignItems: 'flex-end' },
+  credit: {
+    paddingHorizontal: 5,
+    borderTopRightRadius: 6,
+    fontSize: 10,
+    backgroundColor: colors.mediaScrim,
+  },
+  action: { flex: 1, alignItems: 'flex-end', paddingHorizontal: 10 },
+  stamp: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.mediaScrim,
+  },
+  lines: { flex: 1 },
 }));

@@ -59,7 +59,7 @@ const usePinchZoom = ({ zoom, setZoom }: CameraControls) => {
     .onUpdate(({ scale }) => setZoom(snapZoom(startZoom * scale)));
 };
 
-/** The style of a centred view that covers `size` and reads upright as the phone is held. */
+/** The size and rotation of a centred view that covers `size` and reads upright as the phone is held. */
 function getUprightStyle({ width, height }: ImageSize, rotationDeg: number) {
   return {
     ...(Math.abs(rotationDeg) === 90
@@ -74,7 +74,8 @@ interface Props {
   controls: CameraControls;
   isCameraOn: boolean;
   pressCount: number;
-  renderStamp: (frameWidth: number) => ReactNode;
+  /** Draws on the frame, whose size is given as the phone is held. */
+  renderOverlay?: (frame: ImageSize, rotationDeg: number) => ReactNode;
   notices: ReactNode;
 }
 
@@ -84,7 +85,7 @@ export const Viewfinder = ({
   controls,
   isCameraOn,
   pressCount,
-  renderStamp,
+  renderOverlay,
   notices,
 }: Props) => {
   const styles = useStyles();
@@ -93,6 +94,10 @@ export const Viewfinder = ({
   const [rotationDeg, setRotationDeg] = useState(0);
   const width = Math.min(bounds.width, bounds.height * FRAME_ASPECT_RATIO);
   const frame = { width, height: width / FRAME_ASPECT_RATIO };
+  const uprightFrame = getUprightStyle(frame, rotationDeg);
+  // On a small phone the frame is too narrow for a notice, so in portrait a notice takes the screen's width.
+  const noticeArea =
+    rotationDeg === 0 ? { ...frame, width: bounds.width } : uprightFrame;
 
   return (
     <GestureDetector gesture={pinch}>
@@ -124,17 +129,12 @@ export const Viewfinder = ({
               isInterrupted={session.status === 'interrupted'}
             />
           )}
-          <View
-            testID="upright-frame"
-            style={[styles.stampArea, getUprightStyle(frame, rotationDeg)]}
-          >
-            {renderStamp(width)}
+          <View testID="upright-frame" style={[styles.stampArea, uprightFrame]}>
+            {renderOverlay?.(uprightFrame, rotationDeg)}
           </View>
           <ShutterBlink pressCount={pressCount} />
         </View>
-        <View style={[styles.noticeArea, getUprightStyle(bounds, rotationDeg)]}>
-          {notices}
-        </View>
+        <View style={[styles.noticeArea, noticeArea]}>{notices}</View>
       </View>
     </GestureDetector>
   );

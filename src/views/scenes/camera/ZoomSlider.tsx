@@ -10,15 +10,21 @@ import {
   getSliderZoom,
   MAX_ZOOM,
   MIN_ZOOM,
-  snapZoom,
+  ZOOM_STOPS,
 } from '~/lib/photos/zoom';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { formatNumber } from '~/util/units';
-import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Text } from '~/views/components/Text';
-import { Touchable } from '~/views/components/Touchable';
 
-const THUMB_WIDTH = 52;
+import { useControlPalette } from './palette';
+
+const STOP_SIZE = 32;
+const THUMB_HEIGHT = 34;
+
+/** A touch that moves less is a tap, which selects a stop anywhere within its touch target. */
+const MIN_DRAG_DISTANCE = 6;
+const DRAG_SNAP_DISTANCE = 5;
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
@@ -26,125 +32,105 @@ interface Props {
   onChange: (zoom: number) => void;
 }
 
-const LimitButton = ({ zoom, onChange }: Props) => {
-  const { t } = useTranslation();
-  const styles = useStyles();
-
-  return (
-    <Touchable
-      aria-label={t('Zoom to {{zoom}}x', { zoom })}
-      onPress={() => onChange(zoom)}
-      style={styles.limit}
-    >
-      <Text
-        variant="secondary"
-        weight="medium"
-        color="onMedia"
-        maxFontScale={MAX_BAR_FONT_SCALE}
-      >
-        {`${zoom}x`}
-      </Text>
-    </Touchable>
-  );
-};
-
-/** Drawn by the app, because the system's slider cannot label its thumb and lights up white in Night-red. */
+/** Drawn by the app, because the system's slider has no labelled stops and lights up white in Night-red. */
 export const ZoomSlider = ({ zoom, onChange }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { activeStyle, onActive } = useControlPalette();
   const language = useLanguage();
   const [travel, setTravel] = useState(1);
-  const zoomText = `${formatNumber(zoom, zoom < 10 ? 1 : 0, language)}x`;
-  const thumbOffset = getSliderPosition(zoom) * travel;
+  const zoomText = `${formatNumber(zoom, Number.isInteger(zoom) ? 0 : 1, language)}x`;
 
-  const moveThumb = ({ x }: { x: number }) =>
-    onChange(getSliderZoom((x - THUMB_WIDTH / 2) / travel));
+  const getOffset = (value: number) => ({
+    left: getSliderPosition(value) * travel,
+  });
+
+  const moveThumb = (x: number, snapDistance: number) =>
+    onChange(
+      getSliderZoom((x - MIN_TOUCH_SIZE / 2) / travel, snapDistance / travel),
+    );
 
   const pan = Gesture.Pan()
     .withTestId('zoom-pan')
     .runOnJS(true)
-    .minDistance(0)
-    .onBegin(moveThumb)
-    .onUpdate(moveThumb);
+    .minDistance(MIN_DRAG_DISTANCE)
+    .onBegin(({ x }) => moveThumb(x, MIN_TOUCH_SIZE / 2))
+    .onUpdate(({ x }) => moveThumb(x, DRAG_SNAP_DISTANCE));
 
   const stepZoom = ({ nativeEvent }: AccessibilityActionEvent) =>
     onChange(
-      snapZoom(
-        nativeEvent.actionName === 'increment'
-          ? Math.floor(zoom) + 1
-          : Math.ceil(zoom) - 1,
-      ),
+      nativeEvent.actionName === 'increment'
+        ? (ZOOM_STOPS.find(stop => stop > zoom) ?? MAX_ZOOM)
+        : Math.max(MIN_ZOOM, ...ZOOM_STOPS.filter(stop => stop < zoom)),
     );
 
   return (
-    <View style={styles.row}>
-      <LimitButton zoom={MIN_ZOOM} onChange={onChange} />
-      <GestureDetector gesture={pan}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={t('Zoom')}
-          aria-valuemin={MIN_ZOOM}
-          aria-valuemax={MAX_ZOOM}
-          aria-valuenow={Math.round(zoom)}
-          aria-valuetext={zoomText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={stepZoom}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setTravel(Math.max(1, layout.width - THUMB_WIDTH))
-          }
-          style={styles.slider}
-        >
-          <View style={styles.track} />
-          <View
-            style={[styles.fill, { width: thumbOffset + THUMB_WIDTH / 2 }]}
-          />
-          <View style={[styles.thumb, { left: thumbOffset }]}>
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('Zoom')}
+        aria-valuemin={MIN_ZOOM}
+        aria-valuemax={MAX_ZOOM}
+        aria-valuenow={Math.round(zoom)}
+        aria-valuetext={zoomText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={stepZoom}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setTravel(Math.max(1, layout.width - MIN_TOUCH_SIZE))
+        }
+        style={styles.slider}
+      >
+        <View style={styles.track} />
+        {ZOOM_STOPS.map(stop => (
+          <View key={stop} style={[styles.slot, getOffset(stop)]}>
+            <View style={styles.stop}>
+              <Text variant="caption" weight="semibold" maxFontScale={1}>
+                {stop}
+              </Text>
+            </View>
+          </View>
+        ))}
+        <View style={[styles.slot, getOffset(zoom)]}>
+          <View style={[styles.stop, styles.thumb, activeStyle]}>
             <Text
               variant="secondary"
               weight="semibold"
-              color="onMediaAccent"
-              isTabular
-              maxFontScale={MAX_BAR_FONT_SCALE}
+              color={onActive}
+              numberOfLines={1}
+              maxFontScale={1}
             >
               {zoomText}
             </Text>
           </View>
         </View>
-      </GestureDetector>
-      <LimitButton zoom={MAX_ZOOM} onChange={onChange} />
-    </View>
+      </View>
+    </GestureDetector>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', paddingHorizontal: 10, paddingTop: 4 },
-  limit: {
-    width: MIN_TOUCH_SIZE,
+  slider: {
     height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
     justifyContent: 'center',
+    marginHorizontal: 16,
+    marginTop: 4,
   },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: {
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.onMedia,
-    opacity: 0.35,
+    height: 2,
+    marginHorizontal: MIN_TOUCH_SIZE / 2,
+    backgroundColor: colors.chipOutline,
   },
-  fill: {
-    position: 'absolute',
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.mediaAccent,
-  },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_WIDTH,
-    height: 28,
+  slot: { position: 'absolute', width: MIN_TOUCH_SIZE, alignItems: 'center' },
+  stop: {
+    minWidth: STOP_SIZE,
+    height: STOP_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 14,
-    backgroundColor: colors.mediaAccent,
+    borderRadius: THUMB_HEIGHT / 2,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.mediaSurface,
   },
+  thumb: { minWidth: THUMB_HEIGHT, height: THUMB_HEIGHT, paddingHorizontal: 5 },
 }));

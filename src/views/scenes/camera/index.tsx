@@ -1,95 +1,117 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHeadingFeed } from '~/hooks/useHeading';
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, PaletteContext } from '~/hooks/useTheme';
+import { getFocalLength } from '~/lib/photos/sight';
+import type { ImageSize } from '~/lib/photos/types';
 
+import { CameraHeader } from './CameraHeader';
 import { CameraUnavailable } from './CameraUnavailable';
 import { ControlBar } from './ControlBar';
 import { Notices } from './Notices';
-import { ProjectButton } from './ProjectButton';
+import { SightOverlay } from './sight';
+import { SetBearingButton } from './sight/SetBearingButton';
+import { SightReadout } from './sight/SightReadout';
 import { StampOverlay } from './StampOverlay';
 import { useCameraControls } from './useCameraControls';
 import { useCameraPermission } from './useCameraPermission';
 import { useCameraSession } from './useCameraSession';
 import { useNamedAreas } from './useNamedAreas';
+import { useProjectQuestion } from './useProjectQuestion';
 import { useShutter } from './useShutter';
 import { Viewfinder } from './Viewfinder';
 import { ZoomSlider } from './ZoomSlider';
 
-export const CameraScene = () => {
+const CameraContent = () => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
   const isActive = useIsSceneActive();
   const permission = useCameraPermission();
   const session = useCameraSession();
   const controls = useCameraControls(session);
   const feed = useHeadingFeed();
-  const areas = useNamedAreas(isActive && session.status === 'running');
+  const isRunning = isActive && session.status === 'running';
+  const areas = useNamedAreas(isRunning);
   const shutter = useShutter({ controls, feed, areas });
-
-  useEffect(() => {
-    navigation.setOptions({ headerRight: () => <ProjectButton /> });
-  }, [navigation]);
+  const projectQuestion = useProjectQuestion();
+  const [isSightOn, setIsSightOn] = useState(false);
 
   if (permission.status !== null && permission.status !== 'granted') {
-    return (
-      <CameraUnavailable
-        reason={permission.status}
-        action={{ label: t('Grant'), onPress: permission.grantAccess }}
-        captureNotice={shutter.notice}
-      />
-    );
+    const grant = { label: t('Grant'), onPress: permission.grantAccess };
+    return <CameraUnavailable reason={permission.status} action={grant} />;
   }
-  if (session.status === 'missing' || session.status === 'failed') {
+  if (session.status === 'missing') {
+    return <CameraUnavailable reason="missing" />;
+  }
+  if (session.status === 'failed') {
     const retry = { label: t('Try again'), onPress: session.restart };
-    return (
-      <CameraUnavailable
-        reason={session.status}
-        action={session.status === 'failed' ? retry : undefined}
-        captureNotice={shutter.notice}
-      />
-    );
+    return <CameraUnavailable reason="failed" action={retry} />;
   }
 
   // The camera outlives the scene's focus until it has delivered every accepted capture.
   const isCameraOn =
     permission.status === 'granted' && (isActive || shutter.isCapturing);
+  const isSightShown = isSightOn && isRunning;
+  const focalLengthMm = session.camera?.focalLengthMm ?? null;
+
+  const renderOverlay = (frame: ImageSize, rotationDeg: number) => (
+    <>
+      {isSightShown && (
+        <SightOverlay
+          feed={feed}
+          frameWidth={frame.width}
+          rotationDeg={rotationDeg}
+          focalLength={getFocalLength(frame, controls.zoom, focalLengthMm)}
+        />
+      )}
+      <StampOverlay
+        feed={feed}
+        areas={areas}
+        shortEdge={Math.min(frame.width, frame.height)}
+        action={isSightShown && <SetBearingButton feed={feed} />}
+      />
+    </>
+  );
+
+  const notices = (
+    <>
+      {isSightShown && <SightReadout feed={feed} />}
+      <Notices
+        feed={feed}
+        isSightOn={isSightShown}
+        projectQuestion={projectQuestion}
+      />
+    </>
+  );
 
   return (
-    <View style={styles.scene}>
+    <>
+      <CameraHeader isSightOn={isSightOn} onSightChange={setIsSightOn} />
       <Viewfinder
         session={session}
         controls={controls}
         isCameraOn={isCameraOn}
         pressCount={shutter.pressCount}
-        renderStamp={frameWidth =>
-          isActive && (
-            <StampOverlay
-              feed={feed}
-              areas={areas}
-              unsavedProjectNames={shutter.unsavedProjectNames}
-              shortEdge={frameWidth}
-            />
-          )
-        }
-        notices={
-          isActive && (
-            <Notices feed={feed} areas={areas} captureNotice={shutter.notice} />
-          )
-        }
+        renderOverlay={isActive ? renderOverlay : undefined}
+        notices={isActive && notices}
       />
       <ZoomSlider zoom={controls.zoom} onChange={controls.setZoom} />
-      <ControlBar
-        controls={controls}
-        unsavedCount={shutter.unsavedProjectNames.length}
-        onShutterPress={shutter.takePhoto}
-      />
-    </View>
+      <ControlBar controls={controls} onShutterPress={shutter.takePhoto} />
+    </>
+  );
+};
+
+export const CameraScene = () => {
+  const styles = useStyles();
+
+  return (
+    <PaletteContext value="media">
+      <View style={styles.scene}>
+        <CameraContent />
+      </View>
+    </PaletteContext>
   );
 };
 

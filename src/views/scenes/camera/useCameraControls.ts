@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '~/hooks/useToast';
+import { logError } from '~/lib/diagnostics/logError';
 import { MIN_ZOOM, splitZoom } from '~/lib/photos/zoom';
 
 import type { CameraSession } from './useCameraSession';
@@ -18,7 +19,11 @@ const useCameraSetting = <Value>(
 
   useEffect(() => {
     let isLatest = true;
-    setValue?.(value).catch(() => isLatest && reportFailure());
+    setValue?.(value).catch(error => {
+      if (!isLatest) return;
+      logError('changeCameraSetting', error);
+      reportFailure();
+    });
     return () => {
       isLatest = false;
     };

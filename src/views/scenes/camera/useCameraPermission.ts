@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { useToast } from '~/hooks/useToast';
-import { awaitWithTimeout } from '~/lib/async/timeout';
+import { logError } from '~/lib/diagnostics/logError';
 import { useServices } from '~/services/context';
 import type { PermissionStatus } from '~/services/types';
-
-const PERMISSION_TIMEOUT_MS = 5000;
 
 /** Reads the permission whenever the scene becomes active, because it can change in the system settings. */
 export const useCameraPermission = () => {
@@ -20,11 +18,10 @@ export const useCameraPermission = () => {
   // An unreadable status counts as denied, whose screen offers a prompt and so another attempt.
   const refreshStatus = useCallback(
     () =>
-      awaitWithTimeout(
-        camera.getPermission(),
-        'camera.getPermission',
-        PERMISSION_TIMEOUT_MS / 1000,
-      ).then(setStatus, () => setStatus('denied')),
+      camera.getPermission().then(setStatus, error => {
+        logError('getCameraPermission', error);
+        setStatus('denied');
+      }),
     [camera],
   );
 
@@ -37,13 +34,14 @@ export const useCameraPermission = () => {
       status === 'blocked'
         ? system.openAppSettings()
         : camera.requestPermission();
-    request.then(refreshStatus, () =>
+    request.then(refreshStatus, error => {
+      logError('requestCameraPermission', error);
       showToast({
         message: t(
           'Open the phone’s settings and allow the camera for Northmark.',
         ),
-      }),
-    );
+      });
+    });
   };
 
   return { status, grantAccess };

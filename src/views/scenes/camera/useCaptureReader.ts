@@ -1,16 +1,17 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { useReadPosition } from '~/hooks/usePositionReading';
 import { useStampFormat } from '~/hooks/useStampFormat';
-import type { HeadingFeed } from '~/runtime/headingFeed';
+import type { CaptureData } from '~/lib/photos/pendingCapture';
 import type { NamedArea } from '~/lib/photos/placeName';
-import type { CaptureOptions } from '~/lib/photos/savePhoto';
 import { createCaptureSnapshot } from '~/lib/photos/snapshot';
+import { buildStampLines } from '~/lib/photos/stampLines';
 import type { Settings } from '~/lib/settings/schema';
+import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useServices } from '~/services/context';
 import { useAppStore } from '~/store/hooks';
 import { selectDisplayNorth } from '~/store/selectors';
 
-import { buildLiveState, selectObservedFix } from './liveState';
 import type { CameraControls } from './useCameraControls';
 
 /** Readings from the press describe the picture only if the exposure follows within this time. */
@@ -24,12 +25,13 @@ export interface CaptureSources {
 
 /**
  * Returns `beginCapture`, which takes the snapshot at the press, and returns the function that gives the capture's
- * options at the exposure. A press that waited behind another capture gets a new snapshot, because the phone may have
+ * data at the exposure. A press that waited behind another capture gets a new snapshot, because the phone may have
  * turned meanwhile.
  */
 export const useCaptureReader = ({ controls, feed, areas }: CaptureSources) => {
   const { clock } = useServices();
   const store = useAppStore();
+  const readPosition = useReadPosition();
   const stampFormat = useStampFormat();
   const latestRef = useRef({ controls, areas });
 
@@ -38,15 +40,17 @@ export const useCaptureReader = ({ controls, feed, areas }: CaptureSources) => {
   });
 
   const takeSnapshot = (settings: Settings) => {
-    const state = store.getState();
-    const liveState = buildLiveState(clock, {
-      timeMs: clock.getTimeMs(),
-      fix: selectObservedFix(state),
-      north: selectDisplayNorth(state),
-      heading: feed.getLatestEstimate(),
-      areas: latestRef.current.areas,
-    });
-    return createCaptureSnapshot(liveState, settings);
+    const timeMs = clock.getTimeMs();
+    return createCaptureSnapshot(
+      {
+        time: { timeMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs) },
+        position: readPosition(),
+        heading: feed.getLatestEstimate(),
+        north: selectDisplayNorth(store.getState()),
+        areas: latestRef.current.areas,
+      },
+      settings,
+    );
   };
 
   return () => {
@@ -54,11 +58,15 @@ export const useCaptureReader = ({ controls, feed, areas }: CaptureSources) => {
     const pressTimeMs = clock.getTimeMs();
     const pressSnapshot = takeSnapshot(settings);
 
-    return (): CaptureOptions => {
+    return (): CaptureData => {
       const isLate = clock.getTimeMs() - pressTimeMs > MAX_SHUTTER_LAG_MS;
       const snapshot = isLate ? takeSnapshot(settings) : pressSnapshot;
       const { zoom, cropFactor, nightMode } = latestRef.current.controls;
-      return { snapshot, stampFormat, zoom, cropFactor, nightMode };
+      return {
+        record: { ...snapshot, zoom, nightMode },
+        stampLines: buildStampLines(snapshot, stampFormat),
+        cropFactor,
+      };
     };
   };
 };

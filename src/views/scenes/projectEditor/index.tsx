@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNextCaptureNumber } from '~/hooks/data/captures';
+import { usePhotoProjects } from '~/hooks/data/photos';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
-import { useNextProjectNumber } from '~/hooks/useNextProjectNumber';
-import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
 import { useChangeSettings, useSetting } from '~/hooks/useSettings';
 import {
   matchProjectName,
@@ -13,26 +12,15 @@ import {
 } from '~/lib/photos/projectName';
 import { Banner } from '~/views/components/Banner';
 import { Button } from '~/views/components/Button';
+import { EarlierProjects } from '~/views/components/EarlierProjects';
 import { Form } from '~/views/components/Form';
 import { TextField } from '~/views/components/TextField';
-
-import { EarlierProjects } from './EarlierProjects';
-
-const useProjects = () => {
-  const { repository } = usePhotoStore();
-
-  const { data } = useQuery({
-    queryKey: [...PHOTOS_QUERY_KEY, 'earlierProjects'],
-    queryFn: repository.listProjects,
-  });
-  return data ?? [];
-};
 
 export const ProjectEditorScene = () => {
   const { t } = useTranslation();
   const changeSettings = useChangeSettings();
   const stampFields = useSetting('stampFields');
-  const projects = useProjects();
+  const { data: projects = [] } = usePhotoProjects();
   const [currentName] = useState(useSetting('projectName'));
   const [text, setText] = useState(currentName ?? '');
 
@@ -44,7 +32,7 @@ export const ProjectEditorScene = () => {
       projects.map(project => project.projectName),
     );
   const isTooLong = name !== null && name.length > MAX_PROJECT_NAME_LENGTH;
-  const nextNumber = useNextProjectNumber(name);
+  const nextNumber = useNextCaptureNumber(name);
   const closeAfterSave = useDiscardConfirmation(name !== currentName);
 
   const saveProject = (projectName: string | null) => {

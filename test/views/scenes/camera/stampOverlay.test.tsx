@@ -16,12 +16,20 @@ describe('the stamp overlay', () => {
 
     for (const line of [
       PLACE_NAME,
-      '51.500000, -0.120000 ±4 m',
-      '128 m · 90° E M',
+      '51.500000, -0.120000 ±4 m · 128 m',
+      /^90° E M ±\d+° · Tilt 0\.0°$/,
       '12 Jun 2027 14:32:08 +01:00 · 13:32:08 GMT',
     ]) {
       expect(screen.getByText(line)).toBeOnTheScreen();
     }
+  });
+
+  it('turns the rose to the heading', async () => {
+    await launchCamera({ simulator: { headingDeg: 214 } });
+
+    expect(
+      screen.getByTestId('stamp-rose', { includeHiddenElements: true }),
+    ).toHaveStyle({ transform: [{ rotate: '214deg' }] });
   });
 
   it('follows the settings', async () => {
@@ -57,7 +65,7 @@ describe('warnings', () => {
   });
 
   it.each([
-    ['13:32:40', /^GPS ±4 m · 3\d s old$/],
+    ['13:32:40', /^No GPS signal for 3\d s$/],
     ['13:42:08', 'Your position is out of date'],
   ])('say at %s how the fix of 13:32:08 has aged', async (time, expected) => {
     const phone = await launchCamera();
@@ -69,6 +77,12 @@ describe('warnings', () => {
     await advanceTime(1000);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('say why a coarse fix stamps no place name', async () => {
+    await launchCamera({ simulator: { accuracyM: 2000 } });
+
+    expect(screen.getByText(/too rough for a place name/)).toBeOnTheScreen();
   });
 
   it('say why a camera that points down stamps no heading', async () => {
@@ -89,14 +103,14 @@ describe('warnings', () => {
 
     await advanceTime(2000, 1000);
 
-    expect(screen.getByText('GPS ±4 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('GPS ±4 m')).toBeOnTheScreen();
   });
 
   it.each([
     { pitchDeg: 90, expectedCount: 1 },
     { pitchDeg: 0, expectedCount: 0 },
   ])(
-    'doubt the compass only if a heading is stamped (pitch $pitchDeg°)',
+    'report a compass fault only if a heading is stamped (pitch $pitchDeg°)',
     async ({ pitchDeg, expectedCount }) => {
       await launchCamera({ simulator: { pitchDeg, needsCalibration: true } });
 

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { foldText } from '~/lib/text/foldText';
-import { ListRow } from '~/views/components/ListRow';
-import { ListSection } from '~/views/components/ListSection';
+
+import { ListRow } from './ListRow';
+import { ListSection } from './ListSection';
 
 /** Older projects are found by typing. */
 const MAX_ROW_COUNT = 20;
@@ -50,6 +51,6 @@ export const EarlierProjects = ({
 };
 
 const styles = StyleSheet.create({
-  // Cancels the form's padding, so that the rows span the screen as they do in Settings.
+  // Cancels the form's padding, because the section has its own margins.
   fullWidth: { marginHorizontal: -16, marginTop: -12 },
 });
