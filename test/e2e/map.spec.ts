@@ -4,6 +4,7 @@ import {
   getEventDetails,
   openApp,
   openTab,
+  setSimulator,
   tapButton,
   test,
 } from './support/preview';
@@ -41,4 +42,20 @@ test('finds a city and guides to it', async ({ page }) => {
   await expect(
     page.getByText('Cambridge', { exact: true }).first(),
   ).toBeVisible();
+});
+
+test('keeps the offline banner clear of the cross on a small phone with 200% text', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setSimulator(page, { isOnline: false, fontScale: 2 });
+  await tapButton(page, 'Follow me');
+
+  const cross = await page.getByTestId('cross').locator('svg').boundingBox();
+  const banner = await page
+    .getByRole('alert')
+    .filter({ hasText: 'Offline' })
+    .boundingBox();
+
+  expect(banner?.y).toBeGreaterThan((cross?.y ?? NaN) + (cross?.height ?? NaN));
 });

@@ -1,9 +1,9 @@
-import { getShortestTurnDeg } from '~/lib/geo/angles';
 import { wrapLongitude } from '~/lib/geo/position';
 import type { Position } from '~/lib/geo/types';
 import {
   clampLatitude,
   fromMercatorDeg,
+  getOffsetFromCenter,
   getWorldSize,
   toMercatorDeg,
 } from '~/lib/map/viewport';
@@ -21,13 +21,11 @@ export function getPointsPerDeg({ zoom }: MapFrame): number {
   return getWorldSize(zoom) / 360;
 }
 
-export function projectPosition(frame: MapFrame, { lat, lon }: Position) {
+export function projectPosition(frame: MapFrame, position: Position) {
   const { center, width, height } = frame;
-  const scale = getPointsPerDeg(frame);
-  return {
-    x: width / 2 + getShortestTurnDeg(center.lon, lon) * scale,
-    y: height / 2 - (toMercatorDeg(lat) - toMercatorDeg(center.lat)) * scale,
-  };
+  const lonSpanDeg = width / getPointsPerDeg(frame);
+  const { x, y } = getOffsetFromCenter(position, { center, lonSpanDeg }, width);
+  return { x: width / 2 + x, y: height / 2 + y };
 }
 
 /** The position that lies `right` and `down` of the centre. */

@@ -71,6 +71,19 @@ export function getMetresPerPoint(
   return (lonSpanDeg * metresPerDeg) / width;
 }
 
+/** How far right of and below the centre `position` lies, on a map that is `width` points wide. */
+export function getOffsetFromCenter(
+  { lat, lon }: Position,
+  { center, lonSpanDeg }: Pick<Viewport, 'center' | 'lonSpanDeg'>,
+  width: number,
+) {
+  const pointsPerDeg = width / lonSpanDeg;
+  return {
+    x: getShortestTurnDeg(center.lon, lon) * pointsPerDeg,
+    y: (toMercatorDeg(center.lat) - toMercatorDeg(lat)) * pointsPerDeg,
+  };
+}
+
 /** The camera that shows the whole of `line` within `size`, at street level or further out. */
 export function fitCamera(
   line: readonly Position[],

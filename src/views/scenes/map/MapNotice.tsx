@@ -49,5 +49,5 @@ export const MapNotice = memo(function MapNotice() {
 });
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 32, marginTop: 6, marginBottom: 2 },
+  banner: { minHeight: 32, marginBottom: 6 },
 });

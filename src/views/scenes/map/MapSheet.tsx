@@ -29,5 +29,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 10px ${colors.shadow}`,
   },
-  content: { paddingHorizontal: 16, paddingVertical: 6 },
+  content: { paddingHorizontal: 16, paddingTop: 10, paddingBottom: 6 },
 }));

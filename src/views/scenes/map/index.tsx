@@ -3,7 +3,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeepAwake } from '~/hooks/useKeepAwake';
-import { createThemedStyles } from '~/hooks/useTheme';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { useWaypoints } from '~/hooks/data/waypoints';
 import { findWaypointAt } from '~/lib/map/mapState';
 import { getMetresPerPoint, TYPICAL_MAP_SIZE } from '~/lib/map/viewport';
@@ -19,6 +19,7 @@ import { MapLayer } from './MapLayer';
 import { MapNotice } from './MapNotice';
 import { MapSheet } from './MapSheet';
 import { MapUnavailable } from './MapUnavailable';
+import { NightUserDot } from './NightUserDot';
 import { ScaleBar } from './ScaleBar';
 import { PlaceSearch } from './search';
 import { ShownTrackRow } from './ShownTrackRow';
@@ -29,6 +30,7 @@ const NO_WAYPOINTS: Waypoint[] = [];
 
 export const MapScene = () => {
   const styles = useStyles();
+  const { themeName } = useTheme();
   const insets = useSafeAreaInsets();
   const hasMap = useServices().map.getProvider() !== 'none';
   const [isSearching, setIsSearching] = useState(false);
@@ -68,6 +70,9 @@ export const MapScene = () => {
               onViewportChange={map.setViewport}
               onGesture={map.stopFollowing}
             />
+            {themeName === 'nightRed' && (
+              <NightUserDot viewport={map.viewport} mapWidth={mapSize.width} />
+            )}
             {!map.isOnUser && <Cross />}
             <MapClock />
             <ScaleBar metresPerPoint={metresPerPoint} />

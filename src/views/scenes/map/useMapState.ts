@@ -92,6 +92,7 @@ export const useMapState = () => {
     hasSelection: state.selection !== null,
     /** The map is following a position that it has, so the card describes the user. */
     isOnUser: state.isFollowing && hasFix,
+    viewport: state.viewport,
     /** The viewport without the changes in the course of a pan. */
     settledViewport,
     setViewport,

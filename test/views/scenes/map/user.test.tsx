@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { advanceTime, openTab, pressButton } from '~test/support/app';
 import { FakeGeocoder } from '~test/support/FakeGeocoder';
@@ -192,6 +193,22 @@ describe('the user’s card', () => {
 
     expect(getCard()).toHaveTextContent(/^Your position/);
     expect(geocoder.reversedPositions).toHaveLength(1);
+  });
+});
+
+it('keeps a bright dot on the user in Night-red, also after a pan', async () => {
+  await launchMap({ settings: { theme: 'nightRed' } });
+
+  await panMap(-100, 50);
+
+  expect(
+    StyleSheet.flatten(screen.getByTestId('night-user-dot').props.style),
+  ).toMatchObject({
+    borderColor: '#FF2A1A',
+    transform: [
+      { translateX: expect.closeTo(100) },
+      { translateY: expect.closeTo(-50) },
+    ],
   });
 });
 

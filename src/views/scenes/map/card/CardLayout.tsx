@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import {
@@ -9,7 +8,6 @@ import {
   type SharedLocation,
 } from '~/hooks/useLocationSharing';
 import { useSetting } from '~/hooks/useSettings';
-import { useTheme } from '~/hooks/useTheme';
 import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
 import type { Position } from '~/lib/geo/types';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
@@ -20,9 +18,7 @@ import type { TabRoutes } from '~/views/navigation/routes';
 
 import { Attribution } from '../Attribution';
 import { MAX_CARD_FONT_SCALE } from '../layout';
-
-/** On a narrower screen the coordinates and the status would wrap at times, which moves the map. */
-const MIN_WIDE_FRAME_WIDTH = 375;
+import { useIsWideLayout } from '../useIsWideLayout';
 
 interface Props {
   title: ReactNode;
@@ -50,9 +46,7 @@ export const CardLayout = ({
   const navigation = useAppNavigation();
   const coordFormat = useSetting('coordFormat');
   const { copyLocation, sendSms, shareLocation } = useLocationSharing();
-  const { hasLargeText } = useTheme();
-  const isWide =
-    useSafeAreaFrame().width >= MIN_WIDE_FRAME_WIDTH && !hasLargeText;
+  const isWide = useIsWideLayout();
   const buttonProps = {
     size: isWide ? 'regular' : 'small',
     maxFontScale: MAX_CARD_FONT_SCALE,

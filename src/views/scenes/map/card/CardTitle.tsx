@@ -6,11 +6,12 @@ import { TEXT_VARIANTS } from '~/util/theme';
 import { Skeleton } from '~/views/components/Skeleton';
 import { Text } from '~/views/components/Text';
 
-import { MAX_CARD_FONT_SCALE } from '../layout';
+/** The title shares its row with three buttons, and larger text would cut most names short. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 /** Always two lines high, so that the card holds still while the name changes. */
 const useTitleStyle = () => {
-  const scale = Math.min(useTheme().fontScale, MAX_CARD_FONT_SCALE);
+  const scale = Math.min(useTheme().fontScale, MAX_TITLE_FONT_SCALE);
   return [
     styles.title,
     { minHeight: 2 * TEXT_VARIANTS.title.lineHeight * scale },
@@ -28,7 +29,7 @@ export const CardTitle = ({
     <Text
       variant="title"
       numberOfLines={subtitle ? 1 : 2}
-      maxFontScale={MAX_CARD_FONT_SCALE}
+      maxFontScale={MAX_TITLE_FONT_SCALE}
     >
       {title}
     </Text>
@@ -37,7 +38,7 @@ export const CardTitle = ({
         variant="secondary"
         color="textMuted"
         numberOfLines={1}
-        maxFontScale={MAX_CARD_FONT_SCALE}
+        maxFontScale={MAX_TITLE_FONT_SCALE}
       >
         {subtitle}
       </Text>

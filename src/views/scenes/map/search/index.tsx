@@ -23,6 +23,7 @@ import { IconButton } from '~/views/components/IconButton';
 import { TextInput } from '~/views/components/TextInput';
 
 import { getFloatingStyle, SEARCH_BAR_HEIGHT } from '../layout';
+import { useIsWideLayout } from '../useIsWideLayout';
 import { useMapRequest } from '../useMapRequest';
 import type { SelectPoint } from '../useMapState';
 import { SearchContent } from './SearchContent';
@@ -59,6 +60,7 @@ export const PlaceSearch = memo(function PlaceSearch({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isWide = useIsWideLayout();
   const insets = useSafeAreaInsets();
   const inputRef = useRef<NativeTextInput>(null);
   const search = usePlaceSearch(viewport, isOpen);
@@ -127,7 +129,9 @@ export const PlaceSearch = memo(function PlaceSearch({
           ref={inputRef}
           role="searchbox"
           aria-label={t('Search places or coordinates')}
-          placeholder={t('Search places or coordinates')}
+          placeholder={
+            isWide ? t('Search places or coordinates') : t('Find a place')
+          }
           value={search.text}
           onChangeText={search.changeText}
           onFocus={() => onOpenChange(true)}
