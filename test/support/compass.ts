@@ -7,6 +7,8 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { normalizeDeg } from '~/lib/geo/angles';
+import { DOUBLE_TAP_WINDOW_MS } from '~/views/components/doubleTapGuard';
 import { getDialPoint } from '~/views/scenes/compass/dial/geometry';
 
 import { advanceTime, type TestPhone } from './app';
@@ -22,15 +24,21 @@ const getDialCenter = (): number =>
   screen.getByTestId('dial').props.style[1].width / 2;
 
 /** `screenAngleDeg` is clockwise from the top of the screen. */
-export async function tapDial(screenAngleDeg: number, radius = 110) {
-  const point = getDialPoint(getDialCenter(), radius, screenAngleDeg);
+export async function fireDialTap(screenAngleDeg: number, radius = 120) {
+  const { x, y } = getDialPoint(getDialCenter(), radius, screenAngleDeg);
+  const point = { x, y, absoluteX: x, absoluteY: y };
   await act(async () =>
     fireGestureHandler(getByGestureTestId('dial-tap'), [
       { state: State.BEGAN, ...point },
       { state: State.ACTIVE, ...point },
     ]),
   );
-  await advanceTime(100);
+}
+
+/** Taps, and waits until the next tap is no longer a double tap. */
+export async function tapDial(screenAngleDeg: number, radius?: number) {
+  await fireDialTap(screenAngleDeg, radius);
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
 }
 
 export async function longPressDial() {
@@ -56,35 +64,24 @@ export function getRotationDeg(testId: string): number {
 export const queryDialPart = (testId: string) =>
   screen.queryByTestId(testId, { includeHiddenElements: true });
 
-function getDialAngleDeg(x: number, y: number): number {
-  const center = getDialCenter();
-  return ((Math.atan2(x - center, center - y) * 180) / Math.PI + 360) % 360;
-}
-
-/** The reading on the dial at which the sun or the moon sits. */
-export function getSkyMarkerDeg(body: 'sun' | 'moon'): number {
-  const { left, top } = getAnimatedStyle(
-    screen.getByTestId(`${body}-marker`, { includeHiddenElements: true }),
-  ) as {
-    left: number;
-    top: number;
-  };
-  return getDialAngleDeg(left, top);
-}
-
-/** The reading on the dial at which the bearing marker's tip sits. */
-export function getBearingMarkerDeg(): number {
-  const [, x, y] =
-    /^M([\d.]+) ([\d.]+)/.exec(queryDialPart('bearing-marker')?.props.d) ?? [];
-  return getDialAngleDeg(Number(x), Number(y));
+/** The reading on the dial at which a marker sits. */
+export function getMarkerDeg(marker: 'sun' | 'moon' | 'bearing'): number {
+  return normalizeDeg(
+    getRotationDeg(`${marker}-layer`) - getRotationDeg('dial-rose'),
+  );
 }
 
 /** The screen angle at which the arc ends; it starts at the top. */
 export function getArcEndDeg(): number {
-  const [, x, y] =
-    /([\d.]+) ([\d.]+)$/.exec(queryDialPart('deviation-arc')?.props.d) ?? [];
-  return getDialAngleDeg(Number(x), Number(y));
+  return (
+    getRotationDeg('deviation-arc-left') + getRotationDeg('deviation-arc-right')
+  );
 }
+
+export const getGuidanceLine = () => screen.getByTestId('guidance');
+
+export const getDial = () =>
+  screen.getByRole('button', { name: 'Compass dial' });
 
 /** Matches the colour object that react-native-svg passes to its native view. */
 export const toSvgColor = (hexColor: string) => ({

@@ -5,13 +5,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { useNorthReference } from '~/hooks/useNorthReference';
 import { useChangeSettings, useSetting } from '~/hooks/useSettings';
+import { useTheme } from '~/hooks/useTheme';
 import { useToast } from '~/hooks/useToast';
 import { Chip } from '~/views/components/Chip';
 import { Header, MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import type { IconName } from '~/views/components/Icon';
 import { IconButton } from '~/views/components/IconButton';
-
-import { useCompassLayout } from './layout';
 
 /** The width that the controls need in every language, at the default text size. */
 const WIDTH_WITH_ICONS = 375;
@@ -20,13 +19,13 @@ const WIDTH_WITHOUT_ICONS = 320;
 /** Returns the props with which three chips fit the header. */
 const useChipProps = (icon: IconName) => {
   const { width } = useSafeAreaFrame();
-  const { isCompact } = useCompassLayout();
-  const neededWidth = isCompact ? WIDTH_WITHOUT_ICONS : WIDTH_WITH_ICONS;
+  const { fontScale } = useTheme();
+  const hasIcon = width >= WIDTH_WITH_ICONS * fontScale;
 
   return {
-    icon: isCompact ? undefined : icon,
+    icon: hasIcon ? icon : undefined,
     maxFontScale: Math.min(
-      Math.max(width / neededWidth, 1),
+      Math.max(width / WIDTH_WITHOUT_ICONS, 1),
       MAX_BAR_FONT_SCALE,
     ),
     style: styles.chip,

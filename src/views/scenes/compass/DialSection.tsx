@@ -5,14 +5,15 @@ import type { HeadingFeed } from '~/runtime/headingFeed';
 import { Gradient } from '~/views/components/Gradient';
 
 import { Dial } from './dial';
-import { DialNotes } from './DialNotes';
 import { GuidanceLine } from './guidance';
-import { PANEL_RADIUS, useCompassLayout } from './layout';
+import { CONTENT_MARGIN, PANEL_RADIUS, useCompassLayout } from './layout';
+import { OldDeclinationNote } from './OldDeclinationNote';
+import { SkyFigures } from './SkyFigures';
 
 /** The dial and its guidance, on the header's colour. */
 export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
   const { colors } = useTheme();
-  const { dialAreaHeight, dialSize, isCompact } = useCompassLayout();
+  const { dialAreaHeight, dialSize, hasFreeCorners } = useCompassLayout();
 
   return (
     <View style={styles.section}>
@@ -23,10 +24,11 @@ export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
       />
       <View style={[styles.dialArea, { height: dialAreaHeight }]}>
         <Dial feed={feed} size={dialSize} />
-        {!isCompact && <DialNotes style={styles.notesInCorners} />}
+        {hasFreeCorners && <SkyFigures style={styles.topCorners} />}
+        {hasFreeCorners && <OldDeclinationNote style={styles.bottomCorner} />}
       </View>
       <GuidanceLine feed={feed} />
-      {isCompact && <DialNotes />}
+      {!hasFreeCorners && <OldDeclinationNote style={styles.noteBelow} />}
     </View>
   );
 };
@@ -34,5 +36,17 @@ export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
 const styles = StyleSheet.create({
   section: { paddingBottom: PANEL_RADIUS },
   dialArea: { alignItems: 'center', justifyContent: 'center' },
-  notesInCorners: { position: 'absolute', inset: 0, top: 10 },
+  topCorners: {
+    position: 'absolute',
+    top: 8,
+    left: CONTENT_MARGIN,
+    right: CONTENT_MARGIN,
+  },
+  bottomCorner: {
+    position: 'absolute',
+    bottom: 4,
+    left: CONTENT_MARGIN,
+    width: 92,
+  },
+  noteBelow: { paddingHorizontal: CONTENT_MARGIN, paddingBottom: 12 },
 });

@@ -18,8 +18,8 @@ const PANEL_HEIGHT = 258;
 const MIN_DIAL_SIZE = 320;
 const MAX_DIAL_SIZE = 440;
 
-/** On a narrower screen the chips' icons and the text beside the ring do not fit. */
-const MIN_REGULAR_WIDTH = 375;
+/** On a narrower screen the corners beside the ring are too small for text. */
+const MIN_WIDTH_FOR_CORNERS = 360;
 
 export const useCompassLayout = () => {
   const { width, height } = useSafeAreaFrame();
@@ -36,6 +36,6 @@ export const useCompassLayout = () => {
     dialAreaHeight,
     /** The largest dial with which every reading still fits on the screen. */
     dialSize: Math.min(dialAreaHeight, width, MAX_DIAL_SIZE),
-    isCompact: width < MIN_REGULAR_WIDTH || hasLargeText,
+    hasFreeCorners: width >= MIN_WIDTH_FOR_CORNERS && !hasLargeText,
   };
 };

@@ -1,11 +1,21 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, restartApp } from '~test/support/app';
 import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  restartApp,
+} from '~test/support/app';
+import {
+  fireDialTap,
   getArcEndDeg,
-  getBearingMarkerDeg,
+  getDial,
+  getGuidanceLine,
+  getMarkerDeg,
   longPressDial,
   queryDialPart,
+  SEATTLE,
   tapDial,
   toSvgColor,
   turnPhone,
@@ -13,9 +23,6 @@ import {
 import { createBearingTarget } from '~test/support/storedState';
 
 const HINT = 'Tap the dial to set a bearing';
-
-const getGuidance = () => screen.getByTestId('guidance');
-const getDial = () => screen.getByRole('button', { name: 'Compass dial' });
 
 describe('setting a bearing on the dial', () => {
   it('hints at the tap while there is no bearing', async () => {
@@ -29,13 +36,13 @@ describe('setting a bearing on the dial', () => {
 
     await tapDial(30);
 
-    expect(getBearingMarkerDeg()).toBeCloseTo(120);
+    expect(getMarkerDeg('bearing')).toBeCloseTo(120);
     expect(getArcEndDeg()).toBeCloseTo(30, 0);
-    expect(queryDialPart('deviation-arc')).toHaveProp(
+    expect(queryDialPart('deviation-arc-right-shape')).toHaveProp(
       'stroke',
-      toSvgColor('#D92D20'),
+      toSvgColor('#FF4D3F'),
     );
-    expect(getGuidance()).toHaveTextContent(/\+30°Turn rightBearing 120° M/);
+    expect(getGuidanceLine()).toHaveTextContent(/\+30°Turn right120° MBearing/);
   });
 
   it('says to turn left across north', async () => {
@@ -44,15 +51,21 @@ describe('setting a bearing on the dial', () => {
       target: createBearingTarget(350),
     });
 
-    expect(getGuidance()).toHaveTextContent(/−20°Turn left/);
+    expect(getGuidanceLine()).toHaveTextContent(/−20°Turn left/);
   });
 
-  it('takes the heading itself for a tap on the centre', async () => {
+  it('draws the arc to the left for a left turn', async () => {
+    await launchApp({ target: createBearingTarget(300) });
+
+    expect(getArcEndDeg()).toBeCloseTo(-150, 0);
+  });
+
+  it('takes the heading itself for a tap on the edge of the number', async () => {
     await launchApp();
 
-    await tapDial(200, 10);
+    await tapDial(290, 80);
 
-    expect(screen.getByText('Bearing 90° M')).toBeOnTheScreen();
+    expect(getGuidanceLine()).toHaveTextContent(/90° MBearing$/);
   });
 
   it('clears the bearing on a long press', async () => {
@@ -69,7 +82,7 @@ describe('setting a bearing on the dial', () => {
 
     await restartApp(phone);
 
-    expect(screen.getByText('Bearing 120° M')).toBeOnTheScreen();
+    expect(getGuidanceLine()).toHaveTextContent(/120° MBearing$/);
   });
 
   it('lists a true bearing without drawing it before the first fix', async () => {
@@ -78,17 +91,70 @@ describe('setting a bearing on the dial', () => {
       target: createBearingTarget(120, 'true'),
     });
 
-    expect(screen.getByText('Bearing 120° T')).toBeOnTheScreen();
+    expect(getGuidanceLine()).toHaveTextContent(/120° TWaiting for location…$/);
     expect(queryDialPart('bearing-marker')).toBeNull();
   });
+});
 
-  it('steers by the course on a device without a compass sensor', async () => {
-    await launchApp({
-      simulator: { hasMagnetometer: false, speedMs: 2, courseDeg: 100 },
+describe('undo', () => {
+  it('restores a typed bearing after a tap on the dial', async () => {
+    await launchApp({ target: createBearingTarget(247.5) });
+    await tapDial(30);
+
+    await pressButton('Undo');
+
+    expect(getGuidanceLine()).toHaveTextContent(/247.5° MBearing$/);
+  });
+
+  it('restores a typed bearing after a double tap on the dial', async () => {
+    await launchApp({ target: createBearingTarget(247.5) });
+    await fireDialTap(30);
+    await tapDial(32);
+
+    await pressButton('Undo');
+
+    expect(getGuidanceLine()).toHaveTextContent(/247.5° MBearing$/);
+  });
+
+  it('restores a cleared bearing', async () => {
+    await launchApp({ target: createBearingTarget(120) });
+    await longPressDial();
+
+    await pressButton('Undo');
+
+    expect(getGuidanceLine()).toHaveTextContent(/120° MBearing$/);
+  });
+});
+
+describe('a true bearing after a restart without a fix', () => {
+  async function restartWithoutFix(time: string) {
+    const phone = await launchApp({
+      simulator: SEATTLE,
+      settings: { north: 'true' },
       target: createBearingTarget(120, 'true'),
     });
+    await phone.setSimulator({ hasGpsSignal: false, time });
+    await restartApp(phone);
+  }
 
-    expect(getGuidance()).toHaveTextContent(/\+20°Turn right/);
+  it('keeps guiding with the stored declination', async () => {
+    await restartWithoutFix('2027-01-10T21:00:00Z');
+
+    expect(getGuidanceLine()).toHaveTextContent(
+      /\+15°Turn right120° TBearing$/,
+    );
+  });
+
+  it('shows no date for a declination of the last day', async () => {
+    await restartWithoutFix('2027-01-11T19:00:00Z');
+
+    expect(screen.queryByText(/^Declination/)).toBeNull();
+  });
+
+  it('shows the date of an older declination', async () => {
+    await restartWithoutFix('2027-01-11T21:00:00Z');
+
+    expect(screen.getByText('Declination of 10 Jan 2027')).toBeOnTheScreen();
   });
 });
 
@@ -97,9 +163,9 @@ describe('on bearing', () => {
     await launchApp({ target: createBearingTarget(92) });
 
     expect(queryDialPart('deviation-arc')).toBeNull();
-    expect(queryDialPart('bearing-marker')).toHaveProp(
+    expect(queryDialPart('bearing-marker-shape')).toHaveProp(
       'fill',
-      toSvgColor('#12805C'),
+      toSvgColor('#5BE3A4'),
     );
   });
 
@@ -109,13 +175,22 @@ describe('on bearing', () => {
     expect(queryDialPart('deviation-arc')).toBeOnTheScreen();
   });
 
-  it('pulses once for a hand that wavers at the edge', async () => {
+  it('pulses once for a heading that oscillates at the edge of the tolerance', async () => {
     const phone = await launchApp({ target: createBearingTarget(120) });
 
     for (const headingDeg of [119, 117, 119, 123, 121])
       await turnPhone(phone, headingDeg);
 
     expect(phone.eventLog.getDetails('haptic')).toHaveLength(1);
+  });
+
+  it('does not pulse on another tab', async () => {
+    const phone = await launchApp({ target: createBearingTarget(120) });
+    await openTab('Settings');
+
+    await turnPhone(phone, 120);
+
+    expect(phone.eventLog.getDetails('haptic')).toEqual([]);
   });
 
   it('pulses again after turning away and back', async () => {
@@ -139,7 +214,7 @@ describe('with a screen reader', () => {
 
     await performAction('activate');
 
-    expect(screen.getByText('Bearing 90° M')).toBeOnTheScreen();
+    expect(getGuidanceLine()).toHaveTextContent(/90° MBearing$/);
   });
 
   it('clears the bearing', async () => {
@@ -150,13 +225,13 @@ describe('with a screen reader', () => {
     expect(screen.getByText(HINT)).toBeOnTheScreen();
   });
 
-  it('reads out the heading and the deviation', async () => {
+  it('speaks the heading, its accuracy and the turn', async () => {
     await launchApp({ target: createBearingTarget(120) });
 
     await advanceTime(3000);
 
     expect(getDial()).toHaveAccessibilityValue({
-      text: 'Heading 90° magnetic. Turn right 30°',
+      text: /^90° magnetic, ±\d°, Turn right 30°$/,
     });
   });
 

@@ -50,6 +50,7 @@ export const HalfArc = ({
       >
         <Svg width={size} height={size}>
           <Path
+            testID={testID && `${testID}-shape`}
             d={`M${center} ${center - radius}a${radius} ${radius} 0 0 ${isRight ? 0 : 1} 0 ${2 * radius}`}
             fill="none"
             stroke={color}

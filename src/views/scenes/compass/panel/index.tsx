@@ -4,7 +4,8 @@ import { createThemedStyles } from '~/hooks/useTheme';
 import type { HeadingFeed } from '~/runtime/headingFeed';
 import { Divider } from '~/views/components/Divider';
 
-import { CONTENT_MARGIN, PANEL_RADIUS } from '../layout';
+import { CONTENT_MARGIN, PANEL_RADIUS, useCompassLayout } from '../layout';
+import { SkyFigures } from '../SkyFigures';
 import { ClockRow } from './ClockRow';
 import { InstrumentsRow } from './InstrumentsRow';
 import { PositionRow } from './PositionRow';
@@ -13,6 +14,7 @@ import { TripRow } from './TripRow';
 
 export const ReadingsPanel = ({ feed }: { feed: HeadingFeed }) => {
   const styles = useStyles();
+  const { hasFreeCorners } = useCompassLayout();
 
   return (
     <View style={styles.panel}>
@@ -23,6 +25,7 @@ export const ReadingsPanel = ({ feed }: { feed: HeadingFeed }) => {
       <InstrumentsRow feed={feed} />
       <Divider />
       <ClockRow />
+      {!hasFreeCorners && <SkyFigures style={styles.skyFigures} />}
       <Divider />
       <TripRow />
     </View>
@@ -37,5 +40,10 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,
     backgroundColor: colors.surface,
+  },
+  skyFigures: {
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
 }));
