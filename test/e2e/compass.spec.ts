@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { createI18n } from '~/lib/i18n';
+import { LANGUAGES } from '~/lib/settings/schema';
 import { getAttitude, getFieldVectors } from '~dev/simulator/physics';
-import { createBearingTarget } from '~test/support/storedState';
+import {
+  createBearingTarget,
+  createWaypointTarget,
+} from '~test/support/storedState';
 
 import {
   expect,
@@ -22,18 +27,45 @@ async function getDialPoint(page: Page, screenAngleDeg: number) {
   };
 }
 
-test('a tap sets a bearing, and turning to it shows "On bearing"', async ({
-  page,
-}) => {
+/** How far the view that holds the dial can scroll. */
+function getScrollRange(page: Page) {
+  return page.getByTestId('dial').evaluate(dial => {
+    let view = dial.parentElement;
+    while (view && getComputedStyle(view).overflowY !== 'auto')
+      view = view.parentElement;
+    return view && view.scrollHeight - view.clientHeight;
+  });
+}
+
+test('a tap sets a bearing', async ({ page }) => {
   await openApp(page);
 
   await page
     .getByTestId('dial')
     .tap({ position: await getDialPoint(page, 30) });
+
   await expect(page.getByTestId('guidance')).toContainText('+30°');
+});
+
+test('turning to the bearing shows "On bearing"', async ({ page }) => {
+  await openApp(page, { target: createBearingTarget(120) });
+  await expect(page.getByText('Turn right')).toBeVisible();
+
   await setSimulator(page, { headingDeg: 119 });
 
   await expect(page.getByText('On bearing')).toBeVisible();
+});
+
+test('a tap on the corner of the number takes the heading', async ({
+  page,
+}) => {
+  await openApp(page, { simulator: { headingDeg: 247 } });
+  const number = page.getByTestId('heading');
+  await expect(number).toHaveText('247°');
+
+  await number.tap({ position: { x: 2, y: 12 } });
+
+  await expect(page.getByTestId('guidance')).toContainText('247° M');
 });
 
 test('a long press clears the bearing', async ({ page }) => {
@@ -46,19 +78,43 @@ test('a long press clears the bearing', async ({ page }) => {
   await expect(page.getByText('Tap the dial to set a bearing')).toBeVisible();
 });
 
-test('every reading fits 390 × 844 without scrolling', async ({ page }) => {
-  await openApp(page, {
-    settings: { coordFormat: 'DMS' },
-    simulator: { needsCalibration: true },
-  });
-  await expect(page.getByText('Compass needs calibration')).toBeVisible();
+for (const language of LANGUAGES) {
+  test(`every reading fits 390 × 844 beside a warning in ${language}`, async ({
+    page,
+  }) => {
+    const { t } = createI18n(language);
+    await openApp(page, {
+      settings: { coordFormat: 'DMS', language },
+      simulator: { needsCalibration: true, lon: -122.33, speedMs: 1.3 },
+      stats: { totalDistanceM: 12_400, countedSeconds: 13_500 },
+      target: createWaypointTarget(
+        'Car park at the north trailhead',
+        51.6,
+        -122.4,
+      ),
+    });
+    await expect(page.getByText(t('Compass needs calibration'))).toBeVisible();
 
-  await expect(
-    page.getByRole('button', { name: 'Reset stats' }),
-  ).toBeInViewport({ ratio: 1 });
+    await expect(
+      page.getByRole('button', { name: t('Reset stats') }),
+    ).toBeInViewport({ ratio: 1 });
+    expect(await getScrollRange(page)).toBe(0);
+  });
+}
+
+test('the clocks stay apart at 320 pt in Spanish', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { settings: { language: 'es' } });
+
+  const local = await page.getByLabel(/^Local: /).boundingBox();
+  const gmt = await page.getByLabel(/^GMT: /).boundingBox();
+
+  expect(
+    (gmt?.x ?? 0) - (local?.x ?? 0) - (local?.width ?? 0),
+  ).toBeGreaterThanOrEqual(12);
 });
 
-test('a banner does not move the dial', async ({ page }) => {
+test('a warning does not move the dial', async ({ page }) => {
   await openApp(page);
   const boxBefore = await page.getByTestId('dial').boundingBox();
 

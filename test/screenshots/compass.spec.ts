@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { setSimulator, tapButton } from '~test/e2e/support/preview';
+import type { SimulatorState } from '~dev/simulator/state';
+import { seedFollowedTrack } from '~test/e2e/support/compass';
+import { restartApp, setSimulator, tapButton } from '~test/e2e/support/preview';
 import {
   createBearingTarget,
+  createTrackTarget,
   createWaypointTarget,
   type LaunchOptions,
 } from '~test/support/storedState';
@@ -10,7 +13,7 @@ import {
 import { captureStates, waitForText, type ScreenState } from './captureStates';
 
 const WALKING: LaunchOptions = {
-  simulator: { speedMs: 1.33, headingDeg: 88.7 },
+  simulator: { speedMs: 1.33, headingDeg: 245.7, courseDeg: 251 },
   settings: { north: 'true', coordFormat: 'DMS' },
   stats: {
     startedAt: '2027-06-12T12:41:00Z',
@@ -31,6 +34,21 @@ function showText(
   return { ...options, prepare: page => waitForText(page, text) };
 }
 
+function followTrack(
+  text: string,
+  simulator: Partial<SimulatorState>,
+): ScreenState {
+  return {
+    ...WALKING,
+    simulator: { headingDeg: 12, ...simulator },
+    target: createTrackTarget('ridge', 'Eiger Trail'),
+    async prepare(page) {
+      await seedFollowedTrack(page, 'ridge');
+      await waitForText(page, text);
+    },
+  };
+}
+
 async function openBearingEditor(page: Page) {
   await waitForText(page, '±4 m');
   await tapButton(page, 'Set bearing');
@@ -40,25 +58,57 @@ captureStates('compass', {
   noBearing: showText('±4 m', {}),
   offBearing: showText('Turn right', {
     ...WALKING,
-    target: createBearingTarget(120, 'true'),
+    target: createBearingTarget(277, 'true'),
     isMain: true,
   }),
   onBearing: showText('On bearing', {
     ...WALKING,
-    target: createBearingTarget(90, 'true'),
+    target: createBearingTarget(247, 'true'),
   }),
-  waypoint: showText(' min', {
+  bearingAtSun: showText('Turn left', {
+    ...WALKING,
+    target: createBearingTarget(222, 'true'),
+  }),
+  upright: showText('Camera direction', {
+    simulator: { headingDeg: 312, pitchDeg: 85 },
+    isMain: true,
+  }),
+  waypoint: showText(/° T · \d+ min/, {
     ...WALKING,
     target: createWaypointTarget(
       'Car park at the north trailhead',
-      51.51,
-      -0.11,
+      51.497,
+      -0.14,
     ),
     isMain: true,
   }),
   arrived: showText('Arrived', {
     target: createWaypointTarget('Camp', 51.5, -0.12),
   }),
+  nearby: showText('Within 50 m', {
+    simulator: { accuracyM: 50 },
+    target: createWaypointTarget('Camp', 51.5004, -0.12),
+  }),
+  onTrack: { ...followTrack('left', {}), isMain: true },
+  offTrack: followTrack('Off track', { lat: 51.505, lon: -0.117 }),
+  trackFinished: followTrack('Finished', { lat: 51.5286 }),
+  trackFailed: showText('could not be loaded', {
+    target: createTrackTarget('missing', 'Eiger Trail'),
+  }),
+  oldDeclination: {
+    ...WALKING,
+    target: createBearingTarget(277, 'true'),
+    isMain: true,
+    async prepare(page) {
+      await waitForText(page, '±4 m');
+      await setSimulator(page, {
+        hasGpsSignal: false,
+        time: '2027-06-15T09:00:00Z',
+      });
+      await restartApp(page);
+      await waitForText(page, 'Declination of');
+    },
+  },
   waitingForFix: showText('True north needs location', {
     simulator: { hasGpsSignal: false },
     settings: { north: 'true' },
@@ -91,15 +141,31 @@ captureStates('compass', {
   }),
   calibration: showText('needs calibration', {
     simulator: { needsCalibration: true },
-  }),
-  interference: showText('Magnetic interference', {
-    simulator: { interferenceUt: 70 },
+    target: createWaypointTarget('Camp', 51.51, -0.11),
     isMain: true,
   }),
+  interference: {
+    simulator: { headingDeg: 41 },
+    isMain: true,
+    async prepare(page) {
+      await waitForText(page, '41°');
+      await setSimulator(page, { interferenceUt: 40 });
+      await waitForText(page, 'Magnetic interference');
+    },
+  },
   magneticPole: showText('unreliable', { simulator: { lat: 86, lon: 140 } }),
-  noCompassSensor: showText('Your course', {
+  noCompassSensor: showText('GPS course', {
     simulator: { hasMagnetometer: false, speedMs: 1.3 },
   }),
+  sensorStopped: {
+    ...WALKING,
+    target: createBearingTarget(277, 'true'),
+    async prepare(page) {
+      await waitForText(page, 'Turn right');
+      await setSimulator(page, { hasMagnetometer: false });
+      await waitForText(page, 'Compass stopped');
+    },
+  },
   noBarometer: showText('±14 ft', {
     simulator: { hasBarometer: false, headingDeg: 247 },
     settings: { units: 'imperial', tempUnit: 'F', coordFormat: 'UTM' },
@@ -109,11 +175,19 @@ captureStates('compass', {
     ...WALKING,
     prepare: page => tapButton(page, 'Reset stats'),
   },
-  undoToast: {
+  tapConfirmation: {
     target: createWaypointTarget('Camp', 51.51, -0.11),
     async prepare(page) {
+      await waitForText(page, '1.31 km');
+      await page.getByTestId('dial').tap({ position: { x: 260, y: 80 } });
+      await waitForText(page, 'Stop guiding to Camp?');
+    },
+  },
+  undoToast: {
+    target: createBearingTarget(247.5),
+    async prepare(page) {
       await waitForText(page, 'Turn');
-      await page.getByTestId('dial').tap({ position: { x: 250, y: 100 } });
+      await page.getByTestId('dial').tap({ position: { x: 260, y: 80 } });
       await waitForText(page, 'Undo');
     },
   },
@@ -122,6 +196,13 @@ captureStates('compass', {
     target: createBearingTarget(247.5, 'true'),
     prepare: openBearingEditor,
     isMain: true,
+  },
+  bearingEditorWarning: {
+    simulator: { needsCalibration: true },
+    async prepare(page) {
+      await waitForText(page, 'needs calibration');
+      await openBearingEditor(page);
+    },
   },
   bearingEditorError: {
     async prepare(page) {

@@ -10,8 +10,10 @@ interface Props {
   unit?: string;
   /** A line under the value. */
   detail?: string;
+  /** An arrow after the value, and the words for it that a screen reader says. */
+  trend?: { arrow: string; description: string };
   variant?: 'title' | 'value';
-  /** The value is a remark, not a measurement. */
+  /** The value is a remark, or is out of date. */
   isMuted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,6 +24,7 @@ export const Reading = ({
   value,
   unit,
   detail,
+  trend,
   variant = 'title',
   isMuted = false,
   style,
@@ -31,7 +34,9 @@ export const Reading = ({
   return (
     <View
       accessible
-      aria-label={`${label}: ${value}${unitText}${detail ? `, ${detail}` : ''}`}
+      aria-label={[`${label}: ${value}${unitText}`, trend?.description, detail]
+        .filter(Boolean)
+        .join(', ')}
       style={style}
     >
       <Text variant="caption" color="textMuted">
@@ -44,6 +49,11 @@ export const Reading = ({
         isTabular
       >
         {value}
+        {trend && (
+          <Text variant="secondary" weight="semibold" color="accent">
+            {trend.arrow}
+          </Text>
+        )}
         {unitText !== '' && (
           <Text variant="caption" color="textMuted">
             {unitText}

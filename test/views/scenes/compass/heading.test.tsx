@@ -350,6 +350,7 @@ describe('power', () => {
   it('shows the new heading after a turn in the background', async () => {
     const phone = await launchApp();
     await phone.setSimulator({ isForeground: false });
+    await advanceTime(1000);
 
     await phone.setSimulator({ isForeground: true, headingDeg: 200 });
     await advanceTime(100);

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
 import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
 import { useHeadingValue } from '~/hooks/useHeading';
+import { usePressure } from '~/hooks/usePressure';
 import { useTheme } from '~/hooks/useTheme';
+import { describePressureTrend } from '~/lib/pressure/describeTrend';
 import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { formatNorthSuffix, roundDirectionDeg } from '~/util/direction';
@@ -12,11 +14,13 @@ import { formatNumber, MISSING_VALUE } from '~/util/units';
 import { Reading } from '~/views/components/Reading';
 
 import { selectCourse } from '../steering';
-import { usePressure } from '../usePressure';
+
+const TREND_ARROWS = { rising: '↑', falling: '↓', steady: '→' };
 
 /** A column's width does not depend on its value, so a changing number never shifts its neighbours. */
-const useColumnStyle = (widthAtDefaultTextSize: number) => ({
-  width: widthAtDefaultTextSize * useTheme().fontScale,
+const useColumnStyle = (widthAtDefaultTextSize: number, flexGrow = 1) => ({
+  flexGrow,
+  flexBasis: widthAtDefaultTextSize * useTheme().fontScale,
 });
 
 const CourseReading = () => {
@@ -28,7 +32,7 @@ const CourseReading = () => {
       label={t('Course')}
       value={course ? `${roundDirectionDeg(course.angleDeg)}°` : MISSING_VALUE}
       unit={course ? formatNorthSuffix(course.reference) : undefined}
-      style={useColumnStyle(58)}
+      style={useColumnStyle(56)}
     />
   );
 };
@@ -45,7 +49,7 @@ const FieldReading = ({ feed }: { feed: HeadingFeed }) => {
       label={t('Field')}
       value={value}
       unit="µT"
-      style={useColumnStyle(70)}
+      style={useColumnStyle(66)}
     />
   );
 };
@@ -53,10 +57,10 @@ const FieldReading = ({ feed }: { feed: HeadingFeed }) => {
 const PressureReading = () => {
   const { t } = useTranslation();
   const language = useLanguage();
-  const pressure = usePressure();
-  const style = useColumnStyle(102);
+  const { reading, trend } = usePressure();
+  const style = useColumnStyle(104);
 
-  return pressure === 'unavailable' ? (
+  return reading === 'unavailable' ? (
     <Reading
       label={t('Pressure')}
       value={t('No sensor')}
@@ -66,7 +70,15 @@ const PressureReading = () => {
   ) : (
     <Reading
       label={t('Pressure')}
-      value={formatNumber(pressure, 1, language)}
+      value={formatNumber(reading, 1, language)}
+      trend={
+        trend && reading !== null
+          ? {
+              arrow: TREND_ARROWS[trend.direction],
+              description: describePressureTrend(trend, t, language),
+            }
+          : undefined
+      }
       unit="hPa"
       style={style}
     />
@@ -82,7 +94,7 @@ const TemperatureReading = () => {
     <Reading
       label={t('Temp')}
       {...formatTemperature(tempC)}
-      style={useColumnStyle(50)}
+      style={useColumnStyle(54, 0)}
     />
   );
 };
@@ -100,7 +112,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     rowGap: 8,
     paddingTop: 6,
     paddingBottom: 5,
