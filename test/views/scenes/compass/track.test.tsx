@@ -75,6 +75,16 @@ it('pulses once on leaving the track, on any tab', async () => {
   expect(phone.eventLog.getDetails('haptic')).toHaveLength(1);
 });
 
+it('does not pulse again when the signal returns off the track', async () => {
+  const phone = await followTrack({ ...OFF_TRACK, hasMagnetometer: false });
+  await phone.setSimulator({ hasGpsSignal: false });
+  await advanceTime(20_000, 2000);
+
+  await movePhone(phone, { hasGpsSignal: true });
+
+  expect(phone.eventLog.getDetails('haptic')).toHaveLength(1);
+});
+
 it('says "Finished" at the end', async () => {
   const phone = await followTrack({ lat: 51.5086 });
 

@@ -28,7 +28,7 @@ export function getDialGeometry(size: number): DialGeometry {
     skyRadius: ringRadius + 16,
     ringRadius,
     arcRadius: ringRadius - MAJOR_TICK_LENGTH - 2 - ARC_WIDTH / 2,
-    labelRadius: ringRadius - 39,
+    labelRadius: ringRadius - 41,
     readoutRadius: ringRadius - 50,
   };
 }

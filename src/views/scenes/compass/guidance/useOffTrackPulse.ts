@@ -1,28 +1,33 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
-import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useServices } from '~/services/context';
-import type { RootState } from '~/store';
 import { useAppSelector } from '~/store/hooks';
 import { selectIsForeground } from '~/store/selectors';
+import { selectTargetStatus } from '~/store/targetSelectors';
 import { selectTrackProgress } from '~/store/trackProgress';
-
-function selectShouldAlert(state: RootState): boolean {
-  const progress = selectTrackProgress(state);
-  const isOffTrack =
-    progress !== null && progress.isOffTrack && !progress.isFinished;
-  return isOffTrack && selectIsForeground(state);
-}
 
 /** Pulses once on leaving the track. Compass stays mounted, so that holds on every tab. */
 export const useOffTrackPulse = () => {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const shouldAlert = useAppSelector(selectShouldAlert);
-  useAnnouncement(shouldAlert ? t('Off track') : null);
+  const isOffTrack = useAppSelector(
+    state => selectTrackProgress(state)?.isOffTrack ?? false,
+  );
+  const canAlert = useAppSelector(
+    state =>
+      selectIsForeground(state) && selectTargetStatus(state) === 'steering',
+  );
+  const isArmedRef = useRef(true);
 
   useEffect(() => {
-    if (shouldAlert) haptics.playPulse();
-  }, [haptics, shouldAlert]);
+    if (!isOffTrack) {
+      isArmedRef.current = true;
+    } else if (canAlert && isArmedRef.current) {
+      isArmedRef.current = false;
+      haptics.playPulse();
+      AccessibilityInfo.announceForAccessibility(t('Off track'));
+    }
+  }, [canAlert, haptics, isOffTrack, t]);
 };

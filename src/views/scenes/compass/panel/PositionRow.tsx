@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSaveMark } from '~/hooks/data/waypoints';
 import { useActionMenu } from '~/hooks/useActionMenu';
 import { useGrantLocationAccess } from '~/hooks/useLocationAccess';
 import { useLocationNotice } from '~/hooks/useLocationNotice';
@@ -21,6 +22,19 @@ import { Text } from '~/views/components/Text';
 
 /** The width of DMS coordinates. With less room than this, the buttons move below them. */
 const COORDINATES_WIDTH = 200;
+
+const MarkButton = () => {
+  const { t } = useTranslation();
+  const saveMark = useSaveMark();
+
+  return (
+    <IconButton
+      icon="flag-outline"
+      label={t('Mark this position')}
+      onPress={saveMark}
+    />
+  );
+};
 
 const ShareButton = ({
   title,
@@ -99,13 +113,15 @@ const PositionDetails = ({ reading }: { reading: PositionReading }) => {
         </Text>
       </View>
       <View style={styles.buttons}>
-        {isApproximate && (
+        {isApproximate ? (
           <Button
             variant="text"
             size="small"
             label={t('Improve')}
             onPress={grantAccess}
           />
+        ) : (
+          <MarkButton />
         )}
         <ShareButton title={coordinates} message={label} />
       </View>

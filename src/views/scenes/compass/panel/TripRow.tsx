@@ -22,28 +22,24 @@ const TripSummary = () => {
     state => state.trip.stats,
   );
   const hasStats = useAppSelector(selectHasStats);
-
-  return (
-    <Text variant="secondary" color="textMuted" isTabular>
-      {hasStats
-        ? t('{{distance}} in {{duration}}', {
-            distance: joinMeasurement(formatDistance(totalDistanceM)),
-            duration: formatDuration(countedSeconds, t),
-          })
-        : t('Distance —')}
-    </Text>
-  );
-};
-
-const PauseNote = () => {
-  const { t } = useTranslation();
   const isPaused = useAppSelector(state => state.trip.isPausedByCoarseFix);
-  if (!isPaused) return null;
 
   return (
-    <Text variant="caption" color="warning">
-      {t('Paused: weak GPS')}
-    </Text>
+    <>
+      <Text variant="secondary" color="textMuted" isTabular>
+        {hasStats
+          ? t('{{distance}} in {{duration}}', {
+              distance: joinMeasurement(formatDistance(totalDistanceM)),
+              duration: formatDuration(countedSeconds, t),
+            })
+          : t('Distance —')}
+      </Text>
+      {isPaused && (
+        <Text variant="caption" color="warning">
+          {t('Paused: weak GPS')}
+        </Text>
+      )}
+    </>
   );
 };
 
@@ -87,7 +83,6 @@ export const TripRow = () => {
     <View style={styles.row}>
       <View style={hasLargeText ? styles.summaryAbove : styles.summaryBeside}>
         {isRecording ? <RecordingSummary /> : <TripSummary />}
-        <PauseNote />
       </View>
       <RecordControl />
       <ResetButton />
