@@ -16,6 +16,7 @@ interface Props {
 export const TargetFigures = ({ target, isBesideNotice }: Props) => {
   const { hasLargeText } = useTheme();
   const { value, detail, color } = useTargetFigures(target);
+  const align = hasLargeText ? 'left' : 'right';
   const isWarning = color === 'warning';
 
   return (
@@ -25,7 +26,7 @@ export const TargetFigures = ({ target, isBesideNotice }: Props) => {
       <Text
         variant={isBesideNotice ? 'title' : 'value'}
         color={color}
-        align={hasLargeText ? 'left' : 'right'}
+        align={align}
         isTabular
       >
         {value}
@@ -36,6 +37,7 @@ export const TargetFigures = ({ target, isBesideNotice }: Props) => {
         <Text
           variant="secondary"
           color={isWarning ? color : 'textMuted'}
+          align={align}
           isTabular
         >
           {detail}
@@ -47,5 +49,5 @@ export const TargetFigures = ({ target, isBesideNotice }: Props) => {
 
 const styles = StyleSheet.create({
   right: { maxWidth: '60%', alignItems: 'flex-end' },
-  narrow: { maxWidth: '40%' },
+  narrow: { maxWidth: '28%' },
 });

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: GUIDANCE_HEIGHT,
     paddingHorizontal: CONTENT_MARGIN,
-    paddingBottom: 8,
+    paddingBottom: 6,
     gap: 8,
   },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -50,7 +50,10 @@ export const useNotice = (feed: HeadingFeed): BannerProps | null => {
         tone: 'neutral',
         icon: 'information-circle-outline',
         title: t('True north needs location'),
-        message: t('Showing magnetic north until then.'),
+        message:
+          status === 'none'
+            ? t('Showing magnetic north until then.')
+            : undefined,
       }
     : null;
 };
