@@ -96,12 +96,14 @@ export function findMatches(
 
   function getBoxOffsetM(box: LegTree): number {
     const centerLon = (box.minLon + box.maxLon) / 2;
+    const lonDistance = lon < centerLon ? centerLon - lon : lon - centerLon;
     const lonGap =
-      Math.abs(wrapLongitude(lon - centerLon)) - (box.maxLon - centerLon);
+      (lonDistance > 180 ? 360 - lonDistance : lonDistance) -
+      (box.maxLon - centerLon);
     const latGap = lat < box.minLat ? box.minLat - lat : lat - box.maxLat;
     const x = lonGap > 0 ? lonGap * metresPerLonDeg : 0;
     const y = latGap > 0 ? latGap * metresPerLatDeg : 0;
-    return Math.sqrt(x * x + y * y);
+    return (x * x + y * y) ** 0.5;
   }
 
   /** Adds the local minima of the offset. They lie inside a leg, at a bend, or at an end of the track. */
@@ -125,7 +127,7 @@ export function findMatches(
       isApproaching = foot >= 1;
       if (!isMinimum || index < firstIndex) continue;
 
-      const fraction = Math.min(Math.max(foot, 0), 1);
+      const fraction = foot >= 1 ? 1 : Math.max(foot, 0);
       const offsetM = Math.hypot(x + legX * fraction, y + legY * fraction);
       const distanceM =
         start.distanceM + (end.distanceM - start.distanceM) * fraction;

@@ -7,7 +7,10 @@ import { useTargetActions } from '~/hooks/useTargetActions';
 import type { Track } from '~/lib/tracks/types';
 import { useAppSelector } from '~/store/hooks';
 import { selectPositionReading } from '~/store/selectors';
-import { selectTrackProgress } from '~/store/trackProgress';
+import {
+  selectFollowedTrack,
+  selectTrackProgress,
+} from '~/store/trackProgress';
 import { SCREEN_MARGIN } from '~/util/theme';
 import { joinMeasurement } from '~/util/units';
 import { BottomBar } from '~/views/components/BottomBar';
@@ -22,12 +25,15 @@ const MAX_BAR_FONT_SCALE = 1.4;
 const FollowStatus = ({ isReversed }: { isReversed: boolean }) => {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
+  const status = useAppSelector(selectFollowedTrack)?.status;
   const progress = useAppSelector(selectTrackProgress);
   const isStale = useAppSelector(
     state => selectPositionReading(state)?.isStale ?? false,
   );
 
   function describeProgress(): string {
+    if (status === 'loading') return t('Loading track…');
+    if (status === 'failed') return t('The track could not be loaded');
     if (progress?.isFinished) return t('Finished');
     if (!progress || isStale) return t('Waiting for location…');
 

@@ -59,7 +59,7 @@ export const OutlineCard = ({ trackId, shape }: Props) => {
       <Card
         accessible
         aria-busy
-        aria-label={t('Loading the track')}
+        aria-label={t('Loading track…')}
         style={styles.skeleton}
       >
         <Skeleton height={OUTLINE_HEIGHT} />
