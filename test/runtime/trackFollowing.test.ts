@@ -13,6 +13,7 @@ import {
   createPoint,
   createPoints,
   ORIGIN,
+  RIDGE_CORNERS,
 } from '~test/support/tracks';
 
 const OUT_AND_BACK = createPoints([
@@ -103,6 +104,27 @@ it('starts afresh when the track is followed again', async () => {
   await jest.advanceTimersByTimeAsync(100);
 
   expect(getProgress(runtime)?.remainingDistanceM).toBeCloseTo(800, 0);
+});
+
+it('ignores the points that a track gained after following began', async () => {
+  const { services, database, runtime } = await startFollowing(
+    createNewTrack(),
+    true,
+  );
+  const grown = [...RIDGE_CORNERS, createPoint([500, 1000])];
+  await insertTrack(
+    database,
+    createNewTrack({ id: 'saved', segments: [grown] }),
+  );
+  runtime.store.dispatch(
+    targetChanged({ ...TARGET, id: 'saved', isReversed: true }),
+  );
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getProgress(await startRuntime(services))?.lengthM).toBeCloseTo(
+    2000,
+    0,
+  );
 });
 
 it('does not load the track again for a new name', async () => {

@@ -163,7 +163,13 @@ export const useExportGpx = () => {
       const date = formatLocalTime(clock.getTimeMs(), 'isoDate');
       // Another app can still be reading an earlier export of the same name.
       const path: FilePath = `temporary/gpx/${system.createUuid()}/${formatFileTitle(title)}-${date}.gpx`;
-      await writeGpxFile(path, { waypoints, tracks }, { files, database });
+      try {
+        await writeGpxFile(path, { waypoints, tracks }, { files, database });
+      } catch (error) {
+        // The partial file may have filled the disk.
+        await files.deleteFile(path);
+        throw error;
+      }
       return path;
     },
     onSuccess: path => shareFile(path, GPX_MIME_TYPE),

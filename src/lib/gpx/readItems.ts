@@ -35,10 +35,9 @@ export function readHeightAndTime({ ele, time: timeText }: PointFields) {
 
 /** A geocache's description usually repeats its title. Garmin receivers put the user's text in `cmt`. */
 function joinDescription({ cacheTitle, desc, cmt }: PointFields): string {
-  const description = desc ?? cmt ?? '';
-  return cacheTitle && !description.includes(cacheTitle)
-    ? `${cacheTitle}\n${description}`
-    : description;
+  const description = (desc ?? cmt ?? '').slice(0, MAX_NORMALIZED_LENGTH);
+  const title = cacheTitle?.slice(0, MAX_NAME_LENGTH) ?? '';
+  return description.includes(title) ? description : `${title}\n${description}`;
 }
 
 export function readWaypoint(
@@ -46,9 +45,7 @@ export function readWaypoint(
   fields: PointFields,
 ): GpxWaypoint {
   const description = joinDescription(fields);
-  const note = normalizeWaypointNote(
-    description.slice(0, MAX_NORMALIZED_LENGTH),
-  );
+  const note = normalizeWaypointNote(description);
   const { name, isShortened } = readName(fields.name ?? note);
   const accuracyM = parseMetres(fields.accuracy ?? '');
 

@@ -83,6 +83,7 @@ export function* buildProfile(
   for (const points of segments) {
     let countedAltM: number | null = null;
     let direction = 0;
+    yield;
 
     for (const run of yield* findPlausibleRuns(points)) {
       for (const bin of yield* splitIntoBins(run.points)) {

@@ -20,6 +20,8 @@ import { Text } from '~/views/components/Text';
 
 import { useTrackTarget } from '~/views/scenes/tracks/useTrackTarget';
 
+import { useIsNarrow } from './useCardWidth';
+
 const MAX_BAR_FONT_SCALE = 1.4;
 
 const FollowStatus = ({ isReversed }: { isReversed: boolean }) => {
@@ -66,6 +68,7 @@ export const FollowBar = ({ track }: { track: Track }) => {
   const navigation = useAppNavigation();
   const { setTrackTarget, clearTarget } = useTargetActions();
   const target = useTrackTarget(track.id);
+  const isNarrow = useIsNarrow();
 
   const followTrack = (isReversed: boolean) => {
     setTrackTarget(track, isReversed);
@@ -76,7 +79,7 @@ export const FollowBar = ({ track }: { track: Track }) => {
   const stopButton = (
     <Button
       variant="secondary"
-      icon="close"
+      icon={isNarrow ? undefined : 'close'}
       label={t('Stop')}
       maxFontScale={MAX_BAR_FONT_SCALE}
       onPress={clearTarget}
@@ -92,7 +95,7 @@ export const FollowBar = ({ track }: { track: Track }) => {
         ) : (
           <Button
             variant="secondary"
-            icon="swap-vertical"
+            icon={isNarrow ? undefined : 'swap-vertical'}
             label={t('Follow back')}
             maxFontScale={MAX_BAR_FONT_SCALE}
             onPress={() => followTrack(true)}
@@ -102,7 +105,7 @@ export const FollowBar = ({ track }: { track: Track }) => {
           stopButton
         ) : (
           <Button
-            icon="navigate"
+            icon={isNarrow ? undefined : 'navigate'}
             label={t('Follow')}
             maxFontScale={MAX_BAR_FONT_SCALE}
             onPress={() => followTrack(false)}

@@ -3,33 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useUnitFormatter } from '~/hooks/useFormatters';
-import { useTheme } from '~/hooks/useTheme';
 import type { Track } from '~/lib/tracks/types';
 import { estimateWalkingTimeS } from '~/lib/tracks/walkingTime';
 import { formatDuration } from '~/util/duration';
 import { Card } from '~/views/components/Card';
 import { Reading } from '~/views/components/Reading';
 
-import { useCardWidth } from './useCardWidth';
-
-/** The width that the four readings need in one row, at the default text size. */
-const MIN_ROW_WIDTH = 340;
+import { useIsNarrow } from './useCardWidth';
 
 /** The estimate is rough, so it is given in 5 minutes, and in hours from 10 on. Days would include the nights. */
 function formatWalkingTime(durationS: number, t: TFunction): string {
   const minutes = Math.max(Math.round(durationS / 300), 1) * 5;
-  return minutes < 600
+  return minutes < 600 && minutes % 60 !== 0
     ? formatDuration(minutes * 60, t)
     : t('{{hours}} h', { hours: Math.round(minutes / 60) });
 }
 
 export const TotalsCard = ({ track }: { track: Track }) => {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
   const { formatDistance, formatAltitude } = useUnitFormatter();
-  const width = useCardWidth();
   const { lengthM, heights } = track;
-  const style = width < MIN_ROW_WIDTH * fontScale && styles.half;
+  const style = useIsNarrow() && styles.half;
 
   return (
     <Card style={styles.card}>
@@ -61,5 +55,5 @@ const styles = StyleSheet.create({
     rowGap: 8,
     paddingVertical: 12,
   },
-  half: { width: '50%' },
+  half: { minWidth: '50%' },
 });

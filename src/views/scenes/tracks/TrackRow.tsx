@@ -58,7 +58,7 @@ export const TrackRow = ({ track, onPress }: Props) => {
   const { name, lengthM, heights, startTime } = track;
   const details = [
     joinMeasurement(formatDistance(lengthM)),
-    heights && `↑ ${joinMeasurement(formatAltitude(heights.ascentM))}`,
+    heights && `↑\u00A0${joinMeasurement(formatAltitude(heights.ascentM))}`,
     startTime !== null && formatLocalTime(startTime, 'date'),
   ]
     .filter(Boolean)

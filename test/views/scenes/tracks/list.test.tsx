@@ -16,7 +16,7 @@ it('shows the length and the ascent of a track', async () => {
   await openTrackList();
 
   expect(screen.getByTestId('trackRow')).toHaveTextContent(
-    /^Ridge2\.00 km · ↑ 300 m/,
+    /^Ridge2\.00 km · ↑\s300 m/,
   );
 });
 
