@@ -99,6 +99,10 @@ export function createUnitFormatter({
 
     formatAltitude: (altM: number | null) => formatInUnit(altM, length, 0),
 
+    /** To a tenth of a metre or foot. */
+    formatShortLength: (lengthM: number | null) =>
+      formatInUnit(lengthM, length, 1),
+
     /** Rounds up, so that the text never claims more accuracy than the fix has. */
     formatAccuracy: (accuracyM: number): string =>
       `±${Math.ceil(accuracyM * length.perSiUnit)} ${length.symbol}`,

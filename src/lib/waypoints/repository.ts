@@ -58,24 +58,6 @@ export function insertWaypoints(
   return database.executeTransaction(createInsertWaypointStatements(waypoints));
 }
 
-export function renameWaypoint(
-  database: SqlDatabase,
-  id: string,
-  name: string,
-): Promise<void> {
-  return database.execute('UPDATE waypoint SET name = ? WHERE id = ?', [
-    name,
-    id,
-  ]);
-}
-
-export function deleteWaypoint(
-  database: SqlDatabase,
-  id: string,
-): Promise<void> {
-  return database.execute('DELETE FROM waypoint WHERE id = ?', [id]);
-}
-
 export function updateWaypoint(
   database: SqlDatabase,
   { id, name, lat, lon, altM, note, accuracyM }: Waypoint,

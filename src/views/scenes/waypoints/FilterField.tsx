@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_QUERY_LENGTH } from '~/lib/waypoints/filter';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { Card } from '~/views/components/Card';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Icon } from '~/views/components/Icon';
 import { IconButton } from '~/views/components/IconButton';
 import { TextInput } from '~/views/components/TextInput';
@@ -25,6 +27,8 @@ export const FilterField = ({ value, onChange }: Props) => {
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontScale={MAX_BAR_FONT_SCALE}
         returnKeyType="done"
         style={styles.input}
       />

@@ -1,39 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { filterByName, sortByDistance } from '~/lib/waypoints/ordering';
+import { useTimeFormatter } from '~/hooks/useFormatters';
+import { useTimeMs } from '~/hooks/useTimeMs';
+import { filterWaypoints } from '~/lib/waypoints/filter';
+import { sortByDistance } from '~/lib/waypoints/ordering';
 import type { Waypoint } from '~/lib/waypoints/types';
+import { SCREEN_MARGIN } from '~/util/theme';
+import { MINUTE_MS } from '~/util/time';
 import { Button } from '~/views/components/Button';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
-import { Touchable } from '~/views/components/Touchable';
 
-import { ADD_BUTTONS_CLEARANCE } from './AddButtons';
 import { FilterField } from './FilterField';
-import { ListStatus } from './ListStatus';
+import { PositionStatus } from './PositionStatus';
+import { SelectionBar } from './SelectionBar';
+import type { Selection } from './useSelection';
 import { useSortOrigin } from './useSortOrigin';
-import { WaypointCard } from './WaypointCard';
+import { WaypointRow, type RowHandlers } from './WaypointRow';
 
 /** Each mounted row costs time at every fix, and the default mounts more rows off the screen than on it. */
 const DRAW_DISTANCE = 100;
 
 const getRowKey = ({ id }: Waypoint) => id;
-
-interface RowProps {
-  waypoint: Waypoint;
-  onPress: (waypoint: Waypoint) => void;
-}
-
-const Row = memo(function Row({ waypoint, onPress }: RowProps) {
-  return (
-    <Touchable onPress={() => onPress(waypoint)} style={styles.row}>
-      <WaypointCard waypoint={waypoint} />
-    </Touchable>
-  );
-});
 
 /** At the top of the list, where the keyboard does not cover it. */
 const NoMatches = ({ onShowAll }: { onShowAll: () => void }) => {
@@ -50,15 +41,17 @@ const NoMatches = ({ onShowAll }: { onShowAll: () => void }) => {
   );
 };
 
-interface Props {
+interface Props extends RowHandlers {
   waypoints: Waypoint[];
-  onPressWaypoint: RowProps['onPress'];
+  selection: Selection;
 }
 
-export const WaypointList = ({ waypoints, onPressWaypoint }: Props) => {
-  const insets = useSafeAreaInsets();
+export const WaypointList = ({ waypoints, selection, ...handlers }: Props) => {
+  const { t } = useTranslation();
+  const { formatLocalTime } = useTimeFormatter();
+  const today = formatLocalTime(useTimeMs(MINUTE_MS), 'isoDate');
   const listRef = useRef<FlashListRef<Waypoint>>(null);
-  const { origin, listHandlers } = useSortOrigin();
+  const { origin, isOutdated, sortFromFix, listHandlers } = useSortOrigin();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
@@ -67,27 +60,53 @@ export const WaypointList = ({ waypoints, onPressWaypoint }: Props) => {
     [waypoints, origin],
   );
   const matches = useMemo(
-    () => filterByName(sorted, deferredQuery),
+    () => filterWaypoints(sorted, deferredQuery),
     [sorted, deferredQuery],
   );
 
+  const scrollToTop = () =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+
   const changeQuery = (text: string) => {
     setQuery(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToTop();
+  };
+
+  const sortAgain = () => {
+    sortFromFix();
+    scrollToTop();
   };
 
   return (
     <>
       <View style={styles.controls}>
         <FilterField value={query} onChange={changeQuery} />
-        <ListStatus count={matches.length} />
+        <PositionStatus
+          describeAccurate={accuracy =>
+            isOutdated
+              ? t('You have moved · {{accuracy}}', { accuracy })
+              : t('Nearest first · {{accuracy}}', { accuracy })
+          }
+          action={
+            isOutdated
+              ? { label: t('Sort again'), onPress: sortAgain }
+              : undefined
+          }
+        />
       </View>
       <FlashList
         ref={listRef}
         testID="waypointList"
         data={matches}
-        renderItem={({ item }) => (
-          <Row waypoint={item} onPress={onPressWaypoint} />
+        renderItem={({ item, index }) => (
+          <WaypointRow
+            waypoint={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+            isSelected={selection.ids?.has(item.id)}
+            {...handlers}
+          />
         )}
         keyExtractor={getRowKey}
         drawDistance={DRAW_DISTANCE}
@@ -96,17 +115,22 @@ export const WaypointList = ({ waypoints, onPressWaypoint }: Props) => {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingBottom: insets.bottom + ADD_BUTTONS_CLEARANCE,
-        }}
+        contentContainerStyle={styles.list}
         {...listHandlers}
       />
+      {selection.ids && (
+        <SelectionBar
+          waypoints={waypoints}
+          matches={matches}
+          selection={selection}
+        />
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: 12, paddingTop: 12 },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   noMatches: { alignItems: 'center', gap: 8, padding: 32 },
-  row: { marginHorizontal: 12, marginBottom: 8 },
 });

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '~/util/theme';
 import { Card } from '~/views/components/Card';
 import { Skeleton } from '~/views/components/Skeleton';
 
-const NAME_WIDTHS = [96, 148, 72, 124];
+import { BADGE_SIZE } from './DirectionBadge';
+
+const NAME_WIDTHS = [96, 136, 72];
 
 export const WaypointsSkeleton = () => {
   const { t } = useTranslation();
@@ -16,27 +19,29 @@ export const WaypointsSkeleton = () => {
       aria-label={t('Loading places')}
       style={styles.scene}
     >
-      <Skeleton height={46} />
+      <Skeleton height={MIN_TOUCH_SIZE} />
       <Skeleton width={128} height={12} style={styles.status} />
-      {NAME_WIDTHS.map(nameWidth => (
-        <Card key={nameWidth} style={styles.card}>
-          <View style={styles.line}>
-            <Skeleton width={nameWidth} height={16} />
+      <Card style={styles.card}>
+        {NAME_WIDTHS.map(nameWidth => (
+          <View key={nameWidth} style={styles.row}>
+            <Skeleton height={BADGE_SIZE} style={styles.badge} />
+            <View style={styles.labels}>
+              <Skeleton width={nameWidth} height={16} />
+              <Skeleton width={112} height={12} />
+            </View>
             <Skeleton width={56} height={16} />
           </View>
-          <View style={styles.line}>
-            <Skeleton width={140} height={12} />
-            <Skeleton width={72} height={12} />
-          </View>
-        </Card>
-      ))}
+        ))}
+      </Card>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  scene: { gap: 8, padding: 12 },
-  status: { marginVertical: 8, marginLeft: 4 },
-  card: { gap: 8, paddingVertical: 14 },
-  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  scene: { flex: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  status: { margin: 16 },
+  card: { gap: 28, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  badge: { width: BADGE_SIZE, borderRadius: BADGE_SIZE / 2 },
+  labels: { flex: 1, gap: 8 },
 });

@@ -1,92 +1,68 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { useWaypoints } from '~/hooks/useWaypoints';
-import { describeStorageError } from '~/lib/storage/describeStorageError';
-import { Banner } from '~/views/components/Banner';
-import { Button } from '~/views/components/Button';
-import { EmptyState } from '~/views/components/EmptyState';
-import { TransferButton } from '~/views/scenes/tracks/TransferButton';
-import { useStartImport } from '~/views/scenes/tracks/useStartImport';
+import { useTracks } from '~/hooks/data/tracks';
+import { useWaypoints } from '~/hooks/data/waypoints';
+import { SCREEN_MARGIN } from '~/util/theme';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
+import { SegmentedControl } from '~/views/components/SegmentedControl';
+import { TrackList } from '~/views/scenes/tracks/TrackList';
 
-import { AddButtons } from './AddButtons';
-import { LoadFailure } from './LoadFailure';
-import { useWaypointMenu } from './useWaypointMenu';
-import { WaypointList } from './WaypointList';
-import { WaypointsSkeleton } from './WaypointsSkeleton';
+import { AddBar } from './AddBar';
+import { SavedWaypoints } from './SavedWaypoints';
+import { useSelection } from './useSelection';
+import { useWaypointsHeader } from './useWaypointsHeader';
 
-const SavedWaypoints = ({ onImport }: { onImport: () => void }) => {
+type ListName = 'waypoints' | 'tracks';
+
+const formatLabel = (name: string, count: number | undefined) =>
+  count ? `${name} · ${count}` : name;
+
+export const WaypointsScene = () => {
   const { t } = useTranslation();
-  const { data: waypoints, error, refetch } = useWaypoints();
-  const openMenu = useWaypointMenu();
-  // A new key resets the filter and the scroll offset, either of which could hide a new waypoint.
-  const [listKey, setListKey] = useState(0);
+  const [listName, setListName] = useState<ListName>('waypoints');
+  const waypointCount = useWaypoints().data?.length;
+  const trackCount = useTracks().data?.length;
+  const selection = useSelection();
+  useWaypointsHeader(
+    selection,
+    listName === 'waypoints' && Boolean(waypointCount),
+  );
 
-  const retry = () => void refetch();
-
-  if (!waypoints) {
-    return error ? (
-      <LoadFailure error={error} onRetry={retry} />
-    ) : (
-      <WaypointsSkeleton />
-    );
-  }
+  const switchList = (name: ListName) => {
+    selection.stopSelecting();
+    setListName(name);
+  };
 
   return (
-    <View style={styles.scene}>
-      {error && (
-        <Banner
-          icon="alert-circle-outline"
-          title={t('This list may be out of date')}
-          message={describeStorageError(error, t)}
-          action={{ label: t('Try again'), onPress: retry }}
-          style={styles.banner}
-        />
-      )}
-      {waypoints.length > 0 ? (
-        <WaypointList
-          key={listKey}
-          waypoints={waypoints}
-          onPressWaypoint={openMenu}
-        />
+    <>
+      <SegmentedControl
+        label={t('Places and tracks')}
+        options={[
+          {
+            value: 'waypoints',
+            label: formatLabel(t('Places'), waypointCount),
+          },
+          { value: 'tracks', label: formatLabel(t('Tracks'), trackCount) },
+        ]}
+        selectedValue={listName}
+        onSelect={switchList}
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        style={styles.switch}
+      />
+      {listName === 'tracks' ? (
+        <TrackList />
       ) : (
-        <EmptyState
-          icon="flag-outline"
-          title={t('No places yet')}
-          message={t(
-            'Save the car, the camp or the mooring, and be guided back with no signal.',
-          )}
-        >
-          <Button
-            variant="text"
-            icon="download-outline"
-            label={t('Import GPX')}
-            onPress={onImport}
-            style={styles.importButton}
-          />
-        </EmptyState>
+        <>
+          <SavedWaypoints selection={selection} />
+          {!selection.ids && <AddBar />}
+        </>
       )}
-      <AddButtons onAdd={() => setListKey(key => key + 1)} />
-    </View>
+    </>
   );
 };
 
-export const WaypointsScene = () => {
-  const navigation = useAppNavigation();
-  const startImport = useStartImport();
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => <TransferButton /> });
-  }, [navigation]);
-
-  return <SavedWaypoints onImport={startImport} />;
-};
-
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  banner: { marginHorizontal: 12, marginTop: 12 },
-  // The margin lets the button scroll clear of the floating buttons.
-  importButton: { marginBottom: 64 },
+  switch: { marginHorizontal: SCREEN_MARGIN, marginTop: 8 },
 });

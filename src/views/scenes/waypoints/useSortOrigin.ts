@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { getApproximateDistanceM } from '~/lib/geo/geodesic';
@@ -24,26 +24,31 @@ export const useSortOrigin = () => {
   const { clock } = useServices();
   const store = useAppStore();
   const [origin, setOrigin] = useState(() => selectFix(store.getState()));
+  const [isOutdated, setIsOutdated] = useState(false);
   const isTouchedRef = useRef(false);
   const scrollOffsetRef = useRef(0);
   const holdStartMsRef = useRef(0);
+
+  const sortFromFix = useCallback(() => {
+    holdStartMsRef.current = clock.getTimeMs();
+    setOrigin(selectFix(store.getState()));
+    setIsOutdated(false);
+  }, [clock, store]);
 
   useEffect(
     () =>
       store.subscribe(() => {
         const fix = selectFix(store.getState());
-        const nowMs = clock.getTimeMs();
-        // The absolute value ends the hold when the clock is set back.
-        const isHeld =
-          isTouchedRef.current ||
-          scrollOffsetRef.current > MAX_SCROLL_OFFSET ||
-          Math.abs(nowMs - holdStartMsRef.current) < HOLD_DURATION_MS;
-        if (isHeld || fix === null || !hasMoved(origin, fix)) return;
+        if (fix === null || !hasMoved(origin, fix)) return setIsOutdated(false);
 
-        holdStartMsRef.current = nowMs;
-        setOrigin(fix);
+        const isInUse =
+          isTouchedRef.current || scrollOffsetRef.current > MAX_SCROLL_OFFSET;
+        // The absolute value ends the hold when the clock is set back.
+        const heldMs = Math.abs(clock.getTimeMs() - holdStartMsRef.current);
+        if (isInUse) setIsOutdated(true);
+        else if (heldMs >= HOLD_DURATION_MS) sortFromFix();
       }),
-    [clock, store, origin],
+    [clock, store, origin, sortFromFix],
   );
 
   const startTouch = () => {
@@ -64,6 +69,9 @@ export const useSortOrigin = () => {
 
   return {
     origin,
+    /** The user has moved away from `origin` while the order was held. */
+    isOutdated,
+    sortFromFix,
     listHandlers: {
       onTouchStart: startTouch,
       onTouchEnd: endTouch,
