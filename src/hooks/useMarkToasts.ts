@@ -4,9 +4,9 @@ import type { PositionReading } from '~/lib/location/reading';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
 import type { Waypoint } from '~/lib/waypoints/types';
 
+import { useGoTo } from './useGoTo';
 import { useLocationNotice } from './useLocationNotice';
 import { useDescribeReading } from './usePositionReading';
-import { useTargetActions } from './useTargetActions';
 import { useToast } from './useToast';
 
 /** The outcomes of `useSaveMark`. */
@@ -14,12 +14,12 @@ export const useMarkToasts = () => {
   const { t } = useTranslation();
   const notice = useLocationNotice();
   const describeReading = useDescribeReading();
-  const { setWaypointTarget } = useTargetActions();
+  const { goToWaypoint } = useGoTo();
   const showToast = useToast();
 
   const createGoToAction = (mark: Waypoint) => ({
     label: t('Go to'),
-    onPress: () => setWaypointTarget(mark),
+    onPress: () => goToWaypoint(mark),
   });
 
   const describeSaved = ({ name }: Waypoint, reading: PositionReading) => {

@@ -3,10 +3,7 @@ import type { TFunction } from 'i18next';
 import type { CoordinateField, ParseFailure } from '~/lib/geo/parsing/result';
 
 /** Tells the user which part of typed coordinates is out of range. */
-export function describeOutOfRange(
-  field: CoordinateField,
-  t: TFunction,
-): string {
+function describeOutOfRange(field: CoordinateField, t: TFunction): string {
   const messages: Record<CoordinateField, string> = {
     latitude: t('Latitude must be between −90° and 90°.'),
     longitude: t('Longitude must be between −180° and 180°.'),

@@ -112,6 +112,11 @@ export const Router = () => {
           options={{ title: t('Places') }}
         />
         <Stack.Screen
+          name="Waypoint"
+          getComponent={() => require('~/views/scenes/waypoint').WaypointScene}
+          options={{ title: t('Place') }}
+        />
+        <Stack.Screen
           name="Track"
           getComponent={() => require('~/views/scenes/track').TrackScene}
           options={{ title: t('Track') }}
@@ -143,8 +148,22 @@ export const Router = () => {
               require('~/views/scenes/waypointEditor').WaypointEditorScene
             }
             options={({ route }) => ({
-              title: route.params ? t('Rename place') : t('Add place'),
+              title: route.params ? t('Edit place') : t('Add place'),
             })}
+          />
+          <Stack.Screen
+            name="WaypointOffset"
+            getComponent={() =>
+              require('~/views/scenes/waypointOffset').WaypointOffsetScene
+            }
+            options={{ title: t('Offset') }}
+          />
+          <Stack.Screen
+            name="PositionAverage"
+            getComponent={() =>
+              require('~/views/scenes/positionAverage').PositionAverageScene
+            }
+            options={{ title: t('Average position') }}
           />
           <Stack.Screen
             name="TrackEditor"

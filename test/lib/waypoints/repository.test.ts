@@ -1,8 +1,11 @@
+import { migrateDatabase } from '~/lib/database/migrate';
+import { MIGRATIONS } from '~/lib/database/migrations';
 import {
-  deleteWaypoint,
+  deleteWaypoints,
+  getNextNumberedName,
   insertWaypoints,
   listWaypoints,
-  renameWaypoint,
+  updateWaypoint,
 } from '~/lib/waypoints/repository';
 import type { SqlDatabase } from '~/services/storage';
 import { createMigratedDatabase } from '~test/support/database';
@@ -27,23 +30,44 @@ it('lists the newest waypoint first', async () => {
   expect(await listWaypoints(database)).toEqual([CAMP, CAR]);
 });
 
-it('renames only the given waypoint', async () => {
-  await renameWaypoint(database, 'car', "Ann's van");
+it('updates only the given waypoint', async () => {
+  const van = {
+    ...CAR,
+    name: "Ann's van",
+    lat: 1,
+    lon: 2,
+    altM: 3,
+    note: 'Red',
+    accuracyM: 4,
+  };
 
-  expect(await listWaypoints(database)).toEqual([
-    CAMP,
-    { ...CAR, name: "Ann's van" },
-  ]);
+  await updateWaypoint(database, van);
+
+  expect(await listWaypoints(database)).toEqual([CAMP, van]);
+});
+
+it.each([
+  [[], 'Mark 1'],
+  [['Mark 9', 'Mark 10', 'Mark 2'], 'Mark 11'],
+  [['Mark 3 man overboard'], 'Mark 4'],
+  [['Market 7', 'Mark and Ann', 'Old Mark 5'], 'Mark 1'],
+])('continues the names %j with "%s"', async (names, expectedName) => {
+  await insertWaypoints(
+    database,
+    names.map(name => createWaypoint({ id: name, name })),
+  );
+
+  expect(await getNextNumberedName(database, 'Mark')).toBe(expectedName);
 });
 
 it('deletes only the given waypoint', async () => {
-  await deleteWaypoint(database, 'camp');
+  await deleteWaypoints(database, ['camp']);
 
   expect(await listWaypoints(database)).toEqual([CAR]);
 });
 
 it('restores a deleted waypoint that is inserted again', async () => {
-  await deleteWaypoint(database, 'car');
+  await deleteWaypoints(database, ['car']);
   await insertWaypoints(database, [CAR]);
 
   expect(await listWaypoints(database)).toEqual([CAMP, CAR]);

@@ -44,7 +44,9 @@ const useNotice = ({ isCollecting, isFull }: Props): BannerProps => {
     tone: 'neutral',
     icon: 'locate-outline',
     title: t('Keep the phone still, under open sky'),
-    message: t('GPS errors change slowly, so the accuracy takes minutes to improve.'),
+    message: t(
+      'GPS errors change slowly, so the accuracy takes minutes to improve.',
+    ),
   };
 };
 
