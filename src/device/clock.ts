@@ -1,9 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import type { ClockService } from '~/services/clock';
-
-// Matches the end of "1/10/2027, GMT+05:30". A zero offset can be a bare "GMT".
-const UTC_OFFSET_PATTERN = /GMT([+-])(\d+):(\d+)/;
+import { createOffsetFormat, readUtcOffsetMinutes } from '~/util/timeZone';
 
 let cache: { timeZone: string | null; format: Intl.DateTimeFormat } | undefined;
 
@@ -14,23 +12,13 @@ let cache: { timeZone: string | null; format: Intl.DateTimeFormat } | undefined;
 function getOffsetFormat(): Intl.DateTimeFormat {
   const [{ timeZone }] = getCalendars();
   if (cache?.timeZone !== timeZone) {
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZoneName: 'longOffset',
-    });
-    cache = { timeZone, format };
+    cache = { timeZone, format: createOffsetFormat() };
   }
   return cache.format;
 }
 
 export const clockService: ClockService = {
   getTimeMs: () => Date.now(),
-
-  getUtcOffsetMinutes(timeMs) {
-    const match = UTC_OFFSET_PATTERN.exec(getOffsetFormat().format(timeMs));
-    if (!match) return 0;
-
-    const [, sign, hours, minutes] = match;
-    const offsetMinutes = Number(hours) * 60 + Number(minutes);
-    return sign === '-' ? -offsetMinutes : offsetMinutes;
-  },
+  getUtcOffsetMinutes: timeMs =>
+    readUtcOffsetMinutes(getOffsetFormat(), timeMs),
 };

@@ -83,6 +83,23 @@ export function createResponseBody(
   };
 }
 
+/** Rain from 18:00 to 21:00, with gusts to 64 km/h and a falling pressure. */
+export function createEveningRainBody() {
+  const rain = { weather_code: 63, precipitation_probability: 85 };
+  const rows: Record<number, ReturnType<GetHourValues>> = {
+    19: { ...rain, precipitation: 1.4, wind_gusts_10m: 14.4 },
+    20: { ...rain, precipitation: 3.1, wind_gusts_10m: 17.8 },
+    21: { ...rain, precipitation: 2.2, wind_gusts_10m: 16.1 },
+  };
+
+  return createResponseBody({ weather_code: 2 }, index => ({
+    temperature_2m: 9 + 4 * Math.cos(((index - 13) * Math.PI) / 12),
+    pressure_msl: 1007 - 6 * Math.sin((index - 14) / 6),
+    precipitation_probability: 0,
+    ...rows[index],
+  }));
+}
+
 /** `createResponseBody` as a forecast for London, fetched at 14:30. */
 export function createForecast(
   changes: Partial<Forecast> = {},
@@ -93,6 +110,39 @@ export function createForecast(
     fetchedAtMs: parseLondonTime('14:30'),
     ...responseSchema.parse(createResponseBody({}, getHourValues)),
     ...changes,
+  };
+}
+
+/** The JSON of a row of database version 5, written without the app's code. */
+export function createVersion5Forecast() {
+  const createConditions = (hourIndex: number) => ({
+    timeMs: MIDNIGHT_MS + hourIndex * HOUR_MS,
+    tempC: 9,
+    feelsLikeC: 7,
+    humidityPct: 80,
+    pressureHpa: 1002,
+    windMs: 5,
+    gustMs: 9,
+    windDirDeg: 270,
+    precipitationPct: 60,
+    code: 61,
+    isDay: true,
+  });
+
+  return {
+    ...LONDON,
+    fetchedAtMs: parseLondonTime('14:30'),
+    startMs: MIDNIGHT_MS,
+    endMs: MIDNIGHT_MS + 168 * HOUR_MS,
+    current: createConditions(14.5),
+    hourly: createColumn(168, createConditions),
+    daily: createColumn(7, index => ({
+      date: `2027-06-${12 + index}`,
+      minC: 6,
+      maxC: 11,
+      precipitationPct: 60,
+      code: 61,
+    })),
   };
 }
 

@@ -8,7 +8,7 @@ export const MAX_SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
 
 const MAX_ALTITUDE_DIFFERENCE_M = 10;
 const SAME_SPOT_RADIUS_M = 30;
-const MAX_SEA_LEVEL_ALTITUDE_M = 15;
+const MAX_SEA_LEVEL_ALTITUDE_M = 12;
 const LEVEL_TRAVEL_TOLERANCE_M = 5;
 
 // As fractions of the pressure. Together they allow 0.85% in 3 h, whereas a climb of 100 m gives 1.2%.

@@ -105,13 +105,6 @@ export const responseSchema = z
     hourly: createTableSchema(hourSchema),
     daily: createTableSchema(daySchema),
   })
-  .refine(
-    ({ current, hourly }) =>
-      hourly.some(
-        hour => hour.time >= current.time && hour.temperature_2m !== null,
-      ),
-    'hourly.temperature_2m must have a value after current.time',
-  )
   .transform(body => {
     const utcOffsetMinutes = body.utc_offset_seconds / 60;
     const hourly = body.hourly.map(toConditions);
@@ -126,4 +119,9 @@ export const responseSchema = z
       hourly,
       daily: body.daily.map(row => toForecastDay(row, utcOffsetMinutes)),
     };
-  });
+  })
+  .refine(
+    ({ current, hourly }) =>
+      hourly.some(hour => hour.timeMs >= current.timeMs && hour.tempC !== null),
+    'hourly.temperature_2m must have a value after current.time',
+  );

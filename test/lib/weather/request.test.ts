@@ -1,6 +1,7 @@
 import { findCachedForecast, writeForecast } from '~/lib/weather/cache';
 import {
-  isRequestDue,
+  getRequestDelayMs,
+  isUpToDate,
   requestForecast,
   type RequestResult,
 } from '~/lib/weather/request';
@@ -11,22 +12,19 @@ import {
   createJsonFetch,
   createResponseBody,
   createTextFetch,
-  LONDON,
+  LONDON_POINT,
   parseLondonTime,
 } from '~test/support/weather';
 
 const NOW_MS = parseLondonTime('14:32');
-const OPTIONS = { position: LONDON, isOnline: true, lastResult: undefined };
 
-function createResult(changes: Partial<RequestResult> = {}): RequestResult {
-  return {
-    position: LONDON,
-    requestedAtMs: parseLondonTime('14:30'),
-    failure: null,
-    forecast: createForecast(),
-    ...changes,
-  };
-}
+const LAST_RESULT: RequestResult = {
+  point: LONDON_POINT,
+  requestedAtMs: parseLondonTime('14:30'),
+  intervalMs: 300_000,
+  failure: null,
+  forecast: createForecast(),
+};
 
 async function createServices(fetch: Fetch, nowMs = NOW_MS) {
   const database = await createMigratedDatabase();
@@ -37,112 +35,110 @@ describe('requestForecast', () => {
   const validFetch = createJsonFetch(createResponseBody());
   const rejectingFetch: Fetch = () =>
     Promise.reject(new TypeError('Network request failed'));
+  const errorFetch = createTextFetch('{"error":true}', 503);
+  const nullFetch = createJsonFetch(
+    createResponseBody({ temperature_2m: null }, () => ({
+      temperature_2m: null,
+    })),
+  );
   const failures = [
-    ['a lost connection', rejectingFetch, 'noResponse'],
-    ['status 429', createTextFetch('{"error":true}', 429), 'errorStatus'],
-    ['HTML', createTextFetch('<!doctype html>'), 'malformedResponse'],
-    ['an empty object', createJsonFetch({}), 'malformedResponse'],
+    ['a lost connection', rejectingFetch, { cause: 'noResponse' }],
+    ['status 503', errorFetch, { cause: 'errorStatus', status: 503 }],
+    ['HTML', createTextFetch('<!doctype html>'), { cause: 'notJson' }],
+    ['an empty object', createJsonFetch({}), { cause: 'noForecast' }],
+    ['a reply of nulls', nullFetch, { cause: 'noForecast' }],
   ] as const;
 
   it('caches the forecast', async () => {
     const services = await createServices(validFetch);
 
-    await requestForecast(services, OPTIONS);
+    await requestForecast(services, LONDON_POINT);
 
     expect(
-      await findCachedForecast(services.database, LONDON, NOW_MS),
-    ).toMatchObject({
-      fetchedAtMs: NOW_MS,
-      current: { tempC: 12.4 },
-    });
+      await findCachedForecast(services.database, LONDON_POINT, NOW_MS),
+    ).toMatchObject({ fetchedAtMs: NOW_MS, current: { tempC: 12.4 } });
   });
 
   it.each(failures)('names the failure for %s', async (_, fetch, expected) => {
-    const result = await requestForecast(await createServices(fetch), OPTIONS);
+    const services = await createServices(fetch);
 
-    expect(result.failure).toBe(expected);
+    const { failure } = await requestForecast(services, LONDON_POINT);
+
+    expect(failure).toEqual(expected);
   });
 
   it.each(failures)('keeps the cached row after %s', async (_, fetch) => {
     const services = await createServices(fetch);
-    await writeForecast(services.database, createForecast());
+    await writeForecast(services.database, createForecast(), LONDON_POINT);
 
-    await requestForecast(services, OPTIONS);
+    await requestForecast(services, LONDON_POINT);
 
-    expect(await findCachedForecast(services.database, LONDON, NOW_MS)).toEqual(
-      createForecast(),
-    );
+    expect(
+      await findCachedForecast(services.database, LONDON_POINT, NOW_MS),
+    ).toEqual(createForecast());
   });
 
   it('carries the last forecast through a failure', async () => {
-    const lastResult = createResult();
+    const services = await createServices(rejectingFetch);
 
-    const result = await requestForecast(await createServices(rejectingFetch), {
-      ...OPTIONS,
-      lastResult,
-    });
+    const result = await requestForecast(services, LONDON_POINT, LAST_RESULT);
 
-    expect(result.forecast).toBe(lastResult.forecast);
+    expect(result.forecast).toBe(LAST_RESULT.forecast);
   });
 
-  it('blames the clock for a forecast that does not cover the present', async () => {
+  it('reports a wrong clock for a forecast that does not cover the present', async () => {
     const services = await createServices(validFetch, Date.parse('2020-01-01'));
 
-    expect((await requestForecast(services, OPTIONS)).failure).toBe(
-      'wrongClock',
+    const { failure } = await requestForecast(services, LONDON_POINT);
+
+    expect(failure).toEqual({ cause: 'wrongClock' });
+  });
+
+  it.each([
+    ['a forecast', validFetch, 300_000],
+    ['an error status', errorFetch, 300_000],
+    ['no response', rejectingFetch, 30_000],
+  ])('sets the interval after %s', async (_, fetch, expectedMs) => {
+    const services = await createServices(fetch);
+
+    const { intervalMs } = await requestForecast(services, LONDON_POINT);
+
+    expect(intervalMs).toBe(expectedMs);
+  });
+});
+
+describe('isUpToDate', () => {
+  it.each([
+    ['a fresh forecast for the point', {}, '14:59', true],
+    ['one that is 30 minutes old', {}, '15:00', false],
+    ['another cell', { lat: 51.51 }, '14:32', false],
+    ['a user 72 m higher', { altM: 200 }, '14:32', true],
+    ['a user 122 m higher', { altM: 250 }, '14:32', false],
+    ['a place 72 m higher', { altM: 200, isPlace: true }, '14:32', false],
+  ])('judges %s', (_, changes, time, expected) => {
+    const point = { ...LONDON_POINT, ...changes };
+
+    expect(isUpToDate(createForecast(), point, parseLondonTime(time))).toBe(
+      expected,
     );
   });
 });
 
-describe('isRequestDue', () => {
-  const isDueAt = (time: string, lat: number, lastResult = createResult()) =>
-    isRequestDue({
-      position: { ...LONDON, lat },
-      nowMs: parseLondonTime(time),
-      forecast: lastResult.forecast,
-      lastResult,
-    });
+describe('getRequestDelayMs', () => {
+  it('is zero without an earlier request', () => {
+    expect(getRequestDelayMs(LONDON_POINT, undefined, NOW_MS)).toBe(0);
+  });
 
-  it('is true with no forecast and no earlier request', () => {
-    expect(isRequestDue({ ...OPTIONS, nowMs: NOW_MS, forecast: null })).toBe(
-      true,
+  it.each([
+    ['the rest of the interval in another cell', 51.6, '14:32', 180_000],
+    ['zero after the interval', 51.6, '14:35', 0],
+    ['zero after a jump of over 50 km', 52, '14:31', 0],
+    ['zero after the clock is set back', 51.5, '09:00', 0],
+  ])('is %s', (_, lat, time, expectedMs) => {
+    const point = { ...LONDON_POINT, lat };
+
+    expect(getRequestDelayMs(point, LAST_RESULT, parseLondonTime(time))).toBe(
+      expectedMs,
     );
-  });
-
-  it('waits until the forecast for the position is 30 minutes old', () => {
-    expect([isDueAt('14:59', 51.5), isDueAt('15:00', 51.5)]).toEqual([
-      false,
-      true,
-    ]);
-  });
-
-  it('waits 5 minutes in another cache key', () => {
-    expect([isDueAt('14:34', 51.6), isDueAt('14:35', 51.6)]).toEqual([
-      false,
-      true,
-    ]);
-  });
-
-  it('waits 5 minutes after a failure', () => {
-    const failed = createResult({ failure: 'errorStatus' });
-
-    expect([
-      isDueAt('14:34', 51.5, failed),
-      isDueAt('14:35', 51.5, failed),
-    ]).toEqual([false, true]);
-  });
-
-  it('does not wait after an attempt made offline', () => {
-    expect(isDueAt('14:31', 51.5, createResult({ failure: 'offline' }))).toBe(
-      true,
-    );
-  });
-
-  it('does not wait after a jump of over 50 km', () => {
-    expect(isDueAt('14:31', 52)).toBe(true);
-  });
-
-  it('does not wait for a clock that was set back', () => {
-    expect(isDueAt('09:00', 51.5)).toBe(true);
   });
 });

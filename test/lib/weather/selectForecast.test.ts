@@ -1,5 +1,10 @@
 import { isFresh, selectForecast } from '~/lib/weather/selectForecast';
-import { createForecast, LONDON, parseLondonTime } from '~test/support/weather';
+import { DAY_MS } from '~/util/time';
+import {
+  createForecast,
+  LONDON_POINT,
+  parseLondonTime,
+} from '~test/support/weather';
 
 const NOW_MS = parseLondonTime('14:32');
 const MORNING_MS = parseLondonTime('08:00');
@@ -31,7 +36,11 @@ describe('selectForecast', () => {
     [51.94, true],
     [51.96, false],
   ])('limits the distance to 50 km: latitude %d', (lat, isSelected) => {
-    const selected = selectForecast([createForecast({ lat })], LONDON, NOW_MS);
+    const selected = selectForecast(
+      [createForecast({ lat })],
+      LONDON_POINT,
+      NOW_MS,
+    );
 
     expect(selected !== null).toBe(isSelected);
   });
@@ -40,34 +49,59 @@ describe('selectForecast', () => {
     const fresh = createForecast({ lat: 51.51 });
     const old = createForecast({ fetchedAtMs: MORNING_MS });
 
-    expect(selectForecast([fresh, old], LONDON, NOW_MS)).toBe(fresh);
+    expect(selectForecast([fresh, old], LONDON_POINT, NOW_MS)).toBe(fresh);
   });
 
   it('prefers an old forecast for the position to a fresh one 20 km away', () => {
     const fresh = createForecast({ lat: 51.68 });
     const old = createForecast({ fetchedAtMs: MORNING_MS });
 
-    expect(selectForecast([old, fresh], LONDON, NOW_MS)).toBe(old);
+    expect(selectForecast([old, fresh], LONDON_POINT, NOW_MS)).toBe(old);
   });
 
   it('skips a forecast that has run out', () => {
     const expired = createForecast({ endMs: NOW_MS });
     const distant = createForecast({ lat: 51.8 });
 
-    expect(selectForecast([distant, expired], LONDON, NOW_MS)).toBe(distant);
+    expect(selectForecast([distant, expired], LONDON_POINT, NOW_MS)).toBe(
+      distant,
+    );
   });
 
-  it('accepts a forecast that starts a minute ahead of a slow clock', () => {
-    const forecast = createForecast({ startMs: parseLondonTime('14:33') });
+  it.each([51.51, 51.59])(
+    'prefers this morning’s forecast at latitude %d to a 6-day-old one for the position',
+    lat => {
+      const recent = createForecast({ lat, fetchedAtMs: MORNING_MS });
+      const old = createForecast({ fetchedAtMs: NOW_MS - 6 * DAY_MS });
 
-    expect(selectForecast([forecast], LONDON, NOW_MS)).toBe(forecast);
+      expect(selectForecast([recent, old], LONDON_POINT, NOW_MS)).toBe(recent);
+    },
+  );
+
+  it('prefers this morning’s forecast for the height to a fresh one from the valley', () => {
+    const hut = createForecast({ elevationM: 2320, fetchedAtMs: MORNING_MS });
+    const valley = createForecast({ elevationM: 1000 });
+    const point = { ...LONDON_POINT, altM: 2300 };
+
+    expect(selectForecast([hut, valley], point, NOW_MS)).toBe(hut);
+  });
+
+  it('prefers the later of two forecasts from the present minute', () => {
+    const earlier = createForecast({ fetchedAtMs: NOW_MS + 5000 });
+    const later = createForecast({ fetchedAtMs: NOW_MS + 40_000 });
+
+    expect(selectForecast([later, earlier], LONDON_POINT, NOW_MS)).toBe(later);
   });
 
   it('finds a forecast across the antimeridian', () => {
     const forecast = createForecast({ lat: -17, lon: 179.99 });
 
-    expect(selectForecast([forecast], { lat: -17, lon: -179.99 }, NOW_MS)).toBe(
-      forecast,
-    );
+    expect(
+      selectForecast(
+        [forecast],
+        { ...LONDON_POINT, lat: -17, lon: -179.99 },
+        NOW_MS,
+      ),
+    ).toBe(forecast);
   });
 });

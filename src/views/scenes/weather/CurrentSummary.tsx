@@ -17,6 +17,7 @@ import { WeatherIcon } from './WeatherIcon';
 
 /** The number is already four times the size of body text, and "−40" must fit beside the icon. */
 const MAX_TEMPERATURE_FONT_SCALE = 1.1;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Props {
   outlook: Outlook;
@@ -44,7 +45,8 @@ export const CurrentSummary = ({ outlook, toZonedTime }: Props) => {
   const comingHours = describeComingHours(hours, {
     t,
     formatClockTime: timeMs => formatTime(toZonedTime(timeMs), 'time'),
-    formatSpeed: speedMs => joinMeasurement(formatWindSpeed(speedMs)),
+    formatSpeed: speedMs =>
+      joinMeasurement(formatWindSpeed(speedMs)).replace(' ', NO_BREAK_SPACE),
   });
 
   return (
@@ -78,7 +80,7 @@ export const CurrentSummary = ({ outlook, toZonedTime }: Props) => {
           <WeatherIcon
             code={conditions.code}
             isDay={conditions.isDay}
-            size={96}
+            size={88}
             isOnPrimary
           />
         </View>
@@ -104,6 +106,6 @@ const styles = StyleSheet.create({
   temperature: { flexDirection: 'row', gap: 2 },
   unit: { marginTop: 10 },
   comingHours: { marginTop: 4 },
-  // The drawing has a margin of its own, which may overlap the adjacent lines.
-  icon: { marginTop: -10, marginBottom: -6 },
+  // The drawing has a margin of its own, which may overlap the next line.
+  icon: { marginBottom: -6 },
 });

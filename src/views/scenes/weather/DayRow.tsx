@@ -21,6 +21,7 @@ import { WindArrow } from './WindArrow';
 
 /** Fits "−10°" and "100°" in semibold. */
 const DEGREES_WIDTH = 41;
+const SUMMARY_WIDTH = 176;
 /** On a narrower screen the temperatures take a line of their own. */
 const MIN_SINGLE_LINE_WIDTH = 360;
 
@@ -72,7 +73,12 @@ export const DayRow = ({
       style={styles.row}
     >
       <View style={isStacked ? styles.stacked : styles.singleLine}>
-        <View style={[styles.part, !isStacked && { width: 176 * fontScale }]}>
+        <View
+          style={[
+            styles.part,
+            isStacked ? styles.wrapping : { width: SUMMARY_WIDTH * fontScale },
+          ]}
+        >
           <Text weight="semibold" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
@@ -129,7 +135,8 @@ const styles = StyleSheet.create({
   singleLine: { flexDirection: 'row', alignItems: 'center' },
   stacked: { gap: 4, paddingVertical: 4 },
   part: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flex: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  name: { flexGrow: 1, flexShrink: 1 },
   weather: { alignItems: 'center' },
   wind: { minWidth: 80 },
   range: { flex: 1 },

@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  moderate: { backgroundColor: colors.background },
+  moderate: { backgroundColor: colors.segmentTrack },
   strong: { backgroundColor: colors.warningSurface },
   gale: {
     backgroundColor: colors.dangerSurface,

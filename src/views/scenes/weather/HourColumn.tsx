@@ -58,7 +58,6 @@ const RainBar = ({ amountMm, fullBarMm }: RainBarProps) => {
         {formatPrecipitation(amountMm).value}
       </Text>
       <View
-        testID="rainBar"
         style={[styles.bar, { height: Math.max(height, MIN_BAR_HEIGHT) }]}
       />
     </>

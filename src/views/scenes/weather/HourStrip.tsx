@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useSetting } from '~/hooks/useSettings';
 import { useTheme } from '~/hooks/useTheme';
 import { getMaximum, type Hour } from '~/lib/weather/hours';
 import type { ToZonedTime } from '~/lib/weather/zone';
@@ -85,13 +86,14 @@ export const HourStrip = ({
 }: Props) => {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
-  const { formatPrecipitation, formatWindSpeed } = useWeatherFormatter();
+  const { formatWindSpeed } = useWeatherFormatter();
+  const isImperial = useSetting('units') === 'imperial';
   const scrollView = useRef<ScrollView>(null);
   const layout = getLayout(hours, isDetailed, fontScale);
 
   const legend = [
     layout.fullBarMm !== null &&
-      t('Precipitation in {{unit}}', { unit: formatPrecipitation(0).unit }),
+      (isImperial ? t('Precipitation in inches') : t('Precipitation in mm')),
     t('Wind and gusts in {{unit}}', { unit: formatWindSpeed(0).unit }),
   ];
 

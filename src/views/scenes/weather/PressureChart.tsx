@@ -40,12 +40,12 @@ export const PressureChart = ({ report }: { report: PressureReport }) => {
     HEIGHT / 2 -
     ((pressureHpa - middleHpa) / spanHpa) * (HEIGHT - 2 * DOT_RADIUS);
 
-  // The closing stroke of almost no length draws a single sample as a dot.
   const buildPath = (lines: PressurePoint[][]) =>
     lines
       .map(line => line.map(point => `${getX(point)} ${getY(point)}`))
-      .map(coordinates => `M${coordinates.join('L')}h.01`)
+      .map(coordinates => `M${coordinates.join('L')}`)
       .join('');
+  const isolatedPoints = pastLines.filter(line => line.length === 1).flat();
   const stroke = {
     fill: 'none',
     stroke: colors.accent,
@@ -61,7 +61,16 @@ export const PressureChart = ({ report }: { report: PressureReport }) => {
           d={`M${WIDTH / 2} 0V${HEIGHT}M0 ${HEIGHT - 0.5}H${WIDTH}`}
           stroke={colors.border}
         />
-        <Path testID="pastPressure" d={buildPath(pastLines)} {...stroke} />
+        <Path d={buildPath(pastLines)} {...stroke} />
+        {isolatedPoints.map(point => (
+          <Circle
+            key={point.timeMs}
+            cx={getX(point)}
+            cy={getY(point)}
+            r={2.5}
+            fill={colors.accent}
+          />
+        ))}
         <Path d={buildPath(comingLines)} strokeDasharray="1 5" {...stroke} />
         <Circle
           cx={getX(present)}

@@ -50,6 +50,7 @@ export const RangeBar = ({ minLevel, maxLevel, markerLevel }: Props) => {
 const useStyles = createThemedStyles(colors => ({
   track: {
     flex: 1,
+    marginHorizontal: 3,
     height: BAR_HEIGHT,
     borderRadius: BAR_HEIGHT / 2,
     backgroundColor: colors.border,

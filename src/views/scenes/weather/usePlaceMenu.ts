@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useTargetPlace } from '~/hooks/data/forecasts';
+import { useWaypoints } from '~/hooks/data/waypoints';
 import { useActionMenu, type MenuAction } from '~/hooks/useActionMenu';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { useReadPosition } from '~/hooks/usePositionReading';
-import { useWaypoints } from '~/hooks/useWaypoints';
 import { listPlaceChoices } from '~/lib/weather/placeChoices';
 import type { WeatherPlace } from '~/lib/weather/point';
 import type { TabRoutes } from '~/views/navigation/routes';

@@ -12,7 +12,7 @@ import {
 
 const MM_PER_INCH = 25.4;
 /** From here on a visibility is given in whole kilometres or miles. */
-const GOOD_VISIBILITY_M = 5000;
+const GOOD_VISIBILITY_M = 2000;
 
 /** Whole numbers, as a forecast is no more precise. */
 export const useWeatherFormatter = () => {

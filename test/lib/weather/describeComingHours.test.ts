@@ -1,0 +1,54 @@
+import { createI18n } from '~/lib/i18n';
+import { describeComingHours } from '~/lib/weather/describeComingHours';
+import { getRemainingHours } from '~/lib/weather/hours';
+import { formatTime } from '~/util/time';
+import { createForecast, parseLondonTime } from '~test/support/weather';
+
+const { t } = createI18n('en');
+
+const RAIN = { weather_code: 63, precipitation: 2 };
+const SNOW = { weather_code: 73, precipitation: 1 };
+const STORM = { weather_code: 95, precipitation: 6 };
+const FOG = { weather_code: 45 };
+
+/** `rows` are keyed by the hour at which the provider reports them, which ends their interval. */
+function describeAt16(rows: Record<number, object>, otherRows = {}) {
+  const forecast = createForecast({}, index => rows[index] ?? otherRows);
+  const { hours } = getRemainingHours(forecast, parseLondonTime('16:10'));
+
+  return describeComingHours(hours, {
+    t,
+    formatClockTime: timeMs =>
+      formatTime({ timeMs, utcOffsetMinutes: 60 }, 'time'),
+    formatSpeed: speedMs => `${Math.round(speedMs * 3.6)} km/h`,
+  });
+}
+
+it.each([
+  [
+    'Rain from 18:00 to 21:00. Gusts to 64 km/h.',
+    { 19: RAIN, 20: { ...RAIN, wind_gusts_10m: 17.8 }, 21: RAIN },
+  ],
+  ['Rain until 18:00.', { 17: RAIN, 18: RAIN }],
+  ['Snow from 02:00.', { 27: SNOW, 28: SNOW }],
+  ['Rain at times from 17:00 to 23:00.', { 18: RAIN, 23: RAIN }],
+  [
+    'Rain until 17:00. Thunderstorms from 21:00 to 22:00.',
+    { 17: RAIN, 20: SNOW, 22: STORM },
+  ],
+  ['Rain from 19:00 to 20:00.', { 20: { precipitation: 0.1 } }],
+  ['Fog from 22:00 to 00:00.', { 22: FOG, 23: FOG }],
+  ['Dry for the next 12 hours.', { 29: STORM }],
+])('says "%s"', (expected, rows) => {
+  expect(describeAt16(rows)).toBe(expected);
+});
+
+it('names no end for rain that lasts', () => {
+  expect(describeAt16({}, RAIN)).toBe('Rain for the next 12 hours.');
+});
+
+it('does not call hours without values dry', () => {
+  expect(describeAt16({}, { weather_code: null, precipitation: null })).toBe(
+    '',
+  );
+});
