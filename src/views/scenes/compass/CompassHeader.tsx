@@ -13,7 +13,7 @@ import type { IconName } from '~/views/components/Icon';
 import { IconButton } from '~/views/components/IconButton';
 
 /** The width that the controls need in every language, at the default text size. */
-const WIDTH_WITH_ICONS = 375;
+const WIDTH_WITH_ICONS = 384;
 const WIDTH_WITHOUT_ICONS = 320;
 
 /** Returns the props with which three chips fit the header. */
@@ -119,6 +119,6 @@ export const CompassHeader = () => {
 };
 
 const styles = StyleSheet.create({
-  title: { width: 5, alignSelf: 'stretch' },
-  chip: { flexShrink: 1, marginHorizontal: 3 },
+  title: { width: 4, alignSelf: 'stretch' },
+  chip: { flexShrink: 1, marginHorizontal: 2 },
 });

@@ -77,7 +77,7 @@ describe('near the magnetic pole', () => {
     await launchApp({ ...GUIDING, simulator: MAGNETIC_POLE });
 
     expect(getGuidanceLine()).toHaveTextContent(
-      /Steer by course.120° TBearing$/,
+      /unreliable hereStart moving to steer by course.120° TBearing$/,
     );
   });
 });

@@ -46,7 +46,11 @@ export const HalfArc = ({
     <View style={[styles.clip, { [side]: 0, width: center, height: size }]}>
       <Animated.View
         testID={testID}
-        style={[styles.shape, { [side]: 0 }, rotation]}
+        style={[
+          styles.shape,
+          { [side]: 0, width: size, height: size },
+          rotation,
+        ]}
       >
         <Svg width={size} height={size}>
           <Path

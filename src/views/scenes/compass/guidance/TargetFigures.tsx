@@ -15,7 +15,7 @@ interface Props {
 
 export const TargetFigures = ({ target, isBesideNotice }: Props) => {
   const { hasLargeText } = useTheme();
-  const { value, detail, color } = useTargetFigures(target);
+  const { value, detail, color } = useTargetFigures(target, isBesideNotice);
   const align = hasLargeText ? 'left' : 'right';
   const isWarning = color === 'warning';
 

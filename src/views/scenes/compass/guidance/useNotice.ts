@@ -26,24 +26,23 @@ export const useNotice = (feed: HeadingFeed): BannerProps | null => {
     };
   }
 
-  // During an outage the turn comes from the course, and the dial names the cause. Only a missing course needs a notice.
-  const isCourseMissing = status === 'steering' && !hasDirection;
-  if (outage && status !== 'none' && !isCourseMissing) return null;
-  if (compassWarning) return compassWarning;
-
   if (outage) {
-    return {
+    const notice = compassWarning ?? {
       icon: 'compass-outline',
       title:
         outage === 'sensorMissing'
           ? t('This device has no compass sensor')
           : t('The compass sensor has stopped'),
-      message:
-        status === 'none'
-          ? t('Set a bearing to compare with your course')
-          : t('Start moving to steer by course.'),
+      message: t('Set a bearing to compare with your course'),
     };
+    if (status === 'none') return notice;
+
+    // The turn now comes from the course, and the dial names the cause.
+    return status === 'steering' && !hasDirection
+      ? { ...notice, message: t('Start moving to steer by course.') }
+      : null;
   }
+  if (compassWarning) return compassWarning;
 
   return isTrueNorthPending && status !== 'steering'
     ? {

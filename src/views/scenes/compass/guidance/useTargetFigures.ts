@@ -27,7 +27,10 @@ const joinParts = (...parts: (string | null)[]) =>
   parts.filter(part => part !== null).join(' · ');
 
 /** The text of the guidance line's right part. */
-export const useTargetFigures = (target: Target): Figures => {
+export const useTargetFigures = (
+  target: Target,
+  isBesideNotice: boolean,
+): Figures => {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDistance, formatAltitude } = useUnitFormatter();
@@ -48,7 +51,10 @@ export const useTargetFigures = (target: Target): Figures => {
         : bearing && formatDirection(bearing);
     return {
       value: value ?? MISSING_VALUE,
-      detail: status === 'steering' ? t('Bearing') : t('Waiting for location…'),
+      detail:
+        status === 'steering' || isBesideNotice
+          ? t('Bearing')
+          : t('Waiting for location…'),
       color,
     };
   }
