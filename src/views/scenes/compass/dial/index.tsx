@@ -18,7 +18,7 @@ import { useNorthAngle } from './rotation';
 import { SkyMarkers } from './SkyMarkers';
 import { useDialGesture } from './useDialGesture';
 
-const HEADING_LINE_TOP = 7;
+const HEADING_LINE_TOP = 9;
 
 export const Dial = ({ feed, size }: { feed: HeadingFeed; size: number }) => {
   const styles = useStyles();
