@@ -75,6 +75,17 @@ function listGridValues(centerDeg: number, spanDeg: number, stepDeg: number) {
 
 const formatLabel = (valueDeg: number) => `${Number(valueDeg.toFixed(5))}°`;
 
+const Land = memo(function Land({ color }: { color: string }) {
+  return WORLD_OFFSETS_DEG.map(offsetDeg => (
+    <Path
+      key={offsetDeg}
+      d={LAND_PATH}
+      fill={color}
+      transform={`translate(${offsetDeg} 0)`}
+    />
+  ));
+});
+
 interface Props {
   frame: MapFrame;
   mapType: MapType;
@@ -106,14 +117,11 @@ export const BaseMap = memo(function BaseMap({
   return (
     <Svg testID={`map-${mapType}`} width={width} height={height} aria-hidden>
       <Rect width={width} height={height} fill={palette.water} />
-      {WORLD_OFFSETS_DEG.map(offsetDeg => (
-        <Path
-          key={offsetDeg}
-          d={LAND_PATH}
-          fill={palette.land}
-          transform={`translate(${width / 2} ${height / 2}) scale(${getPointsPerDeg(frame)}) translate(${offsetDeg - center.lon} ${toMercatorDeg(center.lat)})`}
-        />
-      ))}
+      <G
+        transform={`translate(${width / 2} ${height / 2}) scale(${getPointsPerDeg(frame)}) translate(${-center.lon} ${toMercatorDeg(center.lat)})`}
+      >
+        <Land color={palette.land} />
+      </G>
       <G stroke={palette.grid} strokeWidth={1.5}>
         {parallels.map(({ lat, y }) => (
           <Line key={lat} x2={width} y1={y} y2={y} />

@@ -1,29 +1,21 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Position } from '~/lib/geo/types';
 import {
   clampLatitude,
   TYPICAL_MAP_SIZE,
   ZOOM_LEVELS,
 } from '~/lib/map/viewport';
 import type { MapCamera, MapViewProps } from '~/services/map';
-import { MIN_TOUCH_SIZE } from '~/util/theme';
 
 import { BaseMap } from './BaseMap';
 import { Overlays } from './Overlays';
-import {
-  getOffsetPosition,
-  getViewport,
-  projectPosition,
-  type MapFrame,
-} from './projection';
+import { Pins } from './Pins';
+import { getOffsetPosition, getViewport, type MapFrame } from './projection';
 
 const MAX_ZOOM = 19;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 200;
-const PIN_SIZE = 36;
 
 function applyCamera(frame: MapFrame, { center, zoom }: MapCamera): MapFrame {
   return {
@@ -31,11 +23,6 @@ function applyCamera(frame: MapFrame, { center, zoom }: MapCamera): MapFrame {
     center: { lat: clampLatitude(center.lat), lon: center.lon },
     zoom: zoom ?? frame.zoom,
   };
-}
-
-function getScreenOffset(frame: MapFrame, position: Position) {
-  const { x, y } = projectPosition(frame, position);
-  return { left: x, top: y };
 }
 
 /** Drag to pan; pinch or turn the mouse wheel to zoom. */
@@ -125,18 +112,7 @@ export const SimulatedMapView = ({
           user={user}
           heading={heading}
         />
-        {markers.map(marker => (
-          <Pressable
-            key={marker.id}
-            testID="map-marker"
-            role="button"
-            aria-label={marker.name}
-            onPress={() => onMarkerPress(marker)}
-            style={[styles.pin, getScreenOffset(frame, marker)]}
-          >
-            <Ionicons name="location" size={PIN_SIZE} color={marker.color} />
-          </Pressable>
-        ))}
+        <Pins frame={frame} markers={markers} onMarkerPress={onMarkerPress} />
       </View>
     </GestureDetector>
   );
@@ -144,13 +120,4 @@ export const SimulatedMapView = ({
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  pin: {
-    position: 'absolute',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginLeft: -MIN_TOUCH_SIZE / 2,
-    marginTop: -MIN_TOUCH_SIZE,
-  },
 });

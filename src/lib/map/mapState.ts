@@ -3,7 +3,12 @@ import type { Waypoint } from '~/lib/waypoints/types';
 import type { Viewport } from '~/services/geocoder';
 import type { MapCamera } from '~/services/map';
 
-import { estimateViewport, isNearCenter, ZOOM_LEVELS } from './viewport';
+import {
+  estimateViewport,
+  isNearCenter,
+  isSimilarViewport,
+  ZOOM_LEVELS,
+} from './viewport';
 
 /** A position, with what is known about it without a lookup. */
 export interface MapPoint extends Position {
@@ -78,6 +83,14 @@ function followUser(state: MapState, { lat, lon }: Position): MapState {
   };
 }
 
+/** The map reports each move that a fix caused. Ignoring that report saves a second render. */
+function isRedundantReport(state: MapState, reported: Viewport): boolean {
+  return (
+    state.isFollowing &&
+    isSimilarViewport(state.viewport, reported, CROSS_SPAN_FRACTION)
+  );
+}
+
 /** Opens on `point` if there is one, and otherwise follows the user, who has no `position` before the first fix. */
 export function createMapState(
   point: MapPoint | null,
@@ -98,7 +111,9 @@ export function reduceMapState(state: MapState, action: MapAction): MapState {
     case 'userMoved':
       return state.isFollowing ? followUser(state, action.position) : state;
     case 'viewportChanged':
-      return { ...state, viewport: action.viewport };
+      return isRedundantReport(state, action.viewport)
+        ? state
+        : { ...state, viewport: action.viewport };
   }
 }
 

@@ -61,6 +61,18 @@ export function isNearCenter(
   );
 }
 
+/** Whether the second viewport differs by less than `spanFraction` of the first, in position and in width. */
+export function isSimilarViewport(
+  first: Viewport,
+  second: Viewport,
+  spanFraction: number,
+): boolean {
+  return (
+    isNearCenter(first, second.center, spanFraction) &&
+    Math.abs(second.lonSpanDeg / first.lonSpanDeg - 1) < spanFraction
+  );
+}
+
 /** The scale at the centre of a map that is `width` points wide. */
 export function getMetresPerPoint(
   { center, lonSpanDeg }: Viewport,

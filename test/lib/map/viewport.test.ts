@@ -2,6 +2,7 @@ import {
   estimateViewport,
   fitCamera,
   getMetresPerPoint,
+  isSimilarViewport,
   TYPICAL_MAP_SIZE,
 } from '~/lib/map/viewport';
 
@@ -63,3 +64,15 @@ it.each([
     );
   },
 );
+
+it.each([
+  [true, { center: { lat: 0.04, lon: 0 } }],
+  [false, { center: { lat: 0.06, lon: 0 } }],
+  [false, { lonSpanDeg: 1.1 }],
+])('isSimilarViewport is %p after the change %j', (expected, change) => {
+  const viewport = { center: { lat: 0, lon: 0 }, latSpanDeg: 1, lonSpanDeg: 1 };
+
+  expect(isSimilarViewport(viewport, { ...viewport, ...change }, 0.05)).toBe(
+    expected,
+  );
+});

@@ -39,10 +39,10 @@ export const MapScene = () => {
   const { track, hideTrack } = useShownTrack(mapSize, map.selectPoint);
   const waypoints = useWaypoints().data ?? NO_WAYPOINTS;
   const crossWaypoint = useMemo(
-    () => findWaypointAt(waypoints, map.crossPoint),
-    [waypoints, map.crossPoint],
+    () =>
+      map.isOnUser ? undefined : findWaypointAt(waypoints, map.crossPoint),
+    [waypoints, map.crossPoint, map.isOnUser],
   );
-  const metresPerPoint = getMetresPerPoint(map.settledViewport, mapSize.width);
   useKeepAwake(hasMap && map.isOnUser);
 
   const measureMap = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -62,7 +62,10 @@ export const MapScene = () => {
             <MapLayer
               camera={map.camera}
               viewport={map.settledViewport}
-              metresPerPoint={metresPerPoint}
+              metresPerPoint={getMetresPerPoint(
+                map.settledViewport,
+                mapSize.width,
+              )}
               waypoints={waypoints}
               crossWaypointId={crossWaypoint?.id}
               shownTrackId={track?.id}
@@ -75,7 +78,9 @@ export const MapScene = () => {
             )}
             {!map.isOnUser && <Cross />}
             <MapClock />
-            <ScaleBar metresPerPoint={metresPerPoint} />
+            <ScaleBar
+              metresPerPoint={getMetresPerPoint(map.viewport, mapSize.width)}
+            />
             <MapButtons
               isOnUser={map.isOnUser}
               onStartFollowing={map.startFollowing}

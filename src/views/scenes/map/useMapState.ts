@@ -11,7 +11,11 @@ import {
   reduceMapState,
   type MapPoint,
 } from '~/lib/map/mapState';
-import { MAX_MAP_LAT, ZOOM_LEVELS } from '~/lib/map/viewport';
+import {
+  isSimilarViewport,
+  MAX_MAP_LAT,
+  ZOOM_LEVELS,
+} from '~/lib/map/viewport';
 import { useServices } from '~/services/context';
 import type { Viewport } from '~/services/geocoder';
 import { useAppSelector, useAppStore } from '~/store/hooks';
@@ -21,6 +25,7 @@ import { watchSelector } from '~/store/watchSelector';
 import { useMapParams, useMapRequest, type MapRequest } from './useMapRequest';
 
 const VIEWPORT_DEBOUNCE_MS = 150;
+const MIN_SETTLED_CHANGE_FRACTION = 0.05;
 
 /** A `zoom` of null keeps the present one. */
 export type SelectPoint = (point: MapPoint, zoom: number | null) => void;
@@ -45,7 +50,10 @@ export const useMapState = () => {
   const [state, dispatch] = useReducer(reduceMapState, useMapParams(), params =>
     createMapState(getRequestedPoint(params), readPosition()),
   );
-  const [settledViewport] = useDebounce(state.viewport, VIEWPORT_DEBOUNCE_MS);
+  const [settledViewport] = useDebounce(state.viewport, VIEWPORT_DEBOUNCE_MS, {
+    equalityFn: (previous, next) =>
+      isSimilarViewport(previous, next, MIN_SETTLED_CHANGE_FRACTION),
+  });
 
   const setViewport = useCallback(
     (viewport: Viewport) => dispatch({ type: 'viewportChanged', viewport }),
@@ -93,7 +101,7 @@ export const useMapState = () => {
     /** The map is following a position that it has, so the card describes the user. */
     isOnUser: state.isFollowing && hasFix,
     viewport: state.viewport,
-    /** The viewport without the changes in the course of a pan. */
+    /** The viewport without the changes in the course of a pan, or the small ones of following. */
     settledViewport,
     setViewport,
     selectPoint,
