@@ -131,11 +131,11 @@ export function createCaptureList(
 
     /** Saves those of `ids` that are still in the list. Calls must not overlap. */
     async saveCaptures(ids: readonly string[]) {
+      updateCaptures(({ id }) => ids.includes(id), { status: 'queued' });
       for (const id of ids) {
         const capture = findCapture(id);
         if (capture === undefined) continue;
         try {
-          updateCapture(id, { status: 'queued' });
           await saveCapture(capture);
         } catch (error) {
           logError('saveCapture', error);

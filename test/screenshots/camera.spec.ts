@@ -73,11 +73,12 @@ captureStates('camera', {
   sightZoomed: showSight({}, page => tapZoomSlider(page, 0.95)),
   sightInaccurate: {
     ...showSight({ interferenceUt: 60 }, page =>
-      waitForText(page, 'Heading too rough'),
+      waitForText(page, 'Magnetic interference'),
     ),
     isMain: true,
   },
   sightSteep: showSight({ pitchDeg: 10 }),
+  inaccurateHeading: showText('Heading too rough', { interferenceUt: 60 }),
   coarseFix: showText('too rough for a place name', { accuracyM: 2000 }),
   otherSite: {
     ...actOnCamera(async page => {

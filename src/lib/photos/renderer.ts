@@ -115,8 +115,8 @@ function summarizeImage(scope: Scope, image: SkImage) {
   const scale = Math.min(1, THUMBNAIL_SHORT_EDGE_PX / Math.min(width, height));
   const size = scaleSize({ width, height }, scale);
 
-  // Halving a double-size copy averages four samples per pixel, at a fraction of the cost of mipmaps.
-  const samples = resizeImage(scope, image, scaleSize(size, 2), Nearest);
+  // Reducing a larger copy averages four distant samples per pixel, at a fraction of the cost of mipmaps.
+  const samples = resizeImage(scope, image, scaleSize(size, 1.5), Nearest);
   const thumbnail = resizeImage(
     scope,
     takeSnapshot(scope, samples),

@@ -8,6 +8,10 @@ const LEFT_TO_RIGHT_MARK = '\u200E';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+export function removeDirectionControls(text: string): string {
+  return text.replace(DIRECTION_CONTROLS, '');
+}
+
 export function hasRightToLeftText(text: string): boolean {
   return RIGHT_TO_LEFT_CHARACTER.test(text);
 }
@@ -17,7 +21,7 @@ export function hasRightToLeftText(text: string): boolean {
  * could end the isolate. The leading mark keeps the line left-to-right where its first letter decides the direction.
  */
 export function isolateText(text: string): string {
-  const plainText = text.replace(DIRECTION_CONTROLS, '');
+  const plainText = removeDirectionControls(text);
   return hasRightToLeftText(plainText)
     ? `${LEFT_TO_RIGHT_MARK}${FIRST_STRONG_ISOLATE}${plainText}${POP_DIRECTIONAL_ISOLATE}`
     : plainText;

@@ -6,6 +6,7 @@ import {
 it.each([
   ['  North\u00A0 pier\n', 'North pier'],
   ['Cafe\u0301', 'Caf\u00E9'],
+  ['Pier\u202E 3', 'Pier 3'],
   ['  ', null],
 ])('normalizes %j to %j', (text, expected) => {
   expect(normalizeProjectName(text)).toBe(expected);

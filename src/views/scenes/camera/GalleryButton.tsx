@@ -6,6 +6,7 @@ import { useLatestPhoto } from '~/hooks/data/photos';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { Icon } from '~/views/components/Icon';
+import { NightTint } from '~/views/components/NightTint';
 import { PhotoThumbnail } from '~/views/components/PhotoThumbnail';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
@@ -33,6 +34,7 @@ export const GalleryButton = () => {
         {photo ? (
           <View testID="latest-thumbnail" style={styles.photo}>
             <PhotoThumbnail photo={photo} />
+            <NightTint />
           </View>
         ) : (
           !isSaving && <Icon name="images-outline" color="onMedia" />

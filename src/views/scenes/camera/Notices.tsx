@@ -105,6 +105,12 @@ const HeadingNotice = ({ feed }: { feed: HeadingFeed }) => {
   );
 };
 
+/** Sight's figures show the accuracy already, and a banner would cover the crosshair. */
+const SightNotice = ({ feed }: { feed: HeadingFeed }) => {
+  const warning = useCompassWarning(feed);
+  return warning && <Pill icon={warning.icon} text={warning.title} />;
+};
+
 interface Props {
   feed: HeadingFeed;
   isSightOn: boolean;
@@ -130,8 +136,10 @@ export const Notices = ({ feed, isSightOn, projectQuestion }: Props) => {
       {stampFields.some(field => POSITION_FIELDS.includes(field)) && (
         <PositionNotices />
       )}
-      {(isSightOn || stampFields.includes('heading')) && (
-        <HeadingNotice feed={feed} />
+      {isSightOn ? (
+        <SightNotice feed={feed} />
+      ) : (
+        stampFields.includes('heading') && <HeadingNotice feed={feed} />
       )}
     </View>
   );

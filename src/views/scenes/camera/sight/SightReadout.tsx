@@ -36,7 +36,6 @@ const Figure = ({ label, value, detail, isWarning = false }: FigureProps) => {
     color: isWarning ? 'warning' : 'onMedia',
     isTabular: true,
     numberOfLines: 1,
-    maxFontScale: MAX_OVERLAY_FONT_SCALE,
   } as const;
 
   return (
@@ -45,10 +44,14 @@ const Figure = ({ label, value, detail, isWarning = false }: FigureProps) => {
       aria-label={`${label}, ${value}, ${detail}`}
       style={styles.figure}
     >
-      <Text variant="value" {...textProps}>
+      <Text variant="value" maxFontScale={1} {...textProps}>
         {value}
       </Text>
-      <Text variant="caption" {...textProps}>
+      <Text
+        variant="caption"
+        maxFontScale={MAX_OVERLAY_FONT_SCALE}
+        {...textProps}
+      >
         {detail}
       </Text>
     </View>
@@ -134,6 +137,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.mediaScrim,
     pointerEvents: 'none',
   },
-  figure: { minWidth: 108, alignItems: 'center', paddingHorizontal: 6 },
+  figure: { minWidth: 108, alignItems: 'center', paddingHorizontal: 10 },
   message: { paddingHorizontal: 8 },
 }));
