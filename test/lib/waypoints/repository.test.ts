@@ -8,6 +8,7 @@ import {
   updateWaypoint,
 } from '~/lib/waypoints/repository';
 import type { SqlDatabase } from '~/services/storage';
+import { createSimulatedDatabase } from '~dev/services/database';
 import { createMigratedDatabase } from '~test/support/database';
 import { createWaypoint, createWaypoints } from '~test/support/waypoints';
 
@@ -87,4 +88,16 @@ it('inserts nothing when the last of many waypoints is out of range', async () =
 
   await expect(insertWaypoints(database, waypoints)).rejects.toThrow('CHECK');
   expect(await listWaypoints(database)).toEqual([CAMP, CAR]);
+});
+
+it('opens a waypoint of format version 5 without a note or an accuracy', async () => {
+  const oldDatabase = await createSimulatedDatabase();
+  await migrateDatabase(oldDatabase, MIGRATIONS.slice(0, 5));
+  await oldDatabase.execute(
+    "INSERT INTO waypoint VALUES ('car', 'Car', 47.6, -122.33, 56.5, '2026-06-21T12:00:00.000Z')",
+  );
+
+  await migrateDatabase(oldDatabase);
+
+  expect(await listWaypoints(oldDatabase)).toEqual([{ ...CAR, altM: 56.5 }]);
 });

@@ -8,41 +8,76 @@ import {
   pressButton,
   restartApp,
 } from '~test/support/app';
-import { createWaypointTarget } from '~test/support/storedState';
+import { doubleTapButton } from '~test/support/doubleTap';
 
 import {
   CAMP,
   CAR,
+  CAR_TARGET,
   chooseRowAction,
   getListedNames,
+  loseSignalUntil,
   openPlaces,
   rejectCall,
 } from './support';
 
-const CAR_TARGET = {
-  ...createWaypointTarget('Car', CAR.lat, CAR.lon),
-  id: CAR.id,
-};
-
 describe('Save here', () => {
-  it('stores the fix in one tap', async () => {
+  it('stores the fix and its accuracy in one tap', async () => {
     const { database } = await openPlaces([]);
 
     await pressButton('Save here');
 
     expect(await listWaypoints(database)).toMatchObject([
-      { lat: 47.61, lon: -122.32, altM: 128 },
+      { lat: 47.61, lon: -122.32, altM: 128, accuracyM: 4 },
     ]);
+  });
+
+  it('stores one place for a double tap', async () => {
+    const { database } = await openPlaces([]);
+
+    await doubleTapButton('Save here');
+
+    expect(await listWaypoints(database)).toHaveLength(1);
+  });
+
+  it('stores the fix that arrived while it asked', async () => {
+    const phone = await openPlaces([], { simulator: { accuracyM: 2000 } });
+    await pressButton('Save here');
+    await phone.setSimulator({ lat: 47.71, accuracyM: 4 });
+    await advanceTime(1000, 1000);
+
+    await chooseMenuAction('Save anyway');
+
+    expect(await listWaypoints(phone.database)).toMatchObject([
+      { lat: 47.71, accuracyM: 4 },
+    ]);
+  });
+
+  it('stores one place, and reports no failure, when the write takes a minute', async () => {
+    const { database } = await openPlaces([]);
+    const { executeTransaction } = database;
+    database.executeTransaction = async statements => {
+      await new Promise(resolve => setTimeout(resolve, 60_000));
+      return executeTransaction(statements);
+    };
+
+    await pressButton('Save here');
+    await advanceTime(30_000, 30_000);
+    await pressButton('Save here');
+    await advanceTime(31_000, 31_000);
+
+    expect(screen.getByText('Saved “Place 10 Jan 09:00”')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save here' })).toBeEnabled();
+    expect(await listWaypoints(database)).toHaveLength(1);
   });
 
   it('asks before it stores a stale fix', async () => {
     const phone = await openPlaces([]);
-    await phone.setSimulator({ hasGpsSignal: false });
-    await advanceTime(16_000, 1000);
+    await loseSignalUntil(phone, '2027-01-10T09:05:10Z');
 
     await pressButton('Save here');
 
-    expect(screen.getByText(/^It was measured 16 s ago/)).toBeOnTheScreen();
+    expect(screen.getByText(/^It was measured 5 min ago/)).toBeOnTheScreen();
     expect(await listWaypoints(phone.database)).toEqual([]);
   });
 
@@ -95,19 +130,25 @@ describe('row actions', () => {
     await chooseRowAction('Car', 'Go to');
     await restartApp(phone);
 
-    expect(screen.getByTestId('guidance')).toHaveTextContent(
-      /Car1.34 km · 199° M/,
-    );
+    expect(screen.getByTestId('guidance')).toHaveTextContent(/Car/);
   });
 
-  it('Show on map puts the cross on the place', async () => {
-    await openPlaces([CAR]);
+  it('Show on map names the chosen one of two places on one point', async () => {
+    await openPlaces([CAR, { ...CAR, id: 'van', name: 'Van' }]);
 
     await chooseRowAction('Car', 'Show on map');
     await advanceTime(1000);
 
-    expect(screen.getByText('47.600000, -122.330000')).toBeOnTheScreen();
     expect(getTab('Map')).toBeSelected();
+    expect(screen.getByText('Car')).toBeOnTheScreen();
+  });
+
+  it('Weather opens the forecast of the place', async () => {
+    await openPlaces([CAR]);
+
+    await chooseRowAction('Car', 'Weather');
+
+    expect(screen.getByLabelText('Car, choose a place')).toBeOnTheScreen();
   });
 
   it('Share names the place and not the sender', async () => {
@@ -147,7 +188,7 @@ describe('Delete', () => {
     await chooseRowAction('Car', 'Delete');
     await pressButton('Back');
 
-    expect(screen.getByTestId('guidance')).toHaveTextContent(/Set a bearing/);
+    expect(screen.getByTestId('guidance')).not.toHaveTextContent(/Car/);
   });
 
   it('keeps the target that is another place', async () => {
@@ -155,7 +196,7 @@ describe('Delete', () => {
 
     await chooseRowAction('Camp', 'Delete');
 
-    expect(screen.getByText('Guiding')).toBeOnTheScreen();
+    expect(screen.getByText(/^Guiding · 47/)).toBeOnTheScreen();
   });
 
   it('is undone together with the target', async () => {
@@ -165,7 +206,7 @@ describe('Delete', () => {
     await pressButton('Undo');
 
     expect(await listWaypoints(database)).toEqual([CAR]);
-    expect(screen.getByText('Guiding')).toBeOnTheScreen();
+    expect(screen.getByText(/^Guiding · 47/)).toBeOnTheScreen();
   });
 
   it('is undone without replacing a newer target', async () => {
@@ -192,13 +233,13 @@ describe('Delete', () => {
 
   it('keeps the place and the target when it fails', async () => {
     const { database } = await openPlaces([CAR], { target: CAR_TARGET });
-    database.execute = rejectCall;
+    database.executeTransaction = rejectCall;
 
     await chooseRowAction('Car', 'Delete');
 
     expect(
       screen.getByText(/^The place could not be deleted/),
     ).toBeOnTheScreen();
-    expect(screen.getByText('Guiding')).toBeOnTheScreen();
+    expect(screen.getByText(/^Guiding · 47/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { migrateDatabase } from '~/lib/database/migrate';
@@ -10,11 +10,19 @@ import {
   createTestPhone,
   pressButton,
   startApp,
+  type TestPhone,
 } from '~test/support/app';
-import type { LaunchOptions } from '~test/support/storedState';
+import {
+  createWaypointTarget,
+  type LaunchOptions,
+} from '~test/support/storedState';
 import { createWaypoint } from '~test/support/waypoints';
 
 export const CAR = createWaypoint();
+export const CAR_TARGET = {
+  ...createWaypointTarget('Car', CAR.lat, CAR.lon),
+  id: CAR.id,
+};
 export const CAMP = createWaypoint({
   id: 'camp',
   name: 'Camp',
@@ -22,8 +30,8 @@ export const CAMP = createWaypoint({
   lon: -122.32,
 });
 
-/** Opens Places on an offline phone that is 1.34 km from CAR and 4.45 km from CAMP. */
-export async function openPlaces(
+/** Starts the app on an offline phone that is 1.34 km from CAR and 4.45 km from CAMP. */
+export async function launchWithPlaces(
   waypoints: Waypoint[],
   options: LaunchOptions = {},
 ) {
@@ -43,9 +51,35 @@ export async function openPlaces(
   await insertWaypoints(database, waypoints);
 
   await startApp(phone.services);
+  return { ...phone, database };
+}
+
+export async function openPlaces(
+  waypoints: Waypoint[],
+  options: LaunchOptions = {},
+) {
+  const phone = await launchWithPlaces(waypoints, options);
   await pressButton('Places');
   await advanceTime(100);
-  return { ...phone, database };
+  return phone;
+}
+
+/** Makes the fix older without simulating the time in between. */
+export async function loseSignalUntil(phone: TestPhone, time: string) {
+  await phone.setSimulator({ hasGpsSignal: false, time });
+  await advanceTime(1000, 1000);
+}
+
+export const typeText = (label: string, text: string) =>
+  fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+export async function pressRow(waypointName: string) {
+  await fireEventAsync.press(getRow(waypointName));
+  await advanceTime(100);
+}
+
+function getRow(waypointName: string) {
+  return within(screen.getByTestId('waypointList')).getByText(waypointName);
 }
 
 function getCellIndex(element: ReactTestInstance | null): number {
@@ -64,7 +98,7 @@ export async function chooseRowAction(
   waypointName: string,
   actionName: string,
 ) {
-  await pressButton(new RegExp(`${waypointName} \\d`));
+  await fireEventAsync(getRow(waypointName), 'longPress');
   await chooseMenuAction(actionName);
 }
 
