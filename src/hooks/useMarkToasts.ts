@@ -5,14 +5,12 @@ import { describeStorageError } from '~/lib/storage/describeStorageError';
 import type { Waypoint } from '~/lib/waypoints/types';
 
 import { useGoTo } from './useGoTo';
-import { useLocationNotice } from './useLocationNotice';
 import { useDescribeReading } from './usePositionReading';
 import { useToast } from './useToast';
 
 /** The outcomes of `useSaveMark`. */
 export const useMarkToasts = () => {
   const { t } = useTranslation();
-  const notice = useLocationNotice();
   const describeReading = useDescribeReading();
   const { goToWaypoint } = useGoTo();
   const showToast = useToast();
@@ -44,12 +42,6 @@ export const useMarkToasts = () => {
       showToast({
         message: `${t('The place could not be saved.')} ${describeStorageError(error, t)}`,
         action: createGoToAction(mark),
-      }),
-
-    showMissingPosition: () =>
-      showToast({
-        message: t('There is no position to save yet.'),
-        action: notice?.action,
       }),
   };
 };

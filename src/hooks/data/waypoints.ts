@@ -207,7 +207,7 @@ export const useDeleteWaypoints = () => {
   });
 };
 
-/** Returns `saveMark`, which saves the user's position as the next numbered mark. It never asks, whatever the fix. */
+/** Returns `saveMark`, which saves the user's position as the next numbered mark. It needs a fix, and accepts any without asking. */
 export const useSaveMark = () => {
   const { t } = useTranslation();
   const { database } = useRuntime();
@@ -236,7 +236,7 @@ export const useSaveMark = () => {
 
   return () => {
     const reading = readPosition();
-    if (reading === null) return toasts.showMissingPosition();
+    if (reading === null) return;
 
     const draft = { ...createDraftFromReading(reading, t), name: t('Mark') };
     mutate({ mark: createWaypoint(draft), reading });

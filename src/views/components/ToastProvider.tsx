@@ -24,7 +24,6 @@ const BAR_CLEARANCE = 80;
 // A message can contain a name of any length.
 const MAX_LINE_COUNT = 4;
 const MAX_TOAST_FONT_SCALE = 1.3;
-const MIN_MESSAGE_WIDTH = 168;
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
@@ -75,7 +74,7 @@ export const ToastProvider = ({ children }: { children: ReactNode }) => {
             color="onPrimary"
             numberOfLines={MAX_LINE_COUNT}
             maxFontScale={MAX_TOAST_FONT_SCALE}
-            style={styles.message}
+            style={[styles.message, !toast.secondaryAction && styles.beside]}
           >
             {toast.message}
           </Text>
@@ -96,7 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     right: SCREEN_MARGIN,
     minHeight: 48,
     flexDirection: 'row',
-    // The actions move below a message that they would leave too narrow.
+    // Two actions move below a message that needs more than one line beside them.
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
@@ -110,11 +109,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   message: {
     flexGrow: 1,
-    flexBasis: MIN_MESSAGE_WIDTH,
+    flexShrink: 1,
     paddingHorizontal: 16,
     paddingVertical: 8,
     pointerEvents: 'none',
   },
+  beside: { flexBasis: 0 },
   actions: { flexDirection: 'row' },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLocationNotice } from '~/hooks/useLocationNotice';
 import { isMoving } from '~/lib/stats/motion';
@@ -51,5 +52,9 @@ const useNotice = ({ isCollecting, isFull }: Props): BannerProps => {
 };
 
 export const CollectionNotice = (props: Props) => (
-  <Banner {...useNotice(props)} />
+  <Banner {...useNotice(props)} style={styles.banner} />
 );
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: 8 },
+});

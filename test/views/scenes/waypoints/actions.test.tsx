@@ -157,7 +157,7 @@ describe('row actions', () => {
     await chooseRowAction('Car', 'Share');
 
     expect(phone.eventLog.getDetails('share')).toEqual([
-      'Car: 47.600000, -122.330000 – https://www.openstreetmap.org/?mlat=47.600000&mlon=-122.330000#map=17/47.600000/-122.330000',
+      'Location: Car, 47.600000, -122.330000 – https://www.openstreetmap.org/?mlat=47.600000&mlon=-122.330000#map=17/47.600000/-122.330000',
     ]);
   });
 
