@@ -26,7 +26,7 @@ const useNotice = ({ isCollecting, isFull }: Props): BannerProps => {
       icon: 'pause-circle-outline',
       title: t('Stopped'),
       message: isFull
-        ? t('An hour of fixes is the limit.')
+        ? t('Four hours of fixes are the limit.')
         : t('Resume only on the same spot.'),
     };
   }

@@ -5,8 +5,8 @@ import { useRuntime } from '~/hooks/useRuntime';
 import type { Fix } from '~/lib/geo/types';
 import { averageFixes } from '~/lib/location/positionAverage';
 
-/** An hour of fixes. It bounds the time that each average takes, and how long the screen stays on. */
-const MAX_FIX_COUNT = 3600;
+/** Four hours of fixes. It bounds the time that each average takes, and how long the screen stays on. */
+const MAX_FIX_COUNT = 14_400;
 
 /** Collects fixes from the first render until it is stopped, and keeps the screen on meanwhile. */
 export const useFixCollection = () => {
