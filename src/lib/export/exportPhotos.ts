@@ -1,129 +1,95 @@
+import { TaskAbortedError } from '~/lib/async/task';
 import type { CoordinateFormat } from '~/lib/geo/types';
-import { SHARE_ROOT_DIRECTORY } from '~/lib/photos/paths';
+import type { Photo } from '~/lib/photos/types';
+import type { ReportOptions } from '~/lib/report/types';
+import { writeReport } from '~/lib/report/writeReport';
 import { DiskFullError } from '~/lib/storage/diskFull';
-import type { FilePath } from '~/services/files';
+import type { FilePath, FileService } from '~/services/files';
 
-import { buildCsv } from './buildCsv';
-import { buildKml, buildPlacemark } from './buildKml';
-import { copyPhoto } from './copyPhoto';
+import { buildExportStem } from './fileNames';
 import {
-  assignEntryNames,
-  buildArchiveName,
-  CSV_FILE_NAME,
-  KML_FILE_NAME,
-} from './fileNames';
-import { getRequiredSpaceBytes, type ExportPlan } from './planExport';
-import { buildExportRecord, type ExportRecord } from './record';
-import { prepareShareDirectory } from './shareDirectory';
+  getCommonProjectName,
+  getRequiredSpaceBytes,
+  type ExportPlan,
+} from './planExport';
+import { SHARE_ROOT_DIRECTORY, stageShare } from './shareDirectory';
 import type { ExportServices } from './types';
+import { writeArchive } from './writeArchive';
 
-/** The share of the progress that copying takes; archiving takes the rest. */
-const STAGING_FRACTION = 0.4;
+export type ExportRequest =
+  | { kind: 'archive'; coordFormat: CoordinateFormat }
+  | ({ kind: 'report' } & ReportOptions);
 
-const MIN_FREE_SPACE_BYTES = 1024 * 1024;
-
-export interface ExportOptions {
-  coordFormat: CoordinateFormat;
+interface ExportControl {
   signal: AbortSignal;
-  /** Reports from 0 to 1, after each file. */
+  /** Reports from 0 to 1. */
   onProgress: (fraction: number) => void;
 }
 
-function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('signal was aborted during the export');
+export interface ExportedFile {
+  path: FilePath;
+  mimeType: string;
+  /** The photos whose image a report lacks. */
+  unreadablePhotos: Photo[];
 }
 
-/** Gives up the retained files of earlier shares before it refuses. */
-async function ensureFreeSpace({ files }: ExportServices, plan: ExportPlan) {
-  const hasSpace = async () =>
-    (await files.getFreeSpaceBytes()) >= getRequiredSpaceBytes(plan);
+/** Deletes the retained files of earlier shares before it refuses. */
+async function ensureFreeSpace(files: FileService, sizeBytes: number) {
+  const hasSpace = async () => (await files.getFreeSpaceBytes()) >= sizeBytes;
 
   if (await hasSpace()) return;
   await files.deleteDirectory(SHARE_ROOT_DIRECTORY);
   if (!(await hasSpace())) throw new DiskFullError('the export');
 }
 
-async function stageFiles(
-  { files }: ExportServices,
-  plan: ExportPlan,
-  directory: FilePath,
-  { coordFormat, signal, onProgress }: ExportOptions,
-): Promise<void> {
-  const records: ExportRecord[] = [];
-  const placemarks: string[] = [];
-
-  for (const entry of assignEntryNames(plan.photos)) {
-    assertNotAborted(signal);
-    await copyPhoto(files, entry.photo, `${directory}/${entry.entryName}`);
-    const record = buildExportRecord(entry, coordFormat);
-    records.push(record);
-    placemarks.push(buildPlacemark(record));
-    onProgress((STAGING_FRACTION * records.length) / plan.photos.length);
-  }
-
-  await files.writeFile(`${directory}/${CSV_FILE_NAME}`, buildCsv(records));
-  await files.writeFile(`${directory}/${KML_FILE_NAME}`, buildKml(placemarks));
-}
-
-async function archiveFiles(
-  { archive, files }: ExportServices,
-  plan: ExportPlan,
-  { directory, archivePath }: { directory: FilePath; archivePath: FilePath },
-  { signal, onProgress }: ExportOptions,
-): Promise<void> {
-  try {
-    await archive.createZip({
-      directoryUri: files.getUri(directory),
-      archiveUri: files.getUri(archivePath),
-      signal,
-      onProgress: fraction =>
-        onProgress(STAGING_FRACTION + (1 - STAGING_FRACTION) * fraction),
-    });
-
-    // The iOS archiver ignores write errors within an entry. Nothing is compressed, so a smaller file is incomplete.
-    const sizeBytes = (await files.getInfo(archivePath))?.sizeBytes ?? 0;
-    if (sizeBytes < plan.photoSizeBytes) {
-      throw new Error(
-        `archive must have at least ${plan.photoSizeBytes} bytes, received ${sizeBytes}`,
-      );
-    }
-  } catch (error) {
-    throw (await files.getFreeSpaceBytes()) < MIN_FREE_SPACE_BYTES
-      ? new DiskFullError(archivePath, { cause: error })
-      : error;
-  }
-}
-
-/**
- * Writes the plan's photos, the CSV and the KML into one ZIP and returns its path. At most one photo is in
- * memory. After a failure or an abort, both of which reject, nothing that it wrote remains.
- */
+/** Writes the file to share. After a failure or an abort, both of which reject, nothing that it wrote remains. */
 export async function exportPhotos(
   services: ExportServices,
   plan: ExportPlan,
-  options: ExportOptions,
-): Promise<FilePath> {
+  request: ExportRequest,
+  { signal, onProgress }: ExportControl,
+): Promise<ExportedFile> {
   const { files, clock } = services;
-  await ensureFreeSpace(services, plan);
+  await ensureFreeSpace(files, getRequiredSpaceBytes(plan, request.kind));
 
   const timeMs = clock.getTimeMs();
-  const archiveName = buildArchiveName(plan.photos, {
-    timeMs,
-    utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs),
-  });
-  const shareDirectory = await prepareShareDirectory(services);
-  const directory: FilePath = `${shareDirectory}/staging`;
-  const archivePath: FilePath = `${shareDirectory}/${archiveName}`;
+  const stem = buildExportStem(
+    request.kind === 'report' ? request.title : getCommonProjectName(plan),
+    { timeMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs) },
+  );
 
-  try {
-    await stageFiles(services, plan, directory, options);
-    await archiveFiles(services, plan, { directory, archivePath }, options);
-    assertNotAborted(options.signal);
-    await files.deleteDirectory(directory);
-    return archivePath;
-  } catch (error) {
-    // Start-up deletes what a failed clean-up leaves.
-    await files.deleteDirectory(shareDirectory).catch(() => undefined);
-    throw error;
+  function assertNotAborted() {
+    if (signal.aborted) throw new TaskAbortedError();
   }
+
+  async function writeFile(directory: FilePath): Promise<ExportedFile> {
+    if (request.kind === 'archive') {
+      const path: FilePath = `${directory}/${stem}.zip`;
+      await writeArchive(services, path, plan, {
+        ...request,
+        signal,
+        onProgress,
+      });
+      return { path, mimeType: 'application/zip', unreadablePhotos: [] };
+    }
+
+    const path: FilePath = `${directory}/${stem}.pdf`;
+    const unreadablePhotos = await writeReport(
+      services,
+      path,
+      plan.photos,
+      request,
+      fraction => {
+        assertNotAborted();
+        onProgress(fraction);
+      },
+    );
+    return { path, mimeType: 'application/pdf', unreadablePhotos };
+  }
+
+  return stageShare(services, plan.photos, async directory => {
+    const file = await writeFile(directory);
+    assertNotAborted();
+    return file;
+  });
 }

@@ -67,15 +67,10 @@ export function assignEntryNames(photos: readonly Photo[]): ExportEntry[] {
   });
 }
 
-/** Names the archive after the project, if all photos share one, and the time of the export. */
-export function buildArchiveName(
-  photos: readonly Photo[],
+/** Returns the name, without an extension, of an export with this title and time. */
+export function buildExportStem(
+  title: string | null,
   exportTime: ZonedTime,
 ): string {
-  const projectName = photos[0]?.projectName ?? null;
-  const isOneProject = photos.every(
-    photo => photo.projectName?.toLowerCase() === projectName?.toLowerCase(),
-  );
-  const title = formatProjectPart(isOneProject ? projectName : null);
-  return `${title || 'Photos'}_${formatTime(exportTime, 'fileName')}.zip`;
+  return `${formatProjectPart(title) || 'Photos'}_${formatTime(exportTime, 'fileName')}`;
 }

@@ -2,11 +2,15 @@ import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import type { PhotoContext } from '~/lib/photos/context';
 import { getPhotoPath } from '~/lib/photos/paths';
 import type { Photo } from '~/lib/photos/types';
+import { estimateReportSizeBytes } from '~/lib/report/photoImage';
 
 // The phone reads a file's size synchronously.
 const FILE_COUNT_PER_TASK = 100;
 
-const INDEX_BYTES_PER_PHOTO = 10_000;
+const INDEX_BYTES_PER_PHOTO = 2000;
+
+/** The original files in a ZIP, or a PDF report. */
+export type ExportKind = 'archive' | 'report';
 
 export interface ExportPlan {
   /** The photos whose file exists, oldest first. */
@@ -36,7 +40,24 @@ export async function planExport(
   return plan;
 }
 
-/** The archiver cannot rename entries, so the renamed copies and the archive exist at the same time. */
-export function getRequiredSpaceBytes(plan: ExportPlan): number {
-  return 2 * (plan.photoSizeBytes + plan.photos.length * INDEX_BYTES_PER_PHOTO);
+/** Returns the project that all of the plan's photos share, or null. */
+export function getCommonProjectName({ photos }: ExportPlan): string | null {
+  const projectName = photos[0]?.projectName ?? null;
+  return photos.every(photo => photo.projectName === projectName)
+    ? projectName
+    : null;
+}
+
+export function estimateSizeBytes(plan: ExportPlan, kind: ExportKind): number {
+  return kind === 'report'
+    ? estimateReportSizeBytes(plan.photos, plan.photoSizeBytes)
+    : plan.photoSizeBytes + plan.photos.length * INDEX_BYTES_PER_PHOTO;
+}
+
+/** The archiver cannot rename entries, so renamed copies exist beside the archive. For a report the factor is a margin. */
+export function getRequiredSpaceBytes(
+  plan: ExportPlan,
+  kind: ExportKind,
+): number {
+  return 2 * estimateSizeBytes(plan, kind);
 }

@@ -1,43 +1,56 @@
-import { SHARE_ROOT_DIRECTORY } from '~/lib/photos/paths';
+import { logError } from '~/lib/diagnostics/logError';
+import type { Photo } from '~/lib/photos/types';
 import type { FilePath, FileService } from '~/services/files';
 import { MINUTE_MS } from '~/util/time';
 
-import type { ExportServices } from './types';
+import type { ShareServices } from './types';
 
-// Android's share sheet resolves before the receiving app has read the file.
-const RETENTION_MS = 10 * MINUTE_MS;
+/** Holds a directory for each file that was prepared for the share sheet. */
+export const SHARE_ROOT_DIRECTORY: FilePath = 'temporary/shared';
 
 /** Lists the stored file names of the photos that a share contains, one a line. */
 const MANIFEST_NAME = 'manifest.txt';
 
-export type ShareServices = Pick<
-  ExportServices,
-  'files' | 'clock' | 'createUuid'
->;
+// Android's share sheet resolves before the receiving app has read the file.
+const RETENTION_MS = 10 * MINUTE_MS;
 
-/** Deletes the directories of earlier shares that are past their retention, and returns a new one. */
-export async function prepareShareDirectory({
-  files,
-  clock,
-  createUuid,
-}: ShareServices): Promise<FilePath> {
-  const nowMs = clock.getTimeMs();
-
+async function deleteExpiredShares({ files, clock }: ShareServices) {
   for (const name of await files.listNames(SHARE_ROOT_DIRECTORY)) {
     const createdAtMs = Number.parseInt(name, 10);
-    if (Math.abs(nowMs - createdAtMs) > RETENTION_MS) {
+    if (Math.abs(clock.getTimeMs() - createdAtMs) > RETENTION_MS) {
       await files.deleteDirectory(`${SHARE_ROOT_DIRECTORY}/${name}`);
     }
   }
-  return `${SHARE_ROOT_DIRECTORY}/${nowMs}_${createUuid()}`;
+}
+
+/** Calls `writeShare` with a new directory for a file that contains `photos`. If it rejects, the directory is deleted. */
+export async function stageShare<Result>(
+  services: ShareServices,
+  photos: readonly Photo[],
+  writeShare: (directory: FilePath) => Promise<Result>,
+): Promise<Result> {
+  const { files, clock, system } = services;
+  await deleteExpiredShares(services);
+  const directory: FilePath = `${SHARE_ROOT_DIRECTORY}/${clock.getTimeMs()}_${system.createUuid()}`;
+
+  try {
+    await files.writeFile(
+      `${directory}/${MANIFEST_NAME}`,
+      photos.map(photo => photo.fileName).join('\n'),
+    );
+    return await writeShare(directory);
+  } catch (error) {
+    // Start-up deletes what a failed clean-up leaves.
+    await files
+      .deleteDirectory(directory)
+      .catch(deletionError => logError('deleteShare', deletionError));
+    throw error;
+  }
 }
 
 /** Deletes the prepared files that contain the photo stored as `fileName`. Another app may be reading the others. */
 export async function deleteSharesOfPhoto(
-  files: Pick<
-    FileService,
-    'listNames' | 'getInfo' | 'readText' | 'deleteDirectory'
-  >,
+  files: FileService,
   fileName: string,
 ): Promise<void> {
   for (const name of await files.listNames(SHARE_ROOT_DIRECTORY)) {

@@ -5,22 +5,21 @@ import type { FilePath } from '~/services/files';
 
 import { canRevealFileTime, copyPhoto } from './copyPhoto';
 import { buildPhotoFileName } from './fileNames';
-import { prepareShareDirectory, type ShareServices } from './shareDirectory';
+import { stageShare } from './shareDirectory';
+import type { ShareServices } from './types';
 
 /** Returns the file to share: a copy under a readable name, or on a full disk the original, if it hides no time. */
 export async function stagePhoto(
   services: ShareServices,
   photo: Photo,
 ): Promise<FilePath> {
-  const { files } = services;
-  const directory = await prepareShareDirectory(services);
-  const copyPath: FilePath = `${directory}/${buildPhotoFileName(photo)}`;
-
   try {
-    await copyPhoto(files, photo, copyPath);
-    return copyPath;
+    return await stageShare(services, [photo], async directory => {
+      const path: FilePath = `${directory}/${buildPhotoFileName(photo)}`;
+      await copyPhoto(services.files, photo, path);
+      return path;
+    });
   } catch (error) {
-    await files.deleteDirectory(directory);
     if (isDiskFullError(error) && canRevealFileTime(photo)) {
       return getPhotoPath(photo.fileName);
     }

@@ -1,14 +1,12 @@
 import type { Photo } from '~/lib/photos/types';
-import type { ArchiveService } from '~/services/archive';
-import type { ClockService } from '~/services/clock';
-import type { FileService } from '~/services/files';
+import type { Services } from '~/services';
 
-export interface ExportServices {
-  archive: ArchiveService;
-  clock: ClockService;
-  files: FileService;
-  createUuid: () => string;
+export interface ShareServices extends Pick<Services, 'clock' | 'files'> {
+  system: Pick<Services['system'], 'createUuid'>;
 }
+
+export type ExportServices = ShareServices &
+  Pick<Services, 'archive' | 'imageResizer' | 'imaging'>;
 
 export interface ExportEntry {
   photo: Photo;

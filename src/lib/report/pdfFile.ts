@@ -1,0 +1,89 @@
+import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
+import type { FilePath, FileService } from '~/services/files';
+
+import { PAPER_SIZES, type PaperSize, type TextStyle } from './style';
+
+interface PdfOptions {
+  paperSize: PaperSize;
+  title: string;
+  author: string;
+  language: string;
+  /** The content of TrueType files. */
+  fonts: Record<TextStyle['font'], Uint8Array>;
+}
+
+/** Each library loads in a task of its own. */
+async function loadLibraries() {
+  // fontkit decodes ASCII and UTF-16 through the global TextDecoder, and Expo's supports only UTF-8.
+  const { TextDecoder } = require('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { TextDecoder });
+
+  const fontkit: typeof import('fontkit') = require('fontkit');
+  await yieldToEventLoop();
+  const pdfkit: { PDFDocument: PDFKit.PDFDocument } = require('pdfkit');
+  await yieldToEventLoop();
+  return { fontkit, PDFDocument: pdfkit.PDFDocument };
+}
+
+function joinChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(
+    chunks.reduce((total, chunk) => total + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** A document without pages, whose output is streamed to `path`. */
+export async function createPdfFile(
+  files: FileService,
+  path: FilePath,
+  { paperSize, title, author, language, fonts }: PdfOptions,
+) {
+  const { fontkit, PDFDocument } = await loadLibraries();
+  const { width, height } = PAPER_SIZES[paperSize];
+  const document = new PDFDocument({
+    size: [width, height],
+    margin: 0,
+    autoFirstPage: false,
+    // Transparency needs this version.
+    pdfVersion: '1.4',
+    // The default is Helvetica, whose metrics the phone's build does not include.
+    font: '',
+    lang: language,
+    displayTitle: true,
+    info: { Title: title, Author: author, Creator: 'Northmark' },
+  });
+  document.registerFont('title', fonts.title).registerFont('body', fonts.body);
+  // The two weights have the same characters.
+  const font = fontkit.create(fonts.body);
+  if ('fonts' in font) throw new Error('fonts.body must not be a collection');
+
+  const chunks: Uint8Array[] = [];
+  document.on('data', chunk => chunks.push(chunk));
+  await files.writeFile(path, '');
+
+  /** Writes the pending output, and lets rendering and input run. */
+  async function flushOutput() {
+    await yieldToEventLoop();
+    await files.appendFile(path, joinChunks(chunks.splice(0)));
+  }
+
+  return {
+    document,
+    flushOutput,
+
+    hasGlyph: (character: string) =>
+      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+
+    async close() {
+      await new Promise(resolve => document.on('end', resolve).end());
+      await flushOutput();
+    },
+  };
+}
+
+export type PdfFile = Awaited<ReturnType<typeof createPdfFile>>;
