@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '~/lib/diagnostics/logError';
 import { useServices } from '~/services/context';
 import type { FilePath } from '~/services/files';
 
@@ -12,9 +13,8 @@ export const useShareFile = () => {
   const showToast = useToast();
 
   return (path: FilePath, mimeType: string) =>
-    void sharing
-      .shareFile(files.getUri(path), mimeType)
-      .catch(() =>
-        showToast({ message: t('The share sheet could not be opened.') }),
-      );
+    void sharing.shareFile(files.getUri(path), mimeType).catch(error => {
+      logError('shareFile', error);
+      showToast({ message: t('The share sheet could not be opened.') });
+    });
 };

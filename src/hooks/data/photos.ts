@@ -1,11 +1,12 @@
 import {
+  keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPhotoPath } from '~/lib/photos/paths';
@@ -15,6 +16,9 @@ import { PHOTOS_QUERY_KEY } from '~/runtime/photoQueue';
 
 import { useRuntime } from '../useRuntime';
 import { useStorageErrorToast } from '../useStorageErrorToast';
+import { useToast } from '../useToast';
+
+const MOVE_MUTATION_NAME = 'movePhotos';
 
 // An invalidation reloads every cached page, so the pages are dropped when their last scene closes.
 const PAGE_CACHE_OPTIONS = { staleTime: Infinity, gcTime: 0 };
@@ -72,14 +76,11 @@ export const usePhotoAndNextId = (id: string, projectName: string | null) => {
 
   return useQuery({
     queryKey: [...PHOTOS_QUERY_KEY, 'photoAndNextId', id, projectName],
-    async queryFn() {
-      const keys = await repository.listPhotoKeys({ projectName });
-      const nextKey = keys[keys.findIndex(key => key.id === id) + 1];
-      return {
-        photo: await repository.getPhoto(id),
-        nextId: nextKey?.id ?? null,
-      };
-    },
+    queryFn: async () => ({
+      photo: await repository.getPhoto(id),
+      nextId: (await repository.getOlderPhoto(id, projectName))?.id ?? null,
+    }),
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 };
@@ -149,6 +150,51 @@ export const useSavePhotoNote = () => {
       repository.updateNote(id, note),
     onSuccess: useRefreshPhotos(),
   });
+};
+
+interface Move {
+  ids: string[];
+  /** null removes the photos from their projects. */
+  projectName: string | null;
+}
+
+export const useMovePhotos = () => {
+  const { t } = useTranslation();
+  const { photoQueue } = useRuntime();
+  const showToast = useToast();
+  const showStorageError = useStorageErrorToast();
+
+  return useMutation({
+    mutationKey: [MOVE_MUTATION_NAME],
+    mutationFn: ({ ids, projectName }: Move) =>
+      photoQueue.movePhotos(ids, projectName),
+    onSuccess: (_result, { ids }) =>
+      showToast({
+        message: t('{{count}} photos moved', { count: ids.length }),
+      }),
+    onError: error =>
+      showStorageError(t('The photos could not be moved.'), error),
+  });
+};
+
+/** Calls `onMoved` after any scene has moved photos. */
+export const useOnPhotosMoved = (onMoved: () => void) => {
+  const mutationCache = useQueryClient().getMutationCache();
+  const reportMove = useEffectEvent(onMoved);
+
+  useEffect(
+    () =>
+      mutationCache.subscribe(event => {
+        if (
+          event.type === 'updated' &&
+          event.action.type === 'success' &&
+          event.mutation.options.mutationKey?.[0] === MOVE_MUTATION_NAME
+        ) {
+          reportMove();
+        }
+      }),
+    [mutationCache],
+  );
 };
 
 interface Deletion {

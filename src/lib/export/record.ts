@@ -1,4 +1,7 @@
-import { formatCoordinatesWithFallback, formatDecimalDegrees } from '~/lib/geo/formatCoordinates';
+import {
+  formatCoordinatesWithFallback,
+  formatDecimalDegrees,
+} from '~/lib/geo/formatCoordinates';
 import type { CoordinateFormat } from '~/lib/geo/types';
 import { getGmtTime, getLocalTime } from '~/lib/photos/photoTime';
 import { roundDirectionDeg } from '~/util/direction';
@@ -45,10 +48,7 @@ export function buildExportRecord(
         : formatCoordinatesWithFallback({ lat, lon }, coordFormat),
     accuracy_m: roundAccuracy(photo.accuracyM),
     altitude_m: roundToTenths(photo.altM),
-    heading_deg:
-      headingDeg === null
-        ? null
-        : roundDirectionDeg(headingDeg, 1),
+    heading_deg: headingDeg === null ? null : roundDirectionDeg(headingDeg, 1),
     heading_reference: photo.northReference,
     zoom: roundToTenths(photo.zoom),
     place_name: photo.placeName,

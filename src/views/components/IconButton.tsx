@@ -16,6 +16,8 @@ interface Props {
   color?: ColorName;
   isDisabled?: boolean;
   isSelected?: boolean;
+  /** Every tap of a quick series acts. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export const IconButton = ({
   color = variant === 'filled' ? 'onControlFill' : 'accent',
   isDisabled,
   isSelected,
+  isRepeatable,
   style,
 }: Props) => {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export const IconButton = ({
       aria-selected={isSelected}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[
         styles.button,
         variant !== 'plain' && [styles.round, styles[variant]],

@@ -2,17 +2,15 @@ import type { ImageProps } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { getThumbnailPath } from '~/lib/photos/paths';
-import type { ImageSize, Photo } from '~/lib/photos/types';
+import { getStampHeightShare } from '~/lib/photos/stampHeight';
+import type { Photo } from '~/lib/photos/types';
 
 import { PhotoImage } from './PhotoImage';
 
-/** The height of a stamp with every field and two wrapped lines, as a fraction of the image's short edge. */
-const MAX_STAMP_HEIGHT = 0.38;
-
 /** Scales the image so that the largest square above its stamp fills the parent. */
-function getCroppedSize({ width, height }: ImageSize) {
-  const stampHeight = MAX_STAMP_HEIGHT * Math.min(width, height);
-  const side = Math.min(width, height - stampHeight);
+function getCroppedSize(photo: Photo) {
+  const { width, height } = photo;
+  const side = Math.min(width, height * (1 - getStampHeightShare(photo)));
   return {
     width: `${(100 * width) / side}%`,
     height: `${(100 * height) / side}%`,

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { useLanguage } from '~/hooks/useFormatters';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { describePhoto } from '~/lib/photos/describePhoto';
-import { getThumbnailPath } from '~/lib/photos/paths';
 import type { Photo } from '~/lib/photos/types';
 import { Icon } from '~/views/components/Icon';
 import { NightTint } from '~/views/components/NightTint';
-import { PhotoImage } from '~/views/components/PhotoImage';
+import { PhotoThumbnail } from '~/views/components/PhotoThumbnail';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
@@ -54,9 +53,9 @@ export const PhotoTile = ({
         <Icon name="image-outline" size={32} color="textMuted" />
       ) : (
         <>
-          <PhotoImage
+          <PhotoThumbnail
             testID="thumbnail"
-            path={getThumbnailPath(photo.fileName)}
+            photo={photo}
             onError={() => setFailedPhotoId(photo.id)}
           />
           <NightTint />

@@ -2,21 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { createThemedStyles } from '~/hooks/useTheme';
+import { SCREEN_MARGIN } from '~/util/theme';
 import { Chip } from '~/views/components/Chip';
+
+import { MAX_CHIP_FONT_SCALE, ProjectChip } from './ProjectChip';
 
 interface Props {
   projectNames: string[];
   projectName: string | null;
   onChange: (projectName: string | null) => void;
+  onExport: (projectName: string) => void;
 }
 
 export const ProjectFilter = ({
   projectNames,
   projectName,
   onChange,
+  onExport,
 }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const selectProject = (name: string | null) => {
+    if (name !== projectName) onChange(name);
+  };
 
   return (
     <ScrollView
@@ -27,16 +35,21 @@ export const ProjectFilter = ({
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
-      {[null, ...projectNames].map(name => (
-        <Chip
-          key={name ?? ''}
-          role="radio"
-          aria-checked={name === projectName}
-          label={name ?? t('All photos')}
-          icon={name === null ? undefined : 'folder-outline'}
-          isFilled={name === projectName}
-          onPress={() => name !== projectName && onChange(name)}
-          style={styles.chip}
+      <Chip
+        role="radio"
+        aria-checked={projectName === null}
+        label={t('All photos')}
+        isFilled={projectName === null}
+        maxFontScale={MAX_CHIP_FONT_SCALE}
+        onPress={() => selectProject(null)}
+      />
+      {projectNames.map(name => (
+        <ProjectChip
+          key={name}
+          name={name}
+          isSelected={name === projectName}
+          onSelect={() => selectProject(name)}
+          onExport={() => onExport(name)}
         />
       ))}
     </ScrollView>
@@ -51,6 +64,10 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  chips: { gap: 8, paddingHorizontal: 16, paddingVertical: 2 },
-  chip: { maxWidth: 280 },
+  chips: {
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 4,
+  },
 }));

@@ -2,21 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePhotoDeletion } from '~/hooks/usePhotoDeletion';
-import { useTheme } from '~/hooks/useTheme';
 import { BottomBar } from '~/views/components/BottomBar';
-import { Button } from '~/views/components/Button';
 import { ProgressBar } from '~/views/components/ProgressBar';
+import { ToolbarButton } from '~/views/components/ToolbarButton';
 
+import type { GalleryActions } from './useGalleryActions';
 import type { Selection } from './useSelection';
 
 interface Props {
   selection: Selection;
-  onExport: () => void;
+  actions: GalleryActions;
 }
 
-export const SelectionBar = ({ selection, onExport }: Props) => {
+export const SelectionBar = ({ selection, actions }: Props) => {
   const { t } = useTranslation();
-  const { hasLargeText } = useTheme();
   const { confirmDeletion, isDeleting, progress } = usePhotoDeletion(
     deletedIds =>
       deletedIds.length === selection.selectedCount
@@ -34,34 +33,31 @@ export const SelectionBar = ({ selection, onExport }: Props) => {
   }
 
   return (
-    <BottomBar style={[styles.buttons, hasLargeText && styles.stacked]}>
-      <Button
-        variant="secondary"
-        icon="trash-outline"
-        label={t('Delete')}
-        isDisabled={isEmpty}
-        onPress={() => confirmDeletion(selection.listSelectedIds())}
-        style={!hasLargeText && styles.button}
-      />
-      <Button
+    <BottomBar style={styles.buttons}>
+      <ToolbarButton
         icon="share-outline"
         label={t('Export')}
         isDisabled={isEmpty}
-        onPress={onExport}
-        style={!hasLargeText && styles.button}
+        onPress={actions.exportSelection}
+      />
+      <ToolbarButton
+        icon="folder-outline"
+        label={t('Move to project')}
+        isDisabled={isEmpty}
+        onPress={actions.moveSelection}
+      />
+      <ToolbarButton
+        icon="trash-outline"
+        label={t('Delete')}
+        isDestructive
+        isDisabled={isEmpty}
+        onPress={() => confirmDeletion(selection.listSelectedIds())}
       />
     </BottomBar>
   );
 };
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-  },
-  stacked: { flexDirection: 'column' },
-  button: { flex: 1 },
-  progress: { paddingHorizontal: 16, paddingVertical: 13 },
+  buttons: { flexDirection: 'row' },
+  progress: { paddingHorizontal: 16, paddingVertical: 12 },
 });

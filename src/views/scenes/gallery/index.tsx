@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOnPhotosMoved, usePhotoPages } from '~/hooks/data/photos';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { usePhotoPages } from '~/hooks/data/photos';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
 import { Banner } from '~/views/components/Banner';
 import { EmptyState } from '~/views/components/EmptyState';
@@ -24,6 +24,7 @@ export const GalleryScene = () => {
   const selection = useSelection();
   const actions = useGalleryActions(projectName, selection);
   useGalleryHeader(pages, selection, actions);
+  useOnPhotosMoved(selection.stopSelecting);
 
   const { photos, error } = pages;
   const failure = error && {
@@ -76,14 +77,12 @@ export const GalleryScene = () => {
           projectNames={projectNames}
           projectName={projectName}
           onChange={changeProject}
+          onExport={actions.exportProject}
         />
       )}
       <View style={styles.photos}>{renderPhotos()}</View>
       {selection.isSelecting && (
-        <SelectionBar
-          selection={selection}
-          onExport={actions.exportSelection}
-        />
+        <SelectionBar selection={selection} actions={actions} />
       )}
     </>
   );

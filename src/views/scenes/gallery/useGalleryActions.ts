@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
+import { useListPhotoKeys } from '~/hooks/data/photos';
 import { useAppNavigation } from '~/hooks/useAppNavigation';
-import { usePhotoStore } from '~/hooks/usePhotoStore';
-import { useStorageErrorToast } from '~/hooks/useStorageErrorToast';
 import type { PhotoKey } from '~/lib/photos/repository';
 
 import type { Selection } from './useSelection';
@@ -14,20 +11,13 @@ export const useGalleryActions = (
   projectName: string | null,
   selection: Selection,
 ) => {
-  const { t } = useTranslation();
-  const { repository } = usePhotoStore();
   const navigation = useAppNavigation();
-  const showStorageError = useStorageErrorToast();
+  const { mutate: listKeys } = useListPhotoKeys();
 
   const loadKeys = (
     localDate: string | null,
-    onLoad: (keys: PhotoKey[]) => void,
-  ) =>
-    void repository
-      .listPhotoKeys({ projectName, localDate })
-      .then(onLoad, error =>
-        showStorageError(t('The photos could not be read.'), error),
-      );
+    onSuccess: (keys: PhotoKey[]) => void,
+  ) => listKeys({ projectName, localDate }, { onSuccess });
 
   const openExport = (photoIds: string[]) =>
     navigation.navigate('PhotoExport', { photoIds });
@@ -55,7 +45,16 @@ export const useGalleryActions = (
       loadKeys(localDate, keys => selection.deselectPhotos(getIds(keys))),
     exportDay: (localDate: string) =>
       loadKeys(localDate, keys => openExport(getIds(keys))),
+    exportProject: (name: string) =>
+      listKeys(
+        { projectName: name },
+        { onSuccess: keys => openExport(getIds(keys)) },
+      ),
     exportSelection: () => openExport(selection.listSelectedIds()),
+    moveSelection: () =>
+      navigation.navigate('PhotoMove', {
+        photoIds: selection.listSelectedIds(),
+      }),
   };
 };
 

@@ -1,15 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
+import { usePhotoProjects } from '~/hooks/data/photos';
 
 export const useProjectFilter = () => {
-  const { repository } = usePhotoStore();
   const [chosenName, setProjectName] = useState<string | null>(null);
-  const { data: projects = [] } = useQuery({
-    queryKey: [...PHOTOS_QUERY_KEY, 'galleryProjects'],
-    queryFn: () => repository.listProjects(),
-  });
+  const { data: projects = [] } = usePhotoProjects();
   const projectNames = projects.map(project => project.projectName);
 
   return {

@@ -12,6 +12,9 @@ import { IconButton } from '~/views/components/IconButton';
 import { PhotoPage } from './PhotoPage';
 import { usePagerGesture } from './usePagerGesture';
 
+/** The pager has the height of a portrait photo at full width, where the screen has room for it. */
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
+
 interface Props {
   photos: Photo[];
   photo: Photo;
@@ -19,14 +22,15 @@ interface Props {
   /** Buttons that turn the page, for those who cannot swipe. */
   hasArrows: boolean;
   onIndexChange: (index: number) => void;
-  onTap: () => void;
 }
 
 /** Mounts only the current photo and its two neighbours. */
 export const PhotoPager = ({ photos, hasArrows, ...props }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [viewport, setViewport] = useState<ImageSize>(useSafeAreaFrame());
+  const { width } = useSafeAreaFrame();
+  const height = width / PORTRAIT_ASPECT_RATIO;
+  const [viewport, setViewport] = useState<ImageSize>({ width, height });
   const { gesture, position, zoom } = usePagerGesture({
     ...props,
     pageCount: photos.length,
@@ -37,7 +41,7 @@ export const PhotoPager = ({ photos, hasArrows, ...props }: Props) => {
 
   return (
     <View
-      style={styles.pager}
+      style={[styles.pager, { height }]}
       onLayout={event => setViewport(event.nativeEvent.layout)}
     >
       <GestureDetector gesture={gesture}>
@@ -60,6 +64,7 @@ export const PhotoPager = ({ photos, hasArrows, ...props }: Props) => {
           icon="chevron-back"
           label={t('Newer photo')}
           color="onMedia"
+          isRepeatable
           onPress={() => onIndexChange(index - 1)}
           style={[styles.arrow, styles.leftArrow]}
         />
@@ -69,6 +74,7 @@ export const PhotoPager = ({ photos, hasArrows, ...props }: Props) => {
           icon="chevron-forward"
           label={t('Older photo')}
           color="onMedia"
+          isRepeatable
           onPress={() => onIndexChange(index + 1)}
           style={[styles.arrow, styles.rightArrow]}
         />
@@ -79,7 +85,7 @@ export const PhotoPager = ({ photos, hasArrows, ...props }: Props) => {
 
 const useStyles = createThemedStyles(colors => ({
   pager: {
-    flex: 1,
+    flexShrink: 1,
     overflow: 'hidden',
     backgroundColor: colors.mediaBackground,
   },

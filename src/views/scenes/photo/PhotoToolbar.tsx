@@ -1,59 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useSharePhoto } from '~/hooks/data/exports';
 import { useIsPhotoFileMissing } from '~/hooks/data/photos';
-import type { MenuAction } from '~/hooks/useActionMenu';
+import { useLanguage } from '~/hooks/useFormatters';
+import { useGoTo } from '~/hooks/useGoTo';
 import { usePhotoDeletion } from '~/hooks/usePhotoDeletion';
 import { useSaveWaypoint } from '~/hooks/useSaveWaypoint';
-import { formatProjectPhoto } from '~/lib/photos/describePhoto';
 import type { Photo } from '~/lib/photos/types';
 import { BottomBar } from '~/views/components/BottomBar';
-import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
-import { Icon } from '~/views/components/Icon';
-import { Text } from '~/views/components/Text';
-import { Touchable } from '~/views/components/Touchable';
+import { ToolbarButton } from '~/views/components/ToolbarButton';
 
-import { useSharePhoto } from './useSharePhoto';
-
-const ToolbarButton = ({
-  label,
-  icon,
-  isDestructive,
-  isDisabled,
-  onPress,
-}: MenuAction) => {
-  const color = isDestructive ? 'deviation' : 'accent';
-
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
-      <Icon name={icon} size={24} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        align="center"
-        maxFontScale={MAX_BAR_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+import { formatPhotoTitle } from './formatPhotoTitle';
 
 export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
   const { t } = useTranslation();
   const isMissing = useIsPhotoFileMissing(photo);
-  const { sharePhoto, isPreparing } = useSharePhoto();
-  const { saveWaypoint, goToPosition } = useSaveWaypoint();
+  const { mutate: sharePhoto, isPending: isPreparing } = useSharePhoto();
+  const { saveWaypoint } = useSaveWaypoint();
+  const { goToPosition } = useGoTo();
   const { confirmDeletion, isDeleting } = usePhotoDeletion();
 
-  const { lat, lon, altM } = photo;
-  const name = formatProjectPhoto(photo) ?? photo.placeName;
-  const draft = lat === null || lon === null ? null : { lat, lon, altM, name };
+  const { lat, lon, altM, accuracyM } = photo;
+  const name = formatPhotoTitle(photo, useLanguage());
+  const point =
+    lat === null || lon === null ? null : { lat, lon, altM, accuracyM, name };
 
   return (
     <BottomBar style={styles.toolbar}>
@@ -66,14 +37,14 @@ export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
       <ToolbarButton
         icon="flag-outline"
         label={t('Save place')}
-        isDisabled={draft === null}
-        onPress={() => draft && void saveWaypoint(draft)}
+        isDisabled={point === null}
+        onPress={() => point && void saveWaypoint(point)}
       />
       <ToolbarButton
         icon="navigate-outline"
         label={t('Go to')}
-        isDisabled={draft === null}
-        onPress={() => draft && goToPosition(draft)}
+        isDisabled={point === null}
+        onPress={() => point && goToPosition(point)}
       />
       <ToolbarButton
         icon="trash-outline"
@@ -88,5 +59,4 @@ export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row' },
-  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
 });

@@ -14,7 +14,6 @@ import {
 } from './zoomGeometry';
 
 const DOUBLE_TAP_SCALE = 3;
-const MAX_TAP_TRAVEL = 12;
 const ANIMATION = { duration: 220 };
 
 interface Options {
@@ -23,7 +22,6 @@ interface Options {
   pageCount: number;
   viewport: ImageSize;
   onIndexChange: (index: number) => void;
-  onTap: () => void;
 }
 
 /** A drag turns the page, or moves the photo while it is zoomed. A pinch or a double tap zooms. */
@@ -33,7 +31,6 @@ export const usePagerGesture = ({
   pageCount,
   viewport,
   onIndexChange,
-  onTap,
 }: Options) => {
   /** The index of the page in view; fractional between pages. */
   const position = useSharedValue(index);
@@ -97,15 +94,6 @@ export const usePagerGesture = ({
       zoom.set(withTiming(nextZoom, ANIMATION));
     });
 
-  const tap = Gesture.Tap()
-    .withTestId('photo-tap')
-    .maxDistance(MAX_TAP_TRAVEL)
-    .runOnJS(true)
-    .onStart(onTap);
-
-  const gesture = Gesture.Race(
-    Gesture.Simultaneous(pinch, pan),
-    Gesture.Exclusive(doubleTap, tap),
-  );
+  const gesture = Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap);
   return { gesture, position, zoom };
 };

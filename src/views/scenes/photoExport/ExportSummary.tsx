@@ -4,26 +4,36 @@ import { View } from 'react-native';
 import { useLanguage } from '~/hooks/useFormatters';
 import { createThemedStyles } from '~/hooks/useTheme';
 import { formatFileSize } from '~/lib/export/formatFileSize';
-import type { ExportPlan } from '~/lib/export/planExport';
-import { getThumbnailPath } from '~/lib/photos/paths';
+import {
+  estimateSizeBytes,
+  type ExportKind,
+  type ExportPlan,
+} from '~/lib/export/planExport';
+import type { PaperSize } from '~/lib/report/style';
 import { CARD_RADIUS } from '~/util/theme';
 import { NightTint } from '~/views/components/NightTint';
-import { PhotoImage } from '~/views/components/PhotoImage';
+import { PhotoThumbnail } from '~/views/components/PhotoThumbnail';
 import { Text } from '~/views/components/Text';
 
 const THUMBNAIL_COUNT = 3;
 
-export const ExportSummary = ({ plan }: { plan: ExportPlan }) => {
+interface Props {
+  plan: ExportPlan;
+  kind: ExportKind;
+  paperSize: PaperSize;
+}
+
+export const ExportSummary = ({ plan, kind, paperSize }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const language = useLanguage();
+  const size = formatFileSize(estimateSizeBytes(plan, kind), useLanguage());
 
   return (
     <View style={styles.summary}>
       <View style={styles.thumbnails}>
         {plan.photos.slice(0, THUMBNAIL_COUNT).map(photo => (
           <View key={photo.id} style={styles.thumbnail}>
-            <PhotoImage path={getThumbnailPath(photo.fileName)} />
+            <PhotoThumbnail photo={photo} />
           </View>
         ))}
         {/* Inside a thumbnail, the tint would miss the antialiased corners. */}
@@ -35,21 +45,24 @@ export const ExportSummary = ({ plan }: { plan: ExportPlan }) => {
         })}
       </Text>
       <Text color="textMuted" align="center">
-        {t('One ZIP file of about {{size}}', {
-          size: formatFileSize(plan.photoSizeBytes, language),
-        })}
+        {kind === 'report'
+          ? t('One PDF of about {{size}}, on {{paperSize}} pages', {
+              size,
+              paperSize,
+            })
+          : t('One ZIP file of about {{size}}', { size })}
       </Text>
     </View>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  summary: { gap: 4, paddingVertical: 8 },
+  summary: { gap: 4 },
   thumbnails: {
     flexDirection: 'row',
     justifyContent: 'center',
     gap: 8,
-    marginBottom: 12,
+    marginBottom: 8,
     backgroundColor: colors.background,
   },
   thumbnail: {

@@ -1,47 +1,21 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { usePhotoStore } from '~/hooks/usePhotoStore';
-import { awaitWithTimeout } from '~/lib/async/timeout';
-import { planExport } from '~/lib/export/planExport';
-import type { StackRoutes } from '~/views/navigation/routes';
+import { useExportPlan } from '~/hooks/data/exports';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
-import { useServices } from '~/services/context';
-import { Banner } from '~/views/components/Banner';
 import { EmptyState } from '~/views/components/EmptyState';
 import { Skeleton } from '~/views/components/Skeleton';
+import type { StackRoutes } from '~/views/navigation/routes';
 
-import { ExportActions } from './ExportActions';
-import { ExportContents } from './ExportContents';
-import { ExportSummary } from './ExportSummary';
-import { MissingPhotosBanner } from './MissingPhotosBanner';
-
-const PLAN_TIMEOUT_MS = 30_000;
+import { ExportForm } from './ExportForm';
 
 export const PhotoExportScene = ({
   navigation,
   route,
 }: NativeStackScreenProps<StackRoutes, 'PhotoExport'>) => {
   const { t } = useTranslation();
-  const { files } = useServices();
-  const { repository } = usePhotoStore();
-  const {
-    data: plan,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['exportPlan', route.key],
-    queryFn: () =>
-      awaitWithTimeout(
-        planExport({ files, repository }, route.params.photoIds),
-        'planExport',
-        PLAN_TIMEOUT_MS / 1000,
-      ),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { data: plan, error, refetch } = useExportPlan(route.params.photoIds);
 
   if (error) {
     return (
@@ -62,8 +36,8 @@ export const PhotoExportScene = ({
         aria-label={t('Loading photos')}
         style={styles.content}
       >
-        <Skeleton height={166} />
-        <Skeleton height={56} />
+        <Skeleton height={44} />
+        <Skeleton height={148} />
         <Skeleton height={196} />
       </View>
     );
@@ -80,32 +54,9 @@ export const PhotoExportScene = ({
     );
   }
 
-  return (
-    <>
-      <ScrollView contentContainerStyle={styles.content}>
-        <ExportSummary plan={plan} />
-        {plan.missingPhotos.length > 0 && (
-          <MissingPhotosBanner photos={plan.missingPhotos} />
-        )}
-        <Banner
-          tone="neutral"
-          icon="location-outline"
-          title={t('The export includes positions')}
-          message={t(
-            'Whoever receives it can see where the photos were taken.',
-          )}
-          style={styles.notice}
-        />
-        <ExportContents
-          locatedCount={plan.photos.filter(photo => photo.lat !== null).length}
-        />
-      </ScrollView>
-      <ExportActions plan={plan} />
-    </>
-  );
+  return <ExportForm plan={plan} />;
 };
 
 const styles = StyleSheet.create({
-  content: { gap: 12, padding: 16 },
-  notice: { paddingVertical: 6 },
+  content: { gap: 16, padding: 16 },
 });

@@ -1,70 +1,46 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
-import { PHOTOS_QUERY_KEY, usePhotoStore } from '~/hooks/usePhotoStore';
-import type { StackRoutes } from '~/views/navigation/routes';
-import { MAX_NOTE_LENGTH } from '~/lib/photos/repository';
+import { usePhotoAndNextId } from '~/hooks/data/photos';
 import { describeStorageError } from '~/lib/storage/describeStorageError';
-import { Button } from '~/views/components/Button';
+import { EmptyState } from '~/views/components/EmptyState';
 import { Form } from '~/views/components/Form';
-import { TextField } from '~/views/components/TextField';
+import { Skeleton } from '~/views/components/Skeleton';
+import type { StackRoutes } from '~/views/navigation/routes';
 
+import { NoteForm } from './NoteForm';
+
+/** "Save and next" moves through the photos of `projectName`, or through all of them, from newer to older. */
 export const PhotoNoteEditorScene = ({
   route,
 }: NativeStackScreenProps<StackRoutes, 'PhotoNoteEditor'>) => {
-  const { photoId, note: storedNote } = route.params;
   const { t } = useTranslation();
-  const { repository } = usePhotoStore();
-  const queryClient = useQueryClient();
-  const [text, setText] = useState(storedNote);
-  const closeAfterSave = useDiscardConfirmation(text.trim() !== storedNote);
-  const isTooLong = text.length > MAX_NOTE_LENGTH;
+  const [photoId, setPhotoId] = useState(route.params.photoId);
+  const { data, error, refetch } = usePhotoAndNextId(
+    photoId,
+    route.params.projectName ?? null,
+  );
 
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => repository.updateNote(photoId, text),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY }),
-  });
-
-  const describeError = () => {
-    if (isTooLong) {
-      return t('A note can have {{max}} characters. This one has {{length}}.', {
-        max: MAX_NOTE_LENGTH,
-        length: text.length,
-      });
-    }
+  if (data?.photo) {
     return (
-      error &&
-      `${t('The note could not be saved.')} ${describeStorageError(error, t)}`
+      <NoteForm photo={data.photo} nextId={data.nextId} onNext={setPhotoId} />
     );
-  };
-
+  }
+  if (data || error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('The photos could not be read.')}
+        message={describeStorageError(error, t)}
+        action={{ label: t('Try again'), onPress: () => void refetch() }}
+      />
+    );
+  }
   return (
     <Form>
-      <TextField
-        label={t('Note on this photo')}
-        placeholder={t('What does this photo show?')}
-        hint={t('The note goes into exports. It does not change the image.')}
-        error={describeError()}
-        value={text}
-        onChangeText={setText}
-        multiline
-        autoFocus
-        style={styles.input}
-      />
-      <Button
-        label={t('Save')}
-        isDisabled={isTooLong || isPending}
-        onPress={() => mutate(undefined, { onSuccess: closeAfterSave })}
-      />
+      <Skeleton height={144} />
+      <Skeleton height={120} />
     </Form>
   );
 };
-
-const styles = StyleSheet.create({
-  input: { minHeight: 132, maxHeight: 200, textAlignVertical: 'top' },
-});

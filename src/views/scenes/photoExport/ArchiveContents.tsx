@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CSV_FILE_NAME, KML_FILE_NAME } from '~/lib/export/fileNames';
+import type { Photo } from '~/lib/photos/types';
 import { Card } from '~/views/components/Card';
 import { Divider } from '~/views/components/Divider';
 import { Icon, type IconName } from '~/views/components/Icon';
@@ -25,7 +26,7 @@ const ContentRow = ({ icon, title, description }: RowProps) => (
   </View>
 );
 
-export const ExportContents = ({ locatedCount }: { locatedCount: number }) => {
+export const ArchiveContents = ({ photos }: { photos: readonly Photo[] }) => {
   const { t } = useTranslation();
 
   return (
@@ -46,7 +47,7 @@ export const ExportContents = ({ locatedCount }: { locatedCount: number }) => {
         icon="map-outline"
         title={KML_FILE_NAME}
         description={t('{{count}} pins for Google Earth or a GIS', {
-          count: locatedCount,
+          count: photos.filter(photo => photo.lat !== null).length,
         })}
       />
     </Card>
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: 12,
     paddingVertical: 12,
   },
   text: { flex: 1 },
