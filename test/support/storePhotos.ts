@@ -24,14 +24,15 @@ export function buildPhotoSeries(
   );
 }
 
-/** Stores each photo's row and files. A photo's file holds the text "JPEG" and its id. */
+/** Stores each photo's row and files. Without `jpegBytes`, a photo's file holds the text "JPEG" and its id. */
 export async function storePhotos(
   { database, files }: { database: SqlDatabase; files: FileService },
   photos: Photo[],
+  jpegBytes?: Uint8Array,
 ): Promise<void> {
   const repository = createPhotoRepository(database);
   for (const photo of photos) {
-    await files.writeFile(getPhotoPath(photo.fileName), `JPEG ${photo.id}`);
+    await files.writeFile(getPhotoPath(photo.fileName), jpegBytes ?? `JPEG ${photo.id}`);
     await files.writeFile(getThumbnailPath(photo.fileName), 'thumbnail');
     await repository.insertPhoto(photo);
   }

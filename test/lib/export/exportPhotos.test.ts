@@ -1,23 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import { exportPhotos } from '~/lib/export/exportPhotos';
-import { planExport } from '~/lib/export/planExport';
-import { createPhotoRepository } from '~/lib/photos/repository';
 import type { Photo } from '~/lib/photos/types';
 import { DiskFullError } from '~/lib/storage/diskFull';
 import { MINUTE_MS } from '~/util/time';
-import { createSimulatedArchive } from '~dev/services/archive';
-import { createSimulatedFiles } from '~dev/services/files';
-import { createSimulator } from '~dev/simulator/state';
-import { createMigratedDatabase } from '~test/support/database';
+import { ARCHIVE_REQUEST, setUpExport } from '~test/support/export';
 import {
   readCsv,
   readFirstEntryYear,
   readZip,
 } from '~test/support/exportReaders';
 import { buildPhoto } from '~test/support/photos';
-import { START_TIME } from '~test/support/storedState';
-import { storePhotos } from '~test/support/storePhotos';
 
 const FIRST = buildPhoto('first', { projectName: '東京', projectNumber: 1 });
 const SECOND = buildPhoto('second', { takenAt: '2027-06-12T13:40:00.000Z' });
@@ -28,51 +18,23 @@ const STORED_PATHS = [
   'thumbnails/second.jpg',
 ];
 
-async function setUpExport(photos: Photo[] = [FIRST, SECOND]) {
-  const simulator = createSimulator();
-  const files = createSimulatedFiles(simulator);
-  const database = await createMigratedDatabase();
-  await storePhotos({ database, files }, photos);
-
-  let timeMs = Date.parse(START_TIME);
-  const controller = new AbortController();
-  const services = {
-    archive: createSimulatedArchive({ simulator, files }),
-    clock: { getTimeMs: () => timeMs, getUtcOffsetMinutes: () => 60 },
-    files,
-    createUuid: () => randomUUID(),
-  };
-  const createPlan = () =>
-    planExport({ files, repository: createPhotoRepository(database) }, [
-      'second',
-      'first',
-    ]);
-  const runExport = async (
-    onProgress: (fraction: number) => void = () => undefined,
-  ) =>
-    exportPhotos(services, await createPlan(), {
-      coordFormat: 'DD',
-      signal: controller.signal,
-      onProgress,
-    });
+async function setUpArchive(photos: Photo[] = [SECOND, FIRST]) {
+  const services = await setUpExport(photos);
+  const runExport = async (onProgress?: (fraction: number) => void) =>
+    (await services.runExport(ARCHIVE_REQUEST, onProgress)).path;
 
   return {
     ...services,
-    simulator,
-    controller,
-    createPlan,
     runExport,
-    readArchive: async () => readZip(await files.readBytes(await runExport())),
-    listTemporaryPaths: () =>
-      files.listPaths().filter(path => path.startsWith('temporary/')),
-    advanceClock: (durationMs: number) => (timeMs += durationMs),
+    readArchive: async () =>
+      readZip(await services.files.readBytes(await runExport())),
   };
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 it('archives the photos, the CSV and the KML', async () => {
-  const { readArchive } = await setUpExport();
+  const { readArchive } = await setUpArchive();
 
   expect([...(await readArchive()).keys()]).toEqual([
     '東京_001_2027-06-12_14-32-08.jpg',
@@ -83,7 +45,7 @@ it('archives the photos, the CSV and the KML', async () => {
 });
 
 it('lists each photo in the CSV, oldest first, under the name of its unchanged file', async () => {
-  const { readArchive } = await setUpExport();
+  const { readArchive } = await setUpArchive();
 
   const entries = await readArchive();
 
@@ -96,7 +58,7 @@ it('lists each photo in the CSV, oldest first, under the name of its unchanged f
 it('dates the entry of a photo without a stamped time to the export', async () => {
   const getTimeMs = jest.spyOn(Date, 'now');
   getTimeMs.mockReturnValue(Date.parse('2025-06-12'));
-  const { runExport, files } = await setUpExport([
+  const { runExport, files } = await setUpArchive([
     buildPhoto('first', { isLocalTimeStamped: false, isGmtStamped: false }),
   ]);
   getTimeMs.mockReturnValue(Date.parse('2027-06-12'));
@@ -107,7 +69,7 @@ it('dates the entry of a photo without a stamped time to the export', async () =
 });
 
 it('reports progress that rises to 1', async () => {
-  const { runExport } = await setUpExport();
+  const { runExport } = await setUpArchive();
   const percentages: number[] = [];
 
   await runExport(fraction => percentages.push(Math.round(fraction * 100)));
@@ -115,16 +77,25 @@ it('reports progress that rises to 1', async () => {
   expect(percentages).toEqual([20, 40, 55, 70, 85, 100]);
 });
 
+it.each([
+  ['the project that all photos share', [FIRST], '東京_2027-06-12_14-32-08.zip'],
+  ['no project when they differ', [FIRST, SECOND], 'Photos_2027-06-12_14-32-08.zip'],
+])('names the archive after %s', async (_, photos, expected) => {
+  const { runExport } = await setUpArchive(photos);
+
+  expect((await runExport()).split('/').at(-1)).toBe(expected);
+});
+
 it('keeps only the archive', async () => {
-  const { runExport, listTemporaryPaths } = await setUpExport();
+  const { runExport, listSharedPaths } = await setUpArchive();
 
   const archivePath = await runExport();
 
-  expect(listTemporaryPaths()).toEqual([archivePath]);
+  expect(listSharedPaths()).toEqual([archivePath]);
 });
 
 it('reports a photo whose file is missing', async () => {
-  const { files, createPlan } = await setUpExport();
+  const { files, createPlan } = await setUpArchive();
   await files.deleteFile('photos/first.jpg');
 
   expect(await createPlan()).toEqual({
@@ -139,7 +110,7 @@ describe.each([
   ['archiving', 0.55],
 ])('while %s', (_, interruptionFraction) => {
   it('leaves no file after a cancellation', async () => {
-    const { runExport, controller, files } = await setUpExport();
+    const { runExport, controller, files } = await setUpArchive();
 
     const result = runExport(
       fraction => fraction >= interruptionFraction && controller.abort(),
@@ -150,7 +121,7 @@ describe.each([
   });
 
   it('names a disk that fills, and leaves no file', async () => {
-    const { runExport, simulator, files } = await setUpExport();
+    const { runExport, simulator, files } = await setUpArchive();
 
     const result = runExport(fraction =>
       simulator.setState({ isDiskFull: fraction >= interruptionFraction }),
@@ -162,14 +133,14 @@ describe.each([
 });
 
 it('refuses before copying when the space is insufficient', async () => {
-  const { runExport, files } = await setUpExport();
+  const { runExport, files } = await setUpArchive();
   files.getFreeSpaceBytes = async () => 1000;
 
   await expect(runExport()).rejects.toThrow(DiskFullError);
 });
 
 it('rejects an archive that the archiver truncated without an error', async () => {
-  const { runExport, archive } = await setUpExport();
+  const { runExport, archive } = await setUpArchive();
   archive.createZip = async () => undefined;
 
   await expect(runExport()).rejects.toThrow(
@@ -179,37 +150,37 @@ it('rejects an archive that the archiver truncated without an error', async () =
 
 describe('an earlier archive', () => {
   it('stays while its receiver can still be reading it', async () => {
-    const { runExport, advanceClock, listTemporaryPaths } = await setUpExport();
+    const { runExport, advanceClock, listSharedPaths } = await setUpArchive();
     const earlierPath = await runExport();
     advanceClock(9 * MINUTE_MS);
 
     await runExport();
 
-    expect(listTemporaryPaths()).toContain(earlierPath);
+    expect(listSharedPaths()).toContain(earlierPath);
   });
 
   it.each([11, -11])(
     'is deleted once the clock has moved by %d minutes',
     async minutes => {
-      const { runExport, advanceClock, listTemporaryPaths } =
-        await setUpExport();
+      const { runExport, advanceClock, listSharedPaths } =
+        await setUpArchive();
       await runExport();
       advanceClock(minutes * MINUTE_MS);
 
       const archivePath = await runExport();
 
-      expect(listTemporaryPaths()).toEqual([archivePath]);
+      expect(listSharedPaths()).toEqual([archivePath]);
     },
   );
 
   it('is deleted when the next export needs its space', async () => {
-    const { runExport, files, listTemporaryPaths } = await setUpExport();
+    const { runExport, files, listSharedPaths } = await setUpArchive();
     await runExport();
     files.getFreeSpaceBytes = async () =>
-      listTemporaryPaths().length > 0 ? 0 : 1e9;
+      listSharedPaths().length > 0 ? 0 : 1e9;
 
     const archivePath = await runExport();
 
-    expect(listTemporaryPaths()).toEqual([archivePath]);
+    expect(listSharedPaths()).toEqual([archivePath]);
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {
   assignEntryNames,
-  buildArchiveName,
+  buildExportStem,
   buildPhotoFileName,
 } from '~/lib/export/fileNames';
 import type { Photo } from '~/lib/photos/types';
@@ -81,18 +81,8 @@ it('numbers names that differ only in case', () => {
   ]);
 });
 
-it('names the archive after the project that all photos share', () => {
-  const photos = ['Mill Lane', 'mill lane'].map(buildProjectPhoto);
-
-  expect(buildArchiveName(photos, EXPORT_TIME)).toBe(
-    'Mill-Lane_2027-06-12_17-00-00.zip',
-  );
-});
-
-it('names the archive after no project when the photos differ', () => {
-  const photos = ['Mill Lane', null].map(buildProjectPhoto);
-
-  expect(buildArchiveName(photos, EXPORT_TIME)).toBe(
-    'Photos_2027-06-12_17-00-00.zip',
+it('keeps an export’s title from shaping a path', () => {
+  expect(buildExportStem('../Mill Lane/', EXPORT_TIME)).toBe(
+    'Mill-Lane_2027-06-12_17-00-00',
   );
 });

@@ -31,15 +31,15 @@ describe('CSV', () => {
     });
 
     expect(buildCsv([record])).toBe(
-      '\uFEFFfile,project,number,note,local_time,gmt,latitude,longitude,coordinates,accuracy_m,altitude_m,heading_deg,heading_reference,zoom,place_name\r\n' +
-        'a.jpg,Mill Lane,7,Crack,2027-06-12T14:32:08+01:00,2027-06-12T13:32:08+00:00,54.568389,-3.170833,54°34′06.2″N 3°10′15.0″W,4,451,214,true,5,"Cat Bells, Cumberland"\r\n',
+      '\uFEFFfile,project,number,note,local_time,gmt,latitude,longitude,coordinates,accuracy_m,altitude_m,heading_deg,heading_reference,zoom,place_name,heading_accuracy_deg,elevation_angle_deg,stamped_project,stamped_number\r\n' +
+        'a.jpg,Mill Lane,7,Crack,2027-06-12T14:32:08+01:00,2027-06-12T13:32:08+00:00,54.568389,-3.170833,54°34′06.2″N 3°10′15.0″W,4,451,214,true,5,"Cat Bells, Cumberland",5,12.4,Mill Lane,7\r\n',
     );
   });
 
   it('leaves the cells of switched-off fields empty', () => {
     const csv = buildCsv([buildRecord(SNAPSHOT_WITHOUT_FIELDS)]);
 
-    expect(csv.split('\r\n')[1]).toBe('a.jpg,,,,,,,,,,,,,1,');
+    expect(csv.split('\r\n')[1]).toBe('a.jpg,,,,,,,,,,,,,1,,,,,');
   });
 
   it('uses decimal degrees where UTM is undefined, as the stamp does', () => {
@@ -73,16 +73,28 @@ describe('CSV', () => {
     expect(
       readRow({ lat: -22.9519, lon: -43.2106, altM: -12 }, 'DD'),
     ).toMatchObject({
-      latitude: '-22.9519',
-      longitude: '-43.2106',
+      latitude: '-22.951900',
+      longitude: '-43.210600',
       altitude_m: '-12',
     });
   });
 
   it('writes a tiny coordinate without an exponent or a negative zero', () => {
     expect(readRow({ lat: -1e-7, lon: 1.2e-6 })).toMatchObject({
-      latitude: '0',
+      latitude: '0.000000',
       longitude: '0.000001',
+    });
+  });
+
+  it('writes no value with three decimals, which a German spreadsheet reads as thousands', () => {
+    expect(
+      readRow({ lat: 31.559, altM: 31.559, headingDeg: 31.559, elevationDeg: -31.559, zoom: 1.559 }),
+    ).toMatchObject({
+      latitude: '31.559000',
+      altitude_m: '31.6',
+      heading_deg: '31.6',
+      elevation_angle_deg: '-31.6',
+      zoom: '1.6',
     });
   });
 
@@ -90,8 +102,8 @@ describe('CSV', () => {
     expect(readRow({ headingDeg: 359.97 })?.heading_deg).toBe('0');
   });
 
-  it('rounds the accuracy up', () => {
-    expect(readRow({ accuracyM: 4.1 })?.accuracy_m).toBe('5');
+  it('rounds the accuracies up', () => {
+    expect(readRow({ accuracyM: 4.1, headingAccuracyDeg: 7.1 })).toMatchObject({ accuracy_m: '5', heading_accuracy_deg: '8' });
   });
 
   it('preserves quotes, commas and line breaks', () => {
@@ -130,7 +142,7 @@ describe('KML', () => {
     ]);
 
     expect(readPlacemarks(kml).map(placemark => placemark.coordinates)).toEqual(
-      ['0,0,451'],
+      ['0.000000,0.000000,451'],
     );
   });
 

@@ -16,7 +16,7 @@ async function setUpShare() {
   jest.setSystemTime(SHARE_TIME_MS);
 
   const clock = { getTimeMs: Date.now, getUtcOffsetMinutes: () => 60 };
-  return { simulator, files, clock, createUuid: () => 'uuid' };
+  return { simulator, files, clock, system: { createUuid: () => 'uuid' } };
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -92,17 +92,31 @@ describe('grid', () => {
     expect(getTileLabels()).toHaveLength(1);
   });
 
-  it('replaces the skeleton with the cause when the database hangs', async () => {
-    const { database } = await launchWithPhotos([MILL_2]);
-    database.query = hangCall;
-    await openGallery();
-    expect(screen.getByLabelText('Loading photos')).toBeOnTheScreen();
+  it.each([
+    ['portrait', { width: 3000, height: 4000 }, ['100%', '133%']],
+    ['landscape', { width: 4000, height: 3000 }, ['178%', '133%']],
+    [
+      'landscape from an earlier release',
+      { width: 4000, height: 3000, stampHeight: null },
+      ['187%', '140%'],
+    ],
+  ])('crops a thumbnail in %s above its stamp', async (_, fields, expected) => {
+    await launchGallery([buildPhoto('a', { stampHeight: 750, ...fields })]);
 
-    await advanceTime(16_000, 4000);
+    const { width, height } = screen.getByTestId('thumbnail').props.style;
 
     expect(
-      screen.getByText('The phone’s storage is not responding.'),
-    ).toBeOnTheScreen();
+      [width, height].map(size => `${Math.round(parseFloat(size))}%`),
+    ).toEqual(expected);
+  });
+
+  it('shows a skeleton while the photos load', async () => {
+    const { database } = await launchWithPhotos([MILL_2]);
+    database.query = hangCall;
+
+    await openGallery();
+
+    expect(screen.getByLabelText('Loading photos')).toBeOnTheScreen();
   });
 
   it('loads the photos on a retry', async () => {

@@ -52,14 +52,24 @@ function getScale() {
 }
 
 describe('details', () => {
-  it('shows the stamp data and the zoom', async () => {
+  it('opens with the note and without the details', async () => {
+    await launchPhoto([{ ...MILL_2, note: 'Crack' }]);
+
+    expect(screen.getByText('Crack')).toBeOnTheScreen();
+    expect(screen.queryByText('Cat Bells, Cumberland')).toBeNull();
+  });
+
+  it('shows the stamp data, with the accuracies, and the zoom', async () => {
     await launchPhoto([MILL_2]);
+
+    await pressButton('Show details');
 
     for (const text of [
       'Cat Bells, Cumberland',
-      'Mill Lane · #2',
       '54.568389, -3.170833 ±4 m',
-      '451 m · 214° SW T',
+      '451 m',
+      '214° SW T ±5°',
+      '+12.4°',
       '5× zoom · 3024 × 4032',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -73,18 +83,11 @@ describe('details', () => {
     });
 
     await launchPhoto([photo], { simulator: { timeZone: 'America/New_York' } });
+    await pressButton('Show details');
 
     expect(
-      screen.getByText('10 Jun 2027 16:51:00 +02:00 · 14:51:00 GMT'),
+      screen.getByText('10 Jun 2027 16:51:00 +02:00 14:51:00 GMT'),
     ).toBeOnTheScreen();
-  });
-
-  it('hides on a tap on the photo', async () => {
-    await launchPhoto([MILL_2]);
-
-    await fireGesture('photo-tap');
-
-    expect(screen.queryByText('Mill Lane · #2')).toBeNull();
   });
 
   it('says that the file is missing, and cannot share it', async () => {
@@ -130,9 +133,9 @@ describe('paging and zoom', () => {
     await advanceTime(200);
     await pressTile(0);
 
-    await pressButton('Older photo');
+    await swipePhoto(LEFT);
 
-    expect(screen.getByText('Mill Lane · #1')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Mill Lane #1' })).toBeOnTheScreen();
   });
 
   it.each([
