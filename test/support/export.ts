@@ -11,7 +11,7 @@ import { createSimulator } from '~dev/simulator/state';
 
 import { createMigratedDatabase } from './database';
 import { nodeImaging } from './imaging';
-import { STAMP_FORMAT } from './stampFormat';
+import { STAMP_FORMAT } from './photoQueue';
 import { START_TIME } from './storedState';
 import { storePhotos } from './storePhotos';
 

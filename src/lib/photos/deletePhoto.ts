@@ -1,3 +1,4 @@
+import { deleteSharesOfPhoto } from '~/lib/export/shareDirectory';
 import { isDiskFullError } from '~/lib/storage/diskFull';
 
 import type { PhotoContext } from './context';
@@ -5,7 +6,6 @@ import {
   DELETED_SUFFIX,
   getPhotoPath,
   getThumbnailPath,
-  SHARE_ROOT_DIRECTORY,
 } from './paths';
 
 async function deleteFiles({ files }: PhotoContext, fileName: string) {
@@ -34,8 +34,7 @@ export async function deletePhoto(
   const photoPath = getPhotoPath(fileName);
   const markedPath = getPhotoPath(fileName + DELETED_SUFFIX);
 
-  // Any earlier share can contain the photo.
-  await files.deleteDirectory(SHARE_ROOT_DIRECTORY);
+  await deleteSharesOfPhoto(files, fileName);
 
   const hasFile = (await files.getInfo(photoPath)) !== null;
   if (hasFile) await files.moveFile(photoPath, markedPath);

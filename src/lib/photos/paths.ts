@@ -8,9 +8,6 @@ export const PARTIAL_SUFFIX = '.partial';
 /** Marks a photo file whose deletion was confirmed and has not finished. */
 export const DELETED_SUFFIX = '.deleted';
 
-/** Holds the copies and archives that were handed to the share sheet. */
-export const SHARE_ROOT_DIRECTORY: FilePath = 'temporary/shared';
-
 export function getPhotoPath(fileName: string): FilePath {
   return `photos/${fileName}`;
 }

@@ -115,6 +115,16 @@ export function createPhotoRepository(database: SqlDatabase) {
         [projectName],
       ),
 
+    /** The photo that follows the one with `id` in the gallery's order. */
+    getOlderPhoto(id: string, projectName: string | null) {
+      const { where, parameters } = buildWhereClause({ projectName });
+      return findPhoto(
+        `${where} AND (localDate, takenAt, sequence) <
+          (SELECT localDate, takenAt, sequence FROM photo WHERE id = ?) ${NEWEST_FIRST}`,
+        [...parameters, id],
+      );
+    },
+
     async listPhotos(request: PageRequest = {}): Promise<PhotoPage> {
       const { pageSize = DEFAULT_PAGE_SIZE } = request;
       const { where, parameters } = buildWhereClause(request);

@@ -34,7 +34,7 @@ export async function writeReport(
     ...options,
     title: options.title || format.t('Photo report'),
     language: format.language,
-    fonts: await services.imaging.loadFonts(),
+    fonts: await services.imaging.loadStampFonts(),
   });
   const { document } = pdfFile;
   const typesetter = createTypesetter(pdfFile, services.imaging);

@@ -1,30 +1,22 @@
 import exifr from 'exifr';
 
-import { exportPhotos } from '~/lib/export/exportPhotos';
-import { planExport } from '~/lib/export/planExport';
-import { createCaptureSnapshot, type LiveState } from '~/lib/photos/snapshot';
+import { createCaptureSnapshot } from '~/lib/photos/snapshot';
 import { STAMP_FIELDS, type StampField } from '~/lib/settings/schema';
-import { createSimulatedArchive } from '~dev/services/archive';
+import { REPORT_REQUEST, setUpExport } from '~test/support/export';
 import { readZip } from '~test/support/exportReaders';
-import { setUpPhotoStore } from '~test/support/photoStore';
+import { setUpPhotoQueue } from '~test/support/photoQueue';
+import { buildLiveState, buildPositionReading } from '~test/support/photos';
+import { readPdf } from '~test/support/readPdf';
 
-const TIME_MS = Date.parse('2021-06-12T13:32:08Z');
+const POSITION = buildPositionReading({ lat: 51.5432, lon: 7.1234, altM: 987 });
 
-const LIVE_STATE: LiveState = {
-  time: { timeMs: TIME_MS, utcOffsetMinutes: 60 },
-  fix: {
-    lat: 51.5432,
-    lon: 7.1234,
-    accuracyM: 4,
-    altM: 987,
-    speedMs: null,
-    courseDeg: null,
-    time: TIME_MS,
-  },
-  heading: { cameraAzimuthDeg: 214, cameraElevationDeg: 0 },
+const LIVE_STATE = buildLiveState({
+  time: { timeMs: Date.parse('2021-06-12T13:32:08Z'), utcOffsetMinutes: 60 },
+  position: POSITION,
+  heading: { cameraAzimuthDeg: 214, cameraElevationDeg: 17.6, accuracyDeg: 5 },
   north: { reference: 'magnetic', declinationDeg: null },
-  placeName: 'Gelsenkirchen',
-};
+  areas: [{ placeName: 'Gelsenkirchen', center: POSITION }],
+});
 
 const FIELD_PATTERNS: [StampField[], RegExp][] = [
   [['placeName'], /Gelsenkirchen/],
@@ -32,7 +24,8 @@ const FIELD_PATTERNS: [StampField[], RegExp][] = [
   [['coordinates'], /51\.543|7\.123|GPSLatitude/],
   [['altitude'], /987|GPSAltitude/],
   [['heading'], /214|GPSImgDirection/],
-  [['localTime'], /14[:-]32[:-]08|\+01:00|utcOffset/],
+  [['elevation'], /17\.6|CameraElevationAngle/],
+  [['localTime'], /12[T _]14[:-]32[:-]08|2021 14:32|\+01:00|utcOffset/],
   [['localTime', 'gmt'], /2021/],
 ];
 
@@ -43,32 +36,27 @@ async function readExifText(jpeg: Buffer): Promise<string> {
   );
 }
 
-/** Takes and exports a photo. Returns every name, the CSV, the KML and the EXIF tags with the maker note. */
+/** Takes and exports a photo. Returns every name, the CSV, the KML, the EXIF tags with the maker note, and the report's text and links. */
 async function exportPhotoText(stampFields: StampField[]): Promise<string> {
-  const { store, files, simulator, takePhoto } = await setUpPhotoStore();
-  const { photo } = await takePhoto({
+  const camera = await setUpPhotoQueue();
+  const photo = await camera.takePhoto({
     snapshot: createCaptureSnapshot(LIVE_STATE, {
       stampFields,
       projectName: 'Quayside',
     }),
   });
-  const archivePath = await exportPhotos(
-    {
-      files,
-      archive: createSimulatedArchive({ simulator, files }),
-      clock: { getTimeMs: () => 0, getUtcOffsetMinutes: () => 0 },
-      createUuid: () => 'uuid',
-    },
-    await planExport({ files, repository: store.repository }, [photo.id]),
-    {
-      coordFormat: 'DD',
-      signal: new AbortController().signal,
-      onProgress: () => undefined,
-    },
+  const { files, runExport } = await setUpExport(
+    [photo],
+    await camera.files.readBytes(`photos/${photo.fileName}`),
   );
+  const archive = await runExport();
+  const report = await runExport(REPORT_REQUEST);
 
-  const texts: string[] = [archivePath];
-  for (const [name, content] of readZip(await files.readBytes(archivePath))) {
+  const texts = [
+    ...[archive, report].map(({ path }) => path.replace(/.*\//, '')),
+    ...readPdf(await files.readBytes(report.path)).flatMap(page => [page.text, ...page.urls]),
+  ];
+  for (const [name, content] of readZip(await files.readBytes(archive.path))) {
     texts.push(
       name,
       name.endsWith('.jpg') ? await readExifText(content) : String(content),

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useSharePhoto } from '~/hooks/data/exports';
 import { useIsPhotoFileMissing } from '~/hooks/data/photos';
+import { useSaveWaypoint } from '~/hooks/data/waypoints';
 import { useLanguage } from '~/hooks/useFormatters';
 import { useGoTo } from '~/hooks/useGoTo';
 import { usePhotoDeletion } from '~/hooks/usePhotoDeletion';
-import { useSaveWaypoint } from '~/hooks/useSaveWaypoint';
 import type { Photo } from '~/lib/photos/types';
 import { BottomBar } from '~/views/components/BottomBar';
 import { ToolbarButton } from '~/views/components/ToolbarButton';
@@ -17,7 +17,7 @@ export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
   const { t } = useTranslation();
   const isMissing = useIsPhotoFileMissing(photo);
   const { mutate: sharePhoto, isPending: isPreparing } = useSharePhoto();
-  const { saveWaypoint } = useSaveWaypoint();
+  const { mutate: saveWaypoint, isPending: isSaving } = useSaveWaypoint();
   const { goToPosition } = useGoTo();
   const { confirmDeletion, isDeleting } = usePhotoDeletion();
 
@@ -37,8 +37,8 @@ export const PhotoToolbar = ({ photo }: { photo: Photo }) => {
       <ToolbarButton
         icon="flag-outline"
         label={t('Save place')}
-        isDisabled={point === null}
-        onPress={() => point && void saveWaypoint(point)}
+        isDisabled={point === null || isSaving}
+        onPress={() => point && saveWaypoint(point)}
       />
       <ToolbarButton
         icon="navigate-outline"

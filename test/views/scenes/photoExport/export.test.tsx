@@ -202,6 +202,21 @@ it('names the space that it needs on a full disk', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each(['copyFile', 'getFreeSpaceBytes'] as const)(
+  'says that it failed when files.%s rejects',
+  async methodName => {
+    const { files } = await launchGallery([MILL_2]);
+    await openExport();
+    files[methodName] = rejectCall;
+
+    await pressButton('Export and share');
+
+    expect(
+      screen.getByText('The export failed. Your photos are unchanged.'),
+    ).toBeOnTheScreen();
+  },
+);
+
 it('succeeds on a retry after the archiver failed', async () => {
   const phone = await launchGallery([MILL_2]);
   jest

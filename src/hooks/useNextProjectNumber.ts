@@ -1,1 +1,0 @@
-export { useNextProjectNumber } from './data/photos';

@@ -1,5 +1,0 @@
-import { useRuntime } from './useRuntime';
-
-export { PHOTOS_QUERY_KEY } from '~/runtime/photoQueue';
-
-export const usePhotoStore = () => useRuntime().photoQueue;
