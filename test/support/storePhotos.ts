@@ -32,7 +32,10 @@ export async function storePhotos(
 ): Promise<void> {
   const repository = createPhotoRepository(database);
   for (const photo of photos) {
-    await files.writeFile(getPhotoPath(photo.fileName), jpegBytes ?? `JPEG ${photo.id}`);
+    await files.writeFile(
+      getPhotoPath(photo.fileName),
+      jpegBytes ?? `JPEG ${photo.id}`,
+    );
     await files.writeFile(getThumbnailPath(photo.fileName), 'thumbnail');
     await repository.insertPhoto(photo);
   }

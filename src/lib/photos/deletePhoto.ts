@@ -2,11 +2,7 @@ import { deleteSharesOfPhoto } from '~/lib/export/shareDirectory';
 import { isDiskFullError } from '~/lib/storage/diskFull';
 
 import type { PhotoContext } from './context';
-import {
-  DELETED_SUFFIX,
-  getPhotoPath,
-  getThumbnailPath,
-} from './paths';
+import { DELETED_SUFFIX, getPhotoPath, getThumbnailPath } from './paths';
 
 async function deleteFiles({ files }: PhotoContext, fileName: string) {
   await files.deleteFile(getThumbnailPath(fileName));

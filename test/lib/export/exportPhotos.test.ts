@@ -78,8 +78,16 @@ it('reports progress that rises to 1', async () => {
 });
 
 it.each([
-  ['the project that all photos share', [FIRST], '東京_2027-06-12_14-32-08.zip'],
-  ['no project when they differ', [FIRST, SECOND], 'Photos_2027-06-12_14-32-08.zip'],
+  [
+    'the project that all photos share',
+    [FIRST],
+    '東京_2027-06-12_14-32-08.zip',
+  ],
+  [
+    'no project when they differ',
+    [FIRST, SECOND],
+    'Photos_2027-06-12_14-32-08.zip',
+  ],
 ])('names the archive after %s', async (_, photos, expected) => {
   const { runExport } = await setUpArchive(photos);
 
@@ -162,8 +170,7 @@ describe('an earlier archive', () => {
   it.each([11, -11])(
     'is deleted once the clock has moved by %d minutes',
     async minutes => {
-      const { runExport, advanceClock, listSharedPaths } =
-        await setUpArchive();
+      const { runExport, advanceClock, listSharedPaths } = await setUpArchive();
       await runExport();
       advanceClock(minutes * MINUTE_MS);
 

@@ -88,7 +88,13 @@ describe('CSV', () => {
 
   it('writes no value with three decimals, which a German spreadsheet reads as thousands', () => {
     expect(
-      readRow({ lat: 31.559, altM: 31.559, headingDeg: 31.559, elevationDeg: -31.559, zoom: 1.559 }),
+      readRow({
+        lat: 31.559,
+        altM: 31.559,
+        headingDeg: 31.559,
+        elevationDeg: -31.559,
+        zoom: 1.559,
+      }),
     ).toMatchObject({
       latitude: '31.559000',
       altitude_m: '31.6',
@@ -103,7 +109,10 @@ describe('CSV', () => {
   });
 
   it('rounds the accuracies up', () => {
-    expect(readRow({ accuracyM: 4.1, headingAccuracyDeg: 7.1 })).toMatchObject({ accuracy_m: '5', heading_accuracy_deg: '8' });
+    expect(readRow({ accuracyM: 4.1, headingAccuracyDeg: 7.1 })).toMatchObject({
+      accuracy_m: '5',
+      heading_accuracy_deg: '8',
+    });
   });
 
   it('preserves quotes, commas and line breaks', () => {

@@ -54,7 +54,10 @@ async function exportPhotoText(stampFields: StampField[]): Promise<string> {
 
   const texts = [
     ...[archive, report].map(({ path }) => path.replace(/.*\//, '')),
-    ...readPdf(await files.readBytes(report.path)).flatMap(page => [page.text, ...page.urls]),
+    ...readPdf(await files.readBytes(report.path)).flatMap(page => [
+      page.text,
+      ...page.urls,
+    ]),
   ];
   for (const [name, content] of readZip(await files.readBytes(archive.path))) {
     texts.push(

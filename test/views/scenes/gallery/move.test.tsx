@@ -43,7 +43,10 @@ it('gives the photo the project’s next number, and leaves its file unchanged',
 
 it('starts a project from a typed name', async () => {
   await openMove();
-  await fireEventAsync.changeText(screen.getByLabelText('Project name'), 'Weir');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Project name'),
+    'Weir',
+  );
 
   await pressButton('Move 1 photo');
   await advanceTime(200);

@@ -49,7 +49,9 @@ describe('delete', () => {
 
     await deletePhoto();
 
-    expect(screen.getByRole('heading', { name: 'Mill Lane #1' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Mill Lane #1' }),
+    ).toBeOnTheScreen();
   });
 
   it('names the cause when the storage fails', async () => {
@@ -105,7 +107,7 @@ describe('position', () => {
         lat: 54.568389,
         lon: -3.170833,
         altM: 451,
- accuracyM: 4,
+        accuracyM: 4,
       },
     ]);
   });

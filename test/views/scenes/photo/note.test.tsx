@@ -87,7 +87,9 @@ describe('Save and next', () => {
 
     await pressButton('Save and next');
 
-    expect(screen.getByRole('img', { name: /Mill Lane #1$/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: /Mill Lane #1$/ }),
+    ).toBeOnTheScreen();
     expect(getField()).toHaveDisplayValue('');
   });
 

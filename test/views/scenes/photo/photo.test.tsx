@@ -135,7 +135,9 @@ describe('paging and zoom', () => {
 
     await swipePhoto(LEFT);
 
-    expect(screen.getByRole('heading', { name: 'Mill Lane #1' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Mill Lane #1' }),
+    ).toBeOnTheScreen();
   });
 
   it.each([
