@@ -15,6 +15,7 @@ import { createSimulatedDocumentPicker } from './documentPicker';
 import { createSimulatedFetch } from './fetch';
 import { createSimulatedFiles } from './files';
 import { createSimulatedIncomingLinks } from './incomingLinks';
+import { createSimulatedImageResizer } from './imageResizer';
 import { createSimulatedLocation } from './location';
 import { createSimulatedMap } from './map';
 import { createSimulatedMediaLibrary } from './mediaLibrary';
@@ -59,6 +60,7 @@ export function createSimulatedPhone(simulator: Simulator, host: Host) {
       userAgent: 'Northmark (simulated)',
     }),
     haptics: { playPulse: () => eventLog.record('haptic') },
+    imageResizer: createSimulatedImageResizer({ files, imaging }),
     imaging,
     incomingLinks: createSimulatedIncomingLinks(documentPicker),
     location,

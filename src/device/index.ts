@@ -15,6 +15,7 @@ import { displayService } from './display';
 import { documentPickerService } from './documentPicker';
 import { fileService } from './files';
 import { hapticsService } from './haptics';
+import { imageResizerService } from './imageResizer';
 import { imagingService } from './imaging';
 import { incomingLinkService } from './incomingLinks';
 import { locationService } from './location';
@@ -43,6 +44,7 @@ export function createDeviceServices(): Services {
       userAgent: `Northmark/${systemService.appVersion} (${Platform.OS} compass app)`,
     }),
     haptics: hapticsService,
+    imageResizer: imageResizerService,
     imaging: imagingService,
     incomingLinks: incomingLinkService,
     keyValueStorage: AsyncStorage,

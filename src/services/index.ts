@@ -4,6 +4,7 @@ import type { ClockService } from './clock';
 import type { DocumentPickerService } from './documentPicker';
 import type { FileService } from './files';
 import type { Geocoder } from './geocoder';
+import type { ImageResizerService } from './imageResizer';
 import type { ImagingService } from './imaging';
 import type { IncomingLinkService } from './incomingLinks';
 import type { LocationService } from './location';
@@ -29,6 +30,7 @@ export interface Services {
   files: FileService;
   geocoder: Geocoder;
   haptics: HapticsService;
+  imageResizer: ImageResizerService;
   imaging: ImagingService;
   incomingLinks: IncomingLinkService;
   keyValueStorage: KeyValueStorage;

@@ -1,3 +1,5 @@
+import type PdfKit from 'pdfkit';
+
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import type { FilePath, FileService } from '~/services/files';
 
@@ -20,7 +22,7 @@ async function loadLibraries() {
 
   const fontkit: typeof import('fontkit') = require('fontkit');
   await yieldToEventLoop();
-  const pdfkit: { PDFDocument: PDFKit.PDFDocument } = require('pdfkit');
+  const pdfkit: { PDFDocument: typeof PdfKit } = require('pdfkit');
   await yieldToEventLoop();
   return { fontkit, PDFDocument: pdfkit.PDFDocument };
 }

@@ -2,6 +2,7 @@ import exifr from 'exifr';
 
 import { createCaptureSnapshot } from '~/lib/photos/snapshot';
 import { STAMP_FIELDS, type StampField } from '~/lib/settings/schema';
+import { HOUR_MS } from '~/util/time';
 import { REPORT_REQUEST, setUpExport } from '~test/support/export';
 import { readZip } from '~test/support/exportReaders';
 import { setUpPhotoQueue } from '~test/support/photoQueue';
@@ -25,7 +26,7 @@ const FIELD_PATTERNS: [StampField[], RegExp][] = [
   [['altitude'], /987|GPSAltitude/],
   [['heading'], /214|GPSImgDirection/],
   [['elevation'], /17\.6|CameraElevationAngle/],
-  [['localTime'], /12[T _]14[:-]32[:-]08|2021 14:32|\+01:00|utcOffset/],
+  [['localTime'], /14[:-]32[:-]08|\+01:00|utcOffset/],
   [['localTime', 'gmt'], /2021/],
 ];
 
@@ -45,10 +46,12 @@ async function exportPhotoText(stampFields: StampField[]): Promise<string> {
       projectName: 'Quayside',
     }),
   });
-  const { files, runExport } = await setUpExport(
+  const { files, runExport, advanceClock } = await setUpExport(
     [photo],
     await camera.files.readBytes(`photos/${photo.fileName}`),
   );
+  // A file's name has the time of the export, which must differ from the photo's.
+  advanceClock(HOUR_MS);
   const archive = await runExport();
   const report = await runExport(REPORT_REQUEST);
 
