@@ -50,6 +50,10 @@ const createPlatformProject = (platform, testMatch) => ({
   displayName: platform,
   testMatch,
   resolver: 'react-native-worklets/jest/resolver',
+  // The phone's build of pdfkit is an .mjs file, which the preset does not transform.
+  transform: {
+    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
   transformIgnorePatterns,

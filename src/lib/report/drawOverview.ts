@@ -3,6 +3,7 @@ import { formatCompassPoint } from '~/util/direction';
 
 import {
   BADGE_RADIUS,
+  DIRECTION_LENGTH,
   DOT_RADIUS,
   layOutOverview,
   movePoint,
@@ -14,7 +15,6 @@ import type { Entry, LayoutContext } from './types';
 const LEGEND_HEIGHT = 26;
 const MAX_SCALE_WIDTH = 130;
 const INSET = 18;
-const DIRECTION_LENGTH = 24;
 const DIRECTION_HALF_ANGLE_DEG = 16;
 
 interface Painter extends LayoutContext {

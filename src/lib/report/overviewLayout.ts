@@ -11,6 +11,7 @@ import type { Entry } from './types';
 
 export const BADGE_RADIUS = 8;
 export const DOT_RADIUS = 2.25;
+export const DIRECTION_LENGTH = 24;
 
 /** Keeps the points' badges and directions inside the frame, and clear of the scale and the north arrow. */
 const PADDING = 64;
@@ -19,6 +20,9 @@ const PADDING = 64;
 const MIN_EXTENT_M = 40;
 
 const BADGE_SPACING = 2 * BADGE_RADIUS + 2;
+
+/** The last ring is as wide as the page. */
+const MAX_RING_COUNT = 64;
 
 export interface Marker {
   number: number;
@@ -92,28 +96,35 @@ function createProjection(positions: Position[], frame: Box) {
   };
 }
 
-/** Searches rings around the dot, starting behind the direction of view. A page has room for every badge. */
+/** Searches rings around the dot. The first starts behind the direction of view; the others ahead, which pairs number and direction in a cluster. */
 function* findBadgePosition(
   { dot, directionDeg }: Omit<Marker, 'badge'>,
   isFree: (point: Point) => boolean,
 ): Task<Point> {
-  for (let distance = BADGE_RADIUS + 7; ; distance += BADGE_RADIUS) {
+  for (let ring = 0; ring < MAX_RING_COUNT; ring++) {
+    const distance = (ring + 2) * BADGE_RADIUS;
+    const startDeg = (directionDeg ?? 180) + (ring === 0 ? 180 : 0);
     const stepCount = Math.ceil((Math.PI * distance) / BADGE_RADIUS);
-    for (let step = 0; step <= stepCount; step++) {
+
+    for (let step = 0; step < stepCount; step++) {
       // The steps alternate between the two sides: 0, -1, 1, -2, 2…
       const offset = step % 2 === 0 ? step / 2 : -(step + 1) / 2;
-      const angleDeg = (directionDeg ?? 180) + 180 + (offset * 360) / stepCount;
-      const point = movePoint(dot, angleDeg, distance);
+      const point = movePoint(
+        dot,
+        startDeg + (offset * 360) / stepCount,
+        distance,
+      );
       if (isFree(point)) return point;
     }
     yield;
   }
+  return dot;
 }
 
 const isWithin = (first: Point, second: Point, distance: number) =>
   (first.x - second.x) ** 2 + (first.y - second.y) ** 2 < distance ** 2;
 
-/** Positions each entry, which must have a position, and its number, so that no number covers another or a point. */
+/** Positions each entry, which must have a position, and its number, so that no number covers another, a point or a direction. */
 export function* layOutOverview(
   entries: readonly Entry[],
   frame: Box,
@@ -122,8 +133,21 @@ export function* layOutOverview(
     entries.map(({ photo }) => getPosition(photo)),
     frame,
   );
-  const dots = entries.map(({ photo }) => projectToPage(getPosition(photo)));
+  const points: Omit<Marker, 'badge'>[] = [];
+  const obstacles: Point[] = [];
   const markers: Marker[] = [];
+
+  for (const { photo, number } of entries) {
+    const dot = projectToPage(getPosition(photo));
+    const directionDeg = getTrueHeadingDeg(photo);
+    const accuracyRadius = (photo.accuracyM ?? 0) * pointsPerMetre;
+    points.push({ number, dot, directionDeg, accuracyRadius });
+    obstacles.push(dot);
+    if (directionDeg !== null) {
+      obstacles.push(movePoint(dot, directionDeg, 0.75 * DIRECTION_LENGTH));
+    }
+    yield;
+  }
 
   const isFree = (point: Point) =>
     Math.abs(point.x - frame.x - frame.width / 2) <
@@ -131,19 +155,10 @@ export function* layOutOverview(
     Math.abs(point.y - frame.y - frame.height / 2) <
       frame.height / 2 - PADDING + BADGE_SPACING &&
     !markers.some(({ badge }) => isWithin(point, badge, BADGE_SPACING)) &&
-    !dots.some(dot => isWithin(point, dot, BADGE_RADIUS + DOT_RADIUS + 1));
+    !obstacles.some(obstacle => isWithin(point, obstacle, BADGE_RADIUS + 5));
 
-  for (const { photo, number } of entries) {
-    const marker = {
-      number,
-      dot: projectToPage(getPosition(photo)),
-      directionDeg: getTrueHeadingDeg(photo),
-      accuracyRadius: (photo.accuracyM ?? 0) * pointsPerMetre,
-    };
-    markers.push({
-      ...marker,
-      badge: yield* findBadgePosition(marker, isFree),
-    });
+  for (const point of points) {
+    markers.push({ ...point, badge: yield* findBadgePosition(point, isFree) });
     yield;
   }
   return { markers, pointsPerMetre };

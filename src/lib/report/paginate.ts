@@ -22,12 +22,9 @@ async function paginateOverviews(
 ) {
   const located = entries.filter(({ photo }) => photo.lat !== null);
   const unlocatedCount = entries.length - located.length;
-  const heading = [t('Overview'), name && isolateText(name)]
-    .filter(Boolean)
-    .join(' · ');
-  const lines = [
-    ...(await typesetter.layOutText(heading, TEXT_STYLES.heading, body.width)),
-    ...(unlocatedCount === 0
+  const isSplit = located.length > MAX_OVERVIEW_POINT_COUNT;
+  const captionLines =
+    unlocatedCount === 0
       ? []
       : await typesetter.layOutText(
           t('{{count}} photos have no position and are not shown here.', {
@@ -35,16 +32,32 @@ async function paginateOverviews(
           }),
           TEXT_STYLES.label,
           body.width,
-        )),
-  ];
-  const offsetY = getTextHeight(lines) + BLOCK_GAP;
+        );
 
   while (located.length > 0) {
+    const pageEntries = located.splice(0, MAX_OVERVIEW_POINT_COUNT);
+    const heading = [
+      t('Overview'),
+      name && isolateText(name),
+      isSplit && `${pageEntries[0]?.number}–${pageEntries.at(-1)?.number}`,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+    const lines = [
+      ...(await typesetter.layOutText(
+        heading,
+        TEXT_STYLES.heading,
+        body.width,
+      )),
+      ...captionLines,
+    ];
+    const offsetY = getTextHeight(lines) + BLOCK_GAP;
+
     await onPage([
       ...stackLines(lines, body),
       {
         kind: 'overview',
-        entries: located.splice(0, MAX_OVERVIEW_POINT_COUNT),
+        entries: pageEntries,
         ...body,
         y: body.y + offsetY,
         height: body.height - offsetY,

@@ -1,3 +1,4 @@
+import type * as Fontkit from 'fontkit';
 import type PdfKit from 'pdfkit';
 
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
@@ -20,7 +21,7 @@ async function loadLibraries() {
   const { TextDecoder } = require('@exodus/bytes/encoding-lite.js');
   Object.assign(globalThis, { TextDecoder });
 
-  const fontkit: typeof import('fontkit') = require('fontkit');
+  const fontkit: typeof Fontkit = require('fontkit');
   await yieldToEventLoop();
   const pdfkit: { PDFDocument: typeof PdfKit } = require('pdfkit');
   await yieldToEventLoop();
@@ -60,9 +61,8 @@ export async function createPdfFile(
     info: { Title: title, Author: author, Creator: 'Northmark' },
   });
   document.registerFont('title', fonts.title).registerFont('body', fonts.body);
-  // The two weights have the same characters.
-  const font = fontkit.create(fonts.body);
-  if ('fonts' in font) throw new Error('fonts.body must not be a collection');
+  const bodyFont = fontkit.create(fonts.body);
+  if ('fonts' in bodyFont) throw new Error('fonts.body must be a single font');
 
   const chunks: Uint8Array[] = [];
   document.on('data', chunk => chunks.push(chunk));
@@ -78,8 +78,9 @@ export async function createPdfFile(
     document,
     flushOutput,
 
+    /** The two weights have the same characters. */
     hasGlyph: (character: string) =>
-      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+      bodyFont.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
 
     async close() {
       await new Promise(resolve => document.on('end', resolve).end());

@@ -25,6 +25,7 @@ export function rasterizeText(
       .pushStyle({
         color: Skia.Color(style.color),
         fontFamilies: [style.font],
+        fontFeatures: [{ name: 'calt', value: 0 }],
         fontSize: style.fontSize * PIXELS_PER_POINT,
         heightMultiplier: style.lineHeight / style.fontSize,
         halfLeading: true,

@@ -13,6 +13,18 @@ const CONTROL_CHARACTER = /\p{Cc}/gu;
 /** In Inter, the baseline is this share of the font size below the middle of a line. */
 const BASELINE_OFFSET = 0.364;
 
+const MAX_CACHED_WIDTH_COUNT = 2000;
+
+/**
+ * Inter's contextual alternates would print a user's "3x4" as "3×4". Features also bypass pdfkit's cache of shaped
+ * words, which has no bound. fontkit changes the object, and pdfkit's types know only the form that enables features.
+ */
+const getTextOptions = (): PDFKit.Mixins.TextOptions => ({
+  features: { calt: false } as never,
+  lineBreak: false,
+  baseline: 'alphabetic',
+});
+
 export interface TextLine {
   text: string;
   style: TextStyle;
@@ -31,11 +43,20 @@ export function createTypesetter(
   { document, hasGlyph }: PdfFile,
   imaging: ImagingService,
 ) {
+  const widths = new Map<string, number>();
+
   const selectFont = ({ font, fontSize }: TextStyle) =>
     document.font(font).fontSize(fontSize);
 
-  const measureWidth = (text: string, style: TextStyle) =>
-    selectFont(style).widthOfString(text);
+  function measureWidth(text: string, style: TextStyle): number {
+    const key = `${style.font} ${style.fontSize} ${text}`;
+    const width =
+      widths.get(key) ??
+      selectFont(style).widthOfString(text, getTextOptions());
+    if (widths.size >= MAX_CACHED_WIDTH_COUNT) widths.clear();
+    widths.set(key, width);
+    return width;
+  }
 
   async function layOutParagraph(
     text: string,
@@ -87,7 +108,7 @@ export function createTypesetter(
       y + style.lineHeight / 2 + BASELINE_OFFSET * style.fontSize;
     selectFont(style)
       .fillColor(style.color, opacity)
-      .text(text, x, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+      .text(text, x, baselineY, getTextOptions());
   }
 
   return {

@@ -101,6 +101,15 @@ describe('overview', () => {
     );
   });
 
+  it('is split after 100 photos', async () => {
+    const text = await readText(Array(102).fill({ headingDeg: null }));
+
+    expect(text.match(/Overview.*/g)).toEqual([
+      'Overview · 1–100',
+      'Overview · 101–102',
+    ]);
+  });
+
   it('is drawn for each project', async () => {
     const text = await readText([{}, { projectName: 'Quay' }, {}]);
 
@@ -199,6 +208,7 @@ describe('note', () => {
   it.each([
     ') Tj ET (\\ endstream %%EOF',
     '<b>{{count}}</b> $t(Save) https://example.test',
+    '3x4 m, 2×5 m, a -> b',
     'Größe œuvre Трещина ρωγμή',
   ])('keeps %j as text', async note => {
     const [, page] = await readReport([{ note }]);
