@@ -194,6 +194,13 @@ export const Router = () => {
             options={{ title: t('Note') }}
           />
           <Stack.Screen
+            name="PhotoMove"
+            getComponent={() =>
+              require('~/views/scenes/photoMove').PhotoMoveScene
+            }
+            options={{ title: t('Move to project') }}
+          />
+          <Stack.Screen
             name="PhotoExport"
             getComponent={() =>
               require('~/views/scenes/photoExport').PhotoExportScene
