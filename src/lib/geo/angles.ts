@@ -21,8 +21,3 @@ export function getShortestTurnDeg(fromDeg: number, toDeg: number): number {
   'worklet';
   return normalizeDeg(toDeg - fromDeg + 180) - 180;
 }
-
-/** Rounds a direction to a whole degree in 0–359, so that 359.6 becomes 0. */
-export function roundDirectionDeg(directionDeg: number): number {
-  return normalizeDeg(Math.round(directionDeg));
-}

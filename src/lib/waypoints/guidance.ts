@@ -1,10 +1,7 @@
 import { toRadians } from '~/lib/geo/angles';
 import { getDistanceAndBearing } from '~/lib/geo/geodesic';
-import type { Fix, Position } from '~/lib/geo/types';
-import {
-  getPositionReading,
-  type PositionReading,
-} from '~/lib/location/reading';
+import type { Position } from '~/lib/geo/types';
+import type { PositionReading } from '~/lib/location/reading';
 import type { WaypointTarget } from '~/lib/settings/target';
 import { isMoving } from '~/lib/stats/motion';
 import { HOUR_MS } from '~/util/time';
@@ -68,15 +65,4 @@ export function getRecentMarkAgeMs(
 
   const ageMs = nowMs - Date.parse(createdAt);
   return Math.abs(ageMs) < HOUR_MS ? Math.max(ageMs, 0) : null;
-}
-
-export function getGuidance(
-  fix: Fix,
-  speedMs: number | null,
-  waypoint: Position,
-): Guidance {
-  return getWaypointGuidance(
-    getPositionReading(fix, { speedMs, courseDeg: null }, 0),
-    waypoint,
-  );
 }

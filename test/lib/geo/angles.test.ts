@@ -1,7 +1,6 @@
 import {
   getShortestTurnDeg,
   normalizeDeg,
-  roundDirectionDeg,
   toDegrees,
   toRadians,
 } from '~/lib/geo/angles';
@@ -38,15 +37,5 @@ describe('getShortestTurnDeg', () => {
     [-710, 20, 10],
   ])('turns from %d° to %d° by %d°', (fromDeg, toDeg, expectedDeg) => {
     expect(getShortestTurnDeg(fromDeg, toDeg)).toBe(expectedDeg);
-  });
-});
-
-describe('roundDirectionDeg', () => {
-  it.each([
-    [359.6, 0],
-    [359.4, 359],
-    [-0.4, 0],
-  ])('rounds %d° to %d°', (directionDeg, expectedDeg) => {
-    expect(roundDirectionDeg(directionDeg)).toBe(expectedDeg);
   });
 });
