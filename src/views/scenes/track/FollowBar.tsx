@@ -16,13 +16,12 @@ import { joinMeasurement } from '~/util/units';
 import { BottomBar } from '~/views/components/BottomBar';
 import { Button } from '~/views/components/Button';
 import { ButtonRow } from '~/views/components/ButtonRow';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Text } from '~/views/components/Text';
 
 import { useTrackTarget } from '~/views/scenes/tracks/useTrackTarget';
 
 import { useIsNarrow } from './useCardWidth';
-
-const MAX_BAR_FONT_SCALE = 1.4;
 
 const FollowStatus = ({ isReversed }: { isReversed: boolean }) => {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { fitOutline, formatSvgPath } from '~/lib/tracks/outline';
 import type { Track } from '~/lib/tracks/types';
 import { joinMeasurement } from '~/util/units';
+import { Divider } from '~/views/components/Divider';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
@@ -66,7 +67,9 @@ export const TrackRow = ({ track, onPress }: Props) => {
 
   return (
     <Touchable testID="trackRow" onPress={onPress} style={styles.row}>
-      <View style={styles.divider} />
+      <View style={styles.divider}>
+        <Divider />
+      </View>
       <Thumbnail outline={track.outline} />
       <View style={styles.labels}>
         <Text weight="semibold" numberOfLines={2}>
@@ -99,8 +102,6 @@ const useStyles = createThemedStyles(colors => ({
     top: 0,
     left: 16,
     right: 16,
-    height: 1,
-    backgroundColor: colors.border,
   },
   thumbnail: { borderRadius: 12, backgroundColor: colors.accentSurface },
   labels: { flex: 1 },
