@@ -18,12 +18,15 @@ function thinByGrid(
 ): Waypoint[] {
   const cellHeightDeg = getCellSizeDeg(latSpanDeg);
   const cellWidthDeg = getCellSizeDeg(lonSpanDeg);
-  const waypointsByCell = new Map<string, Waypoint>();
+  const waypointsByCell = new Map<number, Waypoint>();
 
   for (const waypoint of waypoints) {
     const unwrappedLon =
       center.lon + getShortestTurnDeg(center.lon, waypoint.lon);
-    const cell = `${Math.floor(waypoint.lat / cellHeightDeg)},${Math.floor(unwrappedLon / cellWidthDeg)}`;
+    const row = Math.floor(waypoint.lat / cellHeightDeg);
+    const column = Math.floor(unwrappedLon / cellWidthDeg);
+    // The viewport spans at most GRID_SIZE columns, so this is unique within it.
+    const cell = row * GRID_SIZE + column;
     if (!waypointsByCell.has(cell)) waypointsByCell.set(cell, waypoint);
   }
   return [...waypointsByCell.values()];

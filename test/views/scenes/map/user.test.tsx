@@ -184,6 +184,32 @@ describe('the user’s card', () => {
     expect(eventLog.getDetails('sms')[0]).toMatch(/^My location: 51\.500000/);
   });
 
+  it('names the new street on the next visit', async () => {
+    const { setSimulator } = await launchMap({ geocoder: new FakeGeocoder() });
+    await openTab('Settings');
+    await setSimulator({ lat: 52.2044, lon: 0.1166 });
+    await advanceTime(FIX_INTERVAL_MS);
+
+    await openTab('Map');
+    await advanceTime(LOOKUP_TIME_MS);
+
+    expect(getCard()).toHaveTextContent(/^King’s Parade, Cambridge/);
+  });
+
+  it('opens the user’s weather after that of another point', async () => {
+    await launchMap();
+    await panMap(-200, 0);
+    await advanceTime(LOOKUP_TIME_MS);
+    await pressButton('Weather here');
+    expect(screen.getByText('Big Ben')).toBeOnTheScreen();
+    await openTab('Map');
+    await pressButton('Follow me');
+
+    await pressButton('Weather here');
+
+    expect(screen.queryByText('Big Ben')).toBeNull();
+  });
+
   it('drops a street that the user has left, without another request', async () => {
     const geocoder = new FakeGeocoder();
     await launchMap({ geocoder, simulator: { speedMs: 30 } });

@@ -151,7 +151,6 @@ it('says when the database cannot be read, and still names the position', async 
 describe('"Show on map"', () => {
   async function showOnMap(name: string) {
     await pressButton('Places');
-    await advanceTime(100);
     await chooseRowAction(name, 'Show on map');
   }
 

@@ -7,27 +7,23 @@ import {
   useLocationSharing,
   type SharedLocation,
 } from '~/hooks/useLocationSharing';
-import { useSetting } from '~/hooks/useSettings';
-import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
-import type { Position } from '~/lib/geo/types';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { Button } from '~/views/components/Button';
 import { IconButton } from '~/views/components/IconButton';
-import { Text } from '~/views/components/Text';
 import type { TabRoutes } from '~/views/navigation/routes';
 
 import { Attribution } from '../Attribution';
 import { MAX_CARD_FONT_SCALE } from '../layout';
 import { useIsWideLayout } from '../useIsWideLayout';
 
+import { CardDetails } from './CardDetails';
+
 interface Props {
   title: ReactNode;
-  position: Position;
-  /** How `position` relates to the user. */
-  status: ReactNode;
   /** What Copy, SMS and Share send. */
   location: SharedLocation;
-  weatherParams: TabRoutes['Weather'];
+  /** Without them, Weather shows the user's position. */
+  weatherParams?: TabRoutes['Weather'];
   saveButton: ReactNode;
   onGoTo?: () => void;
 }
@@ -35,8 +31,6 @@ interface Props {
 /** The card of the user and of any other point. Both have one height, so the map holds still when a pan starts. */
 export const CardLayout = ({
   title,
-  position,
-  status,
   location,
   weatherParams,
   saveButton,
@@ -44,7 +38,6 @@ export const CardLayout = ({
 }: Props) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const coordFormat = useSetting('coordFormat');
   const { copyLocation, sendSms, shareLocation } = useLocationSharing();
   const isWide = useIsWideLayout();
   const buttonProps = {
@@ -74,18 +67,9 @@ export const CardLayout = ({
         />
         {saveButton}
       </View>
-      <View style={isWide && styles.detailRow}>
-        <Text
-          testID="cross-coordinates"
-          variant="secondary"
-          weight="medium"
-          isTabular
-          maxFontScale={MAX_CARD_FONT_SCALE}
-        >
-          {formatCoordinatesForDisplay(position, coordFormat)}
-        </Text>
-        {status}
-      </View>
+      <CardDetails
+        point={location.kind === 'point' ? location.position : undefined}
+      />
       <View style={styles.buttons}>
         <Button
           {...buttonProps}
@@ -115,31 +99,8 @@ export const CardLayout = ({
   );
 };
 
-export const StatusText = ({
-  isWarning,
-  children,
-}: {
-  isWarning: boolean;
-  children: string;
-}) => (
-  <Text
-    variant="secondary"
-    color={isWarning ? 'warning' : 'textMuted'}
-    isTabular
-    maxFontScale={MAX_CARD_FONT_SCALE}
-  >
-    {children}
-  </Text>
-);
-
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
-  detailRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,6 @@ import type { Waypoint } from '~/lib/waypoints/types';
 
 import { CardLayout } from './CardLayout';
 import { CardTitle, CardTitleSkeleton } from './CardTitle';
-import { PointDistance } from './PointDistance';
 import { SaveButton } from './SaveButton';
 import { usePlaceLookup } from './usePlaceLookup';
 
@@ -54,8 +53,6 @@ export const PointCard = ({ point, waypoint }: Props) => {
           <CardTitle title={title} subtitle={subtitle} />
         )
       }
-      position={position}
-      status={<PointDistance position={position} />}
       location={{ kind: 'point', position, name }}
       weatherParams={{
         point: { ...position, name: title, altM: waypoint?.altM ?? null },
