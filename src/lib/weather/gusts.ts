@@ -2,7 +2,7 @@
 const STRONG_GUST_MS = 10.8;
 const GALE_GUST_MS = 17.2;
 
-export type GustStrength = 'moderate' | 'strong' | 'gale';
+type GustStrength = 'moderate' | 'strong' | 'gale';
 
 export function getGustStrength(gustMs: number): GustStrength {
   if (gustMs >= GALE_GUST_MS) return 'gale';

@@ -28,7 +28,7 @@ function toHour(start: Conditions, end: Conditions | undefined): Hour {
   };
 }
 
-export interface RemainingHours {
+interface RemainingHours {
   present: Conditions;
   /** `present` is the forecast for the hour, because the provider's current conditions are too old or missing. */
   isPresentForecast: boolean;

@@ -95,7 +95,7 @@ function toForecastDay(
   };
 }
 
-/** Any value can be null, but every requested variable must be present, and some coming hour must have a temperature. */
+/** Any value can be null, but every requested variable must be present. */
 export const responseSchema = z
   .object({
     timezone: z.string(),
@@ -119,9 +119,4 @@ export const responseSchema = z
       hourly,
       daily: body.daily.map(row => toForecastDay(row, utcOffsetMinutes)),
     };
-  })
-  .refine(
-    ({ current, hourly }) =>
-      hourly.some(hour => hour.timeMs >= current.timeMs && hour.tempC !== null),
-    'hourly.temperature_2m must have a value after current.time',
-  );
+  });

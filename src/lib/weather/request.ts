@@ -49,6 +49,13 @@ function classifyError(error: unknown): RequestFailure {
   return { cause: error instanceof SyntaxError ? 'notJson' : 'noResponse' };
 }
 
+/** Any value of a valid response can be null, even all of them. */
+function hasComingTemperature({ current, hourly }: Forecast): boolean {
+  return hourly.some(
+    ({ timeMs, tempC }) => timeMs >= current.timeMs && tempC !== null,
+  );
+}
+
 /** Fetches a forecast and caches it. It never rejects, and a failure leaves the cache as it was. */
 export async function requestForecast(
   { fetch, database, clock }: RequestServices,
@@ -69,6 +76,9 @@ export async function requestForecast(
 
   try {
     const forecast = await fetchForecast(fetch, point, requestedAtMs);
+    if (!hasComingTemperature(forecast)) {
+      return createFailedResult({ cause: 'noForecast' });
+    }
     if (!coversTime(forecast, requestedAtMs)) {
       return createFailedResult({ cause: 'wrongClock' });
     }

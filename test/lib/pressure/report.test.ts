@@ -86,7 +86,7 @@ describe('from the barometer', () => {
     expect(getTrend(samples)?.changeHpa).toBe(-6);
   });
 
-  it.each([
+  it.each<[string, number[], Situation]>([
     ['samples that span 2 hours', [120, 60, 0], {}],
     ['a climb of 100 m', EVERY_5_MINUTES, { climbM: 100, travelM: 3000 }],
     ['a climb of 100 m on the spot', [180, 0], { climbM: 100 }],

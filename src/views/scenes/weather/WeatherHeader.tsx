@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCachedPlace } from '~/hooks/data/geocoding';
+import { useIsSceneActive } from '~/hooks/useIsSceneActive';
 import { useAppSelector } from '~/store/hooks';
 import { selectIsFixStale } from '~/store/selectors';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
@@ -21,9 +22,10 @@ const LOCALITY_RADIUS_M = 1000;
 const useTitle = ({ place, point, forecast }: Weather) => {
   const { t } = useTranslation();
   const isFixStale = useAppSelector(selectIsFixStale);
-  // Only the geocoder's cache is read, so this scene sends the position to no second service.
+  const isActive = useIsSceneActive();
+  // Only the geocoder's cache is read, at each visit, so this scene sends the position to no second service.
   const cachedPlace = useCachedPlace(
-    place ? null : (point ?? forecast),
+    place || !isActive ? null : (point ?? forecast),
     LOCALITY_RADIUS_M,
   );
 

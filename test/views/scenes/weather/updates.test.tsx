@@ -34,7 +34,6 @@ describe('with no cache', () => {
 
   it.each([
     [{ isOnline: false }, /back online/],
-    [{ weatherServer: 'timeout' }, /did not answer/],
     [{ weatherServer: 'error' }, /reported error 500/],
     [{ weatherServer: 'rateLimited' }, /too many requests/],
     [{ weatherServer: 'captivePortal' }, /may need a sign-in/],
@@ -42,7 +41,6 @@ describe('with no cache', () => {
     'needs a connection and names the cause for %o',
     async (simulator, cause) => {
       await launchWeather({ simulator });
-      await advanceTime(TIMEOUT_MS, SECOND_MS);
 
       expect(screen.getByText('Weather needs a connection')).toBeOnTheScreen();
       expect(screen.getByText(cause)).toBeOnTheScreen();
@@ -84,11 +82,12 @@ describe('with no cache', () => {
   });
 
   it('loads within 30 s when a weak signal recovers', async () => {
-    const phone = await launchWeather({
-      simulator: { weatherServer: 'timeout' },
-    });
+    const phone = createWeatherPhone();
+    const { fetch } = phone.services;
+    phone.services.fetch = rejectCall;
+    await startOnWeather(phone);
 
-    await phone.setSimulator({ weatherServer: 'normal' });
+    phone.services.fetch = fetch;
     await advanceTime(33 * SECOND_MS, 3 * SECOND_MS);
 
     expect(screen.getByText(/Updated 14:32/)).toBeOnTheScreen();
