@@ -138,8 +138,7 @@ captureStates('tracks', {
   },
   finished: {
     ...ON_TRAIL,
-    prepare: page =>
-      followTrail(page, getTrailPoint(1), /Following · Finished/),
+    prepare: page => followTrail(page, getTrailPoint(1), /Finished/),
   },
   trackLoading: {
     async prepare(page) {

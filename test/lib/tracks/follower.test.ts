@@ -150,6 +150,17 @@ describe('progress', () => {
     );
   });
 
+  it('stays on the way out after a detour of ten minutes', () => {
+    const detour = parseCorners('0,0 0,600 400,600 400,650 0,650');
+
+    const progress = getLastProgress(
+      OUT_AND_BACK,
+      createWalk(createPoints(detour)),
+    );
+
+    expect(progress?.remainingDistanceM).toBeCloseTo(1350, 0);
+  });
+
   it('takes a shortcut to a later part', () => {
     const walk = createWalk(createPoints(parseCorners('0,0 0,250 500,250')));
 
@@ -272,6 +283,15 @@ describe('finish', () => {
       isFinished: false,
       remainingDistanceM: expect.closeTo(2000, -1),
     });
+  });
+
+  it('is reached where a recording ends with a rest', () => {
+    const rest = parseCorners(
+      '0,0 0,1000 8,1008 -8,1008 8,1000 -8,1000 0,1008',
+    );
+    const walk = createWalk(STRAIGHT);
+
+    expect(getLastProgress(createPoints(rest), walk)?.isFinished).toBe(true);
   });
 
   it('is not reached with a coarse fix', () => {

@@ -8,6 +8,7 @@ import type { Fix } from '~/lib/geo/types';
 import { interpolateProfile, interpolateVertex } from '../path';
 import type { TrackPoint } from '../types';
 import { estimateWalkingTimeS } from '../walkingTime';
+import { createFinishZone } from './finishZone';
 import { buildFollowedPath, type FollowedPath } from './followedPath';
 import { findMatches, findNearestMatch, type Match } from './legTree';
 import { createLocator } from './locator';
@@ -22,12 +23,7 @@ const RETURN_FRACTION = 0.75;
 const MATCH_MARGIN_M = 40;
 
 /** A coarser fix is placed on the track, but changes no stored progress. */
-const MAX_RELIABLE_ACCURACY_M = 100;
-
-/** The radius is twice the fix's accuracy, within these bounds. */
-const MIN_FINISH_RADIUS_M = 20;
-const MAX_FINISH_RADIUS_M = 30;
-const MAX_FINISH_ACCURACY_M = 50;
+const MAX_USABLE_ACCURACY_M = 100;
 
 // Each of these is reduced to a quarter of the length of a short track.
 /** A track whose ends are closer than this is a loop. */
@@ -87,6 +83,7 @@ export function createPathFollower(
   const departureM = Math.min(DEPARTURE_M, lengthM / 4);
   const isLoop = getApproximateDistanceM(start, end) < closureM;
 
+  const isInFinishZone = createFinishZone(path);
   const locateFix = createLocator(
     savedCheckpoint && {
       ...savedCheckpoint,
@@ -137,7 +134,7 @@ export function createPathFollower(
   }
 
   return {
-    /** Null until a reliable fix has been on the track. */
+    /** Null until a usable fix has been on the track. */
     getCheckpoint: () => checkpoint,
 
     addFix(fix: Fix): TrackProgress {
@@ -151,23 +148,14 @@ export function createPathFollower(
       isOffTrack =
         offTrackDistanceM > thresholdM * (isOffTrack ? RETURN_FRACTION : 1);
 
-      const isReliable =
-        !isOffTrack && fix.accuracyM <= MAX_RELIABLE_ACCURACY_M;
-      const distanceM = locateFix(
-        fix,
-        excludeLoopEnd(matches, fix),
-        isReliable,
-      );
-      const finishRadiusM = Math.min(
-        Math.max(2 * fix.accuracyM, MIN_FINISH_RADIUS_M),
-        MAX_FINISH_RADIUS_M,
-      );
-      const isAtEnd =
-        lengthM - distanceM <= Math.min(finishRadiusM, lengthM / 2) &&
-        getApproximateDistanceM(fix, end) <= finishRadiusM &&
-        fix.accuracyM <= MAX_FINISH_ACCURACY_M;
+      const isUsable = fix.accuracyM <= MAX_USABLE_ACCURACY_M;
+      const distanceM = locateFix(fix, excludeLoopEnd(matches, fix), {
+        isUsable,
+        isOffTrack,
+      });
+      const isAtEnd = isInFinishZone(fix, distanceM);
 
-      if (isReliable) {
+      if (isUsable && !isOffTrack) {
         const hasLeftStart =
           checkpoint?.hasLeftStart === true ||
           Math.min(distanceM, lengthM - distanceM) >= departureM;

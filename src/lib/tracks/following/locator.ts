@@ -10,10 +10,10 @@ const STEP_M = 15;
 /** The error of a track's own line, and the least that is assumed of a fix. */
 const MIN_TOLERANCE_M = 10;
 
-/** After this long without a fix on the track, the user's pace predicts the advance better than the displacement does. */
+/** After this long without a usable fix, the user's pace predicts the advance better than the displacement does. */
 const MIN_GAP_S = 30;
 /** Pace is extrapolated for no longer, because a longer gap includes rests. */
-const MAX_PACED_GAP_S = 20 * 60;
+const MAX_PACED_GAP_S = 3600;
 /** A smaller displacement across a gap is a rest. */
 const MIN_PACED_DISPLACEMENT_M = 30;
 
@@ -63,23 +63,26 @@ export function createLocator(start: Placement | null) {
     ? [{ distanceM: start.distanceM, cost: 0 }]
     : [];
   let lastStep = start;
-  let lastReliableTime = start?.time ?? 0;
+  let lastUsableTime = start?.time ?? 0;
+  /** The total of the gaps since the last fix on the track. A detour with fixes is no gap. */
+  let gapS = 0;
+  let isAfterDetour = false;
   const paceMeter = createPaceMeter();
 
-  /** Returns the distance along the track. A fix that is not `isReliable` has no effect on later ones. */
+  /** Returns the distance along the track. Only a usable fix on the track changes the hypotheses. */
   return function locateFix(
     fix: Fix,
     matches: Match[],
-    isReliable: boolean,
+    { isUsable, isOffTrack }: { isUsable: boolean; isOffTrack: boolean },
   ): number {
     const displacementM = lastStep
       ? getApproximateDistanceM(lastStep.position, fix)
       : 0;
-    const gapS = (fix.time - lastReliableTime) / 1000;
-    const isGap = gapS > MIN_GAP_S;
+    const intervalS = (fix.time - lastUsableTime) / 1000;
+    const totalGapS = gapS + (intervalS > MIN_GAP_S ? intervalS : 0);
     const pacedAdvanceM =
-      isGap && displacementM > MIN_PACED_DISPLACEMENT_M
-        ? paceMeter.getPaceMs() * Math.min(gapS, MAX_PACED_GAP_S)
+      displacementM > MIN_PACED_DISPLACEMENT_M
+        ? paceMeter.getPaceMs() * Math.min(totalGapS, MAX_PACED_GAP_S)
         : 0;
     const nearestOffsetM = Math.min(...matches.map(({ offsetM }) => offsetM));
 
@@ -87,13 +90,17 @@ export function createLocator(start: Placement | null) {
       matches,
       toleranceM: Math.max(MIN_TOLERANCE_M, fix.accuracyM, nearestOffsetM),
       expectedAdvanceM: Math.max(displacementM, pacedAdvanceM),
-      canBeOutlier: !isGap,
+      canBeOutlier: totalGapS === 0 && !isAfterDetour,
     });
 
     const distanceM = updated[0]?.distanceM ?? 0;
-    if (!isReliable) return distanceM;
+    if (!isUsable) return distanceM;
 
-    lastReliableTime = fix.time;
+    lastUsableTime = fix.time;
+    gapS = isOffTrack ? totalGapS : 0;
+    isAfterDetour = isOffTrack;
+    if (isOffTrack) return distanceM;
+
     if (!lastStep || displacementM >= Math.max(STEP_M, 2 * fix.accuracyM)) {
       hypotheses = updated;
       lastStep = { distanceM, position: fix, time: fix.time };

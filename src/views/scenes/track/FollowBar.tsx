@@ -35,7 +35,6 @@ const FollowStatus = ({ isReversed }: { isReversed: boolean }) => {
   function describeProgress(): string {
     if (status === 'loading') return t('Loading track…');
     if (status === 'failed') return t('The track could not be loaded');
-    if (progress?.isFinished) return t('Finished');
     if (!progress || isStale) return t('Waiting for location…');
 
     const { isOffTrack, offTrackDistanceM, remainingDistanceM } = progress;
@@ -57,7 +56,9 @@ const FollowStatus = ({ isReversed }: { isReversed: boolean }) => {
       isTabular
       maxFontScale={MAX_BAR_FONT_SCALE}
     >
-      {`${isReversed ? t('Following back') : t('Following')} · ${describeProgress()}`}
+      {progress?.isFinished
+        ? t('Finished')
+        : `${isReversed ? t('Following back') : t('Following')} · ${describeProgress()}`}
     </Text>
   );
 };
