@@ -1,7 +1,7 @@
 import { GPX_LIMITS, type GpxLimitName } from './limits';
 
 /** Why a file was refused. */
-export type GpxFailure =
+type GpxFailure =
   | { cause: 'overLimit'; limitName: GpxLimitName }
   | { cause: 'malformed'; lineNumber: number }
   | { cause: 'unreadable' | 'empty' | 'notGpx' | 'truncated' };

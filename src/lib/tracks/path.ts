@@ -11,7 +11,7 @@ import type {
 } from './types';
 
 /** A track with its noise filtered out. */
-export interface TrackPath {
+interface TrackPath {
   /** One for each segment that has points. */
   lines: PathVertex[][];
   lengthM: number;

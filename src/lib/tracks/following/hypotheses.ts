@@ -29,7 +29,7 @@ export interface Hypothesis {
   cost: number;
 }
 
-export interface Observation {
+interface Observation {
   /** In track order; at least one. */
   matches: Match[];
   /** Offsets up to this are explained by the errors of the fix and of the track. */
