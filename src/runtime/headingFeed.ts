@@ -40,6 +40,9 @@ const NO_HEADING: HeadingState = {
   hasSensorStalled: false,
 };
 
+const SENSOR_MISSING = { ...NO_HEADING, isSensorMissing: true };
+const SENSOR_STALLED = { ...NO_HEADING, hasSensorStalled: true };
+
 const selectGyroscopeAssist = (state: RootState) =>
   state.settings.gyroscopeAssist;
 
@@ -58,16 +61,11 @@ export function createHeadingFeed(context: RuntimeContext) {
 
   function publishState(state: HeadingState) {
     latest = state;
-    published.setState(state);
+    if (state !== published.getState()) published.setState(state);
   }
 
   function reportUnavailable() {
-    const isSensorMissing = previousResult === null;
-    publishState({
-      ...NO_HEADING,
-      isSensorMissing,
-      hasSensorStalled: !isSensorMissing,
-    });
+    publishState(previousResult === null ? SENSOR_MISSING : SENSOR_STALLED);
   }
 
   function startSensors(): Unsubscribe {
@@ -77,9 +75,7 @@ export function createHeadingFeed(context: RuntimeContext) {
 
     function publishLatest() {
       const hasSensorStalled = ++emptyIntervalCount > MAX_EMPTY_INTERVAL_COUNT;
-      publishState(
-        hasSensorStalled ? { ...NO_HEADING, hasSensorStalled } : latest,
-      );
+      publishState(hasSensorStalled ? SENSOR_STALLED : latest);
     }
 
     function addSample(sample: MotionSample) {
@@ -119,7 +115,7 @@ export function createHeadingFeed(context: RuntimeContext) {
       stopCalibration();
       stopSamples();
       clearInterval(publishTimer);
-      publishState({ ...NO_HEADING, isSensorMissing: latest.isSensorMissing });
+      publishState(latest.isSensorMissing ? SENSOR_MISSING : NO_HEADING);
     };
   }
 

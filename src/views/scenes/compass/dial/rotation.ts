@@ -20,6 +20,9 @@ import { getCompassOutage, selectCourse } from '../steering';
 /** An angle on the UI thread, clockwise from the top of the screen. */
 export type ScreenAngle = DerivedValue<number>;
 
+/** Under a point on the ring. Each fix changes a waypoint's bearing slightly, and need not start an animation. */
+const MIN_VISIBLE_TURN_DEG = 0.25;
+
 /** Moves to each new direction by the shorter turn, and holds the last one for null. */
 const useAnimatedDirection = (directionDeg: number | null) => {
   const animatedDeg = useSharedValue(directionDeg ?? 0);
@@ -28,10 +31,10 @@ const useAnimatedDirection = (directionDeg: number | null) => {
 
   useEffect(() => {
     if (directionDeg === null) return;
-    unwrappedDegRef.current += getShortestTurnDeg(
-      unwrappedDegRef.current,
-      directionDeg,
-    );
+    const turnDeg = getShortestTurnDeg(unwrappedDegRef.current, directionDeg);
+    if (Math.abs(turnDeg) < MIN_VISIBLE_TURN_DEG) return;
+
+    unwrappedDegRef.current += turnDeg;
     animatedDeg.set(
       withTiming(unwrappedDegRef.current, { duration: TRANSITION_DURATION_MS }),
     );
