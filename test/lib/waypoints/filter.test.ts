@@ -56,7 +56,9 @@ it('ignores the text beyond 250 characters', () => {
 
 it('matches any name to itself', () => {
   fc.assert(
-    fc.property(fc.string({ maxLength: 30 }), name => isMatch(name, name)),
+    fc.property(fc.string({ maxLength: 30 }), name => {
+      expect(isMatch(name, name)).toBe(true);
+    }),
     { seed: 1, numRuns: 1000 },
   );
 });

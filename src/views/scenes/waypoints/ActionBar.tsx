@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { MenuAction } from '~/hooks/useActionMenu';
+import { useTheme } from '~/hooks/useTheme';
 import { SCREEN_MARGIN } from '~/util/theme';
 import { BottomBar } from '~/views/components/BottomBar';
 import { Button } from '~/views/components/Button';
@@ -14,18 +15,30 @@ interface Props {
   primary: MenuAction;
 }
 
-export const ActionBar = ({ secondary, primary }: Props) => (
-  <BottomBar>
-    <ButtonRow maxFontScale={MAX_FONT_SCALE} style={styles.row}>
-      <Button
-        variant="secondary"
-        maxFontScale={MAX_FONT_SCALE}
-        {...secondary}
-      />
-      <Button maxFontScale={MAX_FONT_SCALE} {...primary} />
-    </ButtonRow>
-  </BottomBar>
-);
+export const ActionBar = ({ secondary, primary }: Props) => {
+  const { hasLargeText } = useTheme();
+
+  const renderButton = (
+    action: MenuAction,
+    variant: 'primary' | 'secondary',
+  ) => (
+    <Button
+      {...action}
+      variant={variant}
+      icon={hasLargeText ? undefined : action.icon}
+      maxFontScale={MAX_FONT_SCALE}
+    />
+  );
+
+  return (
+    <BottomBar>
+      <ButtonRow maxFontScale={MAX_FONT_SCALE} style={styles.row}>
+        {renderButton(secondary, 'secondary')}
+        {renderButton(primary, 'primary')}
+      </ButtonRow>
+    </BottomBar>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { createThemedStyles } from '~/hooks/useTheme';
 import { MAX_QUERY_LENGTH } from '~/lib/waypoints/filter';
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { Card } from '~/views/components/Card';
@@ -16,6 +16,7 @@ interface Props {
 
 export const FilterField = ({ value, onChange }: Props) => {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   return (
     <Card style={styles.field}>
@@ -44,13 +45,15 @@ export const FilterField = ({ value, onChange }: Props) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     paddingVertical: 0,
     paddingRight: 0,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
   },
   input: {
     flex: 1,
@@ -58,4 +61,4 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 8,
   },
-});
+}));

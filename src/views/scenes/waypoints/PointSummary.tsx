@@ -34,9 +34,7 @@ export const PointSummary = ({
   const { fontScale, hasLargeText } = useTheme();
   const coordFormat = useSetting('coordFormat');
   const relative = useRelativePosition(point);
-  const subtitle =
-    [relative.heightDifference, detail].filter(Boolean).join(' · ') ||
-    formatCoordinatesForDisplay(point, coordFormat);
+  const facts = [relative.heightDifference, detail].filter(Boolean).join(' · ');
 
   return (
     <View testID="waypoint" style={styles.summary}>
@@ -59,14 +57,14 @@ export const PointSummary = ({
           <Text
             variant="secondary"
             color="textMuted"
-            numberOfLines={hasLargeText ? 2 : 1}
+            numberOfLines={facts && !hasLargeText ? 1 : 2}
           >
             {tag && (
               <Text variant="secondary" weight="semibold" color="accent">
                 {`${tag} · `}
               </Text>
             )}
-            {subtitle}
+            {facts || formatCoordinatesForDisplay(point, coordFormat)}
           </Text>
         </View>
         <View

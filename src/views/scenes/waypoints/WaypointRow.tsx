@@ -26,7 +26,7 @@ interface Props extends RowHandlers {
   isSelected: boolean | undefined;
 }
 
-/** The time of a position that was measured today, its accuracy, and the first line of the note. */
+/** The accuracy of a measured position, its time if that is today, and the first line of the note. */
 const useDetail = ({ accuracyM, createdAt, note }: Waypoint, today: string) => {
   const { t } = useTranslation();
   const { formatAccuracy } = useUnitFormatter();
@@ -35,10 +35,10 @@ const useDetail = ({ accuracyM, createdAt, note }: Waypoint, today: string) => {
   const isMeasured = accuracyM !== null;
 
   return [
+    isMeasured && formatAccuracy(accuracyM),
     isMeasured &&
       formatLocalTime(createdAtMs, 'isoDate') === today &&
       `${t('Today')} ${formatLocalTime(createdAtMs, 'time')}`,
-    isMeasured && formatAccuracy(accuracyM),
     note.split('\n', 1)[0],
   ]
     .filter(Boolean)

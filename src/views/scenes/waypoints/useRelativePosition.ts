@@ -43,7 +43,7 @@ export const useRelativePosition = (point: Point): RelativePosition => {
 
     const difference = formatAltitude(Math.abs(point.altM - userAltM));
     if (difference.value === '0') return null;
-    return `${point.altM > userAltM ? '↑' : '↓'} ${joinMeasurement(difference)}`;
+    return `${point.altM > userAltM ? '↑' : '↓'}\u00a0${joinMeasurement(difference)}`;
   };
 
   return useAppSelector(state => {

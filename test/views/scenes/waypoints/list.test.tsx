@@ -63,7 +63,7 @@ describe('rows', () => {
     [{ note: 'Reliable until August\nBoil it' }, 'Reliable until August'],
     [
       { accuracyM: 4, createdAt: '2027-01-10T08:05:00.000Z' },
-      'Today 08:05 · ±4 m',
+      '±4 m · Today 08:05',
     ],
   ])('describe %j as "%s"', async (values, expectedText) => {
     await openPlaces([{ ...CAR, ...values }]);
