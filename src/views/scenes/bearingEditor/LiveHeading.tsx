@@ -43,15 +43,17 @@ export const LiveHeading = ({ feed, north }: Props) => {
         <Text color="textMuted" style={styles.label}>
           {isUpright ? t('Camera direction') : t('Heading')}
         </Text>
-        <Text weight="semibold" isTabular>
-          {heading}
-        </Text>
-        <Text
-          color={isHeadingAccuracyPoor(accuracyDeg) ? 'warning' : 'textMuted'}
-          isTabular
-        >
-          {formatHeadingAccuracy(accuracyDeg)}
-        </Text>
+        <View style={styles.figures}>
+          <Text weight="semibold" isTabular>
+            {heading}
+          </Text>
+          <Text
+            color={isHeadingAccuracyPoor(accuracyDeg) ? 'warning' : 'textMuted'}
+            isTabular
+          >
+            {formatHeadingAccuracy(accuracyDeg)}
+          </Text>
+        </View>
       </View>
       {warning && <Banner {...warning} />}
     </>
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   label: { flexGrow: 1 },
+  figures: { flexDirection: 'row', gap: 8 },
 });
