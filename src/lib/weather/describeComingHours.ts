@@ -13,6 +13,7 @@ import {
 
 /** Short enough that a clock time needs no day. */
 const HOUR_COUNT = 12;
+const MAX_DRY_CHANCE_PCT = 30;
 
 interface Formatters {
   t: TFunction;
@@ -87,15 +88,21 @@ function describePrecipitation(hours: Hour[], formatters: Formatters) {
     );
 }
 
+/** For hours in which the model has no precipitation. The chance comes from an ensemble, which can disagree. */
 function describeDryHours(hours: Hour[], formatters: Formatters) {
   const { t } = formatters;
   const foggyHours = hours.filter(hour => getWeatherKind(hour.code) === 'fog');
-  const isKnown = hours.every(hour => getWeatherKind(hour.code) !== null);
+  const fog = describePeriod(t('Fog'), foggyHours, hours, formatters);
+  const percent = getMaximum(hours.map(hour => hour.precipitationPct)) ?? 0;
+  if (percent > MAX_DRY_CHANCE_PCT) {
+    return [fog, t('Up to {{percent}}% chance of precipitation.', { percent })];
+  }
 
-  return (
-    describePeriod(t('Fog'), foggyHours, hours, formatters) ??
-    (isKnown ? describePeriod(t('Dry'), hours, hours, formatters) : null)
-  );
+  const isKnown = hours.every(hour => getWeatherKind(hour.code) !== null);
+  return [
+    fog ??
+      (isKnown ? describePeriod(t('Dry'), hours, hours, formatters) : null),
+  ];
 }
 
 function describeGusts(hours: Hour[], { t, formatSpeed }: Formatters) {
@@ -116,7 +123,7 @@ export function describeComingHours(
   return [
     ...(precipitation.length > 0
       ? precipitation
-      : [describeDryHours(hours, formatters)]),
+      : describeDryHours(hours, formatters)),
     describeGusts(hours, formatters),
   ]
     .filter(clause => clause !== null)

@@ -38,6 +38,10 @@ it.each([
   ],
   ['Rain from 19:00 to 20:00.', { 20: { precipitation: 0.1 } }],
   ['Fog from 22:00 to 00:00.', { 22: FOG, 23: FOG }],
+  [
+    'Up to 45% chance of precipitation.',
+    { 20: { precipitation_probability: 45 } },
+  ],
   ['Dry for the next 12 hours.', { 29: STORM }],
 ])('says "%s"', (expected, rows) => {
   expect(describeAt16(rows)).toBe(expected);

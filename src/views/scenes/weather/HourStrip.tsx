@@ -94,6 +94,9 @@ export const HourStrip = ({
   const legend = [
     layout.fullBarMm !== null &&
       (isImperial ? t('Precipitation in inches') : t('Precipitation in mm')),
+    layout.fullBarMm === null &&
+      layout.hasChanceRow &&
+      t('Chance of precipitation'),
     t('Wind and gusts in {{unit}}', { unit: formatWindSpeed(0).unit }),
   ];
 
