@@ -49,6 +49,7 @@ const Dot = ({ position, size, color, haloColor }: DotProps) => (
     coordinate={toLatLng(position)}
     anchor={CENTER_ANCHOR}
     zIndex={MARKER_Z_INDICES.dot}
+    tappable={false}
   >
     <View
       style={{
@@ -127,6 +128,7 @@ const Cone = ({ user, heading, themeName, metresPerPoint }: ConeProps) => {
         // It stays mounted, because Android cannot insert it again before the pins.
         opacity={headingDeg === null ? 0 : 1}
         zIndex={MARKER_Z_INDICES.cone}
+        tappable={false}
       />
     );
   }
