@@ -5,8 +5,6 @@ import { getLocalTime } from './photoTime';
 import { formatProjectPhoto } from './photoValues';
 import type { Photo } from './types';
 
-export { formatProjectPhoto };
-
 /** Returns the project and number on the image, such as "Mill Lane #7", if the photo has been moved since. */
 export function formatFormerProject(photo: Photo): string | null {
   const stampedText = formatProjectPhoto({

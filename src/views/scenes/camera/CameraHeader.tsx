@@ -19,7 +19,10 @@ import { Touchable } from '~/views/components/Touchable';
 import { useStampedProjectName } from './useStampedProjectName';
 
 /** What each side of the title keeps for its chip. */
-const SIDE_WIDTH = 104;
+const SIDE_WIDTH = 98;
+
+/** A longer accuracy takes the icon's width, because a truncated number would be a wrong one. */
+const MAX_LENGTH_WITH_ICON = 6;
 
 /** The accuracy with which a photo taken now would be stamped. */
 const AccuracyChip = () => {
@@ -28,6 +31,7 @@ const AccuracyChip = () => {
   const { formatAccuracy } = useUnitFormatter();
   const position = getStampablePosition(useAppSelector(selectPositionReading));
   const accuracy = position && formatAccuracy(position.accuracyM);
+  const text = accuracy ?? MISSING_VALUE;
   const isPoor = position === null || position.isStale || position.isCoarse;
   const color = isPoor ? 'warning' : 'text';
 
@@ -39,21 +43,21 @@ const AccuracyChip = () => {
       }
       style={styles.accuracy}
     >
-      <Icon
-        name={isPoor ? 'warning-outline' : 'locate'}
-        size={15}
-        color={color}
-      />
+      {text.length <= MAX_LENGTH_WITH_ICON && (
+        <Icon
+          name={isPoor ? 'warning-outline' : 'locate'}
+          size={15}
+          color={color}
+        />
+      )}
       <Text
         variant="secondary"
         weight="semibold"
         color={color}
         isTabular
-        numberOfLines={1}
         maxFontScale={1}
-        style={styles.label}
       >
-        {accuracy ?? MISSING_VALUE}
+        {text}
       </Text>
     </View>
   );
@@ -74,7 +78,7 @@ const ProjectTitle = () => {
       style={[styles.title, { maxWidth }]}
     >
       <Text
-        variant="title"
+        variant={projectName === null ? 'body' : 'title'}
         numberOfLines={1}
         maxFontScale={MAX_BAR_FONT_SCALE}
         style={styles.label}
@@ -117,7 +121,6 @@ export const CameraHeader = ({ isSightOn, onSightChange }: Props) => {
 
 const useStyles = createThemedStyles(colors => ({
   accuracy: {
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,

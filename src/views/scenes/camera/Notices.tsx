@@ -45,7 +45,7 @@ const Pill = ({ icon, text }: { icon: IconName; text: string }) => {
   );
 };
 
-const PositionNotices = () => {
+const PositionNotices = ({ isSightOn }: { isSightOn: boolean }) => {
   const { t } = useTranslation();
   const isNameStamped = useSetting('stampFields').includes('placeName');
   const position = getStampablePosition(useAppSelector(selectPositionReading));
@@ -63,6 +63,9 @@ const PositionNotices = () => {
       />
     );
   }
+  // The header's chip shows the accuracy, and more text would cover the crosshair on a small phone.
+  if (isSightOn) return null;
+
   return (
     <>
       {position.isStale && (
@@ -134,7 +137,7 @@ export const Notices = ({ feed, isSightOn, projectQuestion }: Props) => {
       ))}
       <ProjectQuestion {...projectQuestion} />
       {stampFields.some(field => POSITION_FIELDS.includes(field)) && (
-        <PositionNotices />
+        <PositionNotices isSightOn={isSightOn} />
       )}
       {isSightOn ? (
         <SightNotice feed={feed} />
