@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { Photo } from '~/lib/photos/types';
 import { HOUR_MS } from '~/util/time';
-import { getTiles, openGallery, seedPhotos } from '~test/e2e/support/gallery';
+import { takePhoto } from '~test/e2e/support/camera';
+import {
+  openFirstPhoto,
+  openGallery,
+  seedPhotos,
+} from '~test/e2e/support/gallery';
 import {
   chooseMenuAction,
   openTab,
@@ -11,6 +16,7 @@ import {
 } from '~test/e2e/support/preview';
 import { SNAPSHOT_WITHOUT_FIELDS } from '~test/support/photos';
 import { buildPhotoSeries } from '~test/support/storePhotos';
+import { DOUBLE_TAP_WINDOW_MS } from '~/views/components/doubleTapGuard';
 
 import { captureStates, waitForText, type ScreenState } from './captureStates';
 
@@ -50,9 +56,12 @@ const waitStep =
   (text: string): Step =>
   page =>
     waitForText(page, text);
-const openFirstPhoto: Step = page => getTiles(page).first().tap();
 const openExport = tapStep('Export day: Today');
 const startExport = tapStep('Export and share');
+const chooseReport: Step = async page => {
+  await page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+  await page.getByRole('radio', { name: 'PDF report' }).tap();
+};
 const fillDisk: Step = page => setSimulator(page, { isDiskFull: true });
 
 const deleteFirstFile: Step = page =>
@@ -86,6 +95,17 @@ const stallArchiver: Step = page =>
       new Promise(() => onProgress(0.4));
   });
 
+const stallResizer: Step = page =>
+  page.evaluate(() => {
+    window.phone.services.imageResizer.resizeImage = () =>
+      new Promise(() => undefined);
+  });
+
+const damageFirstFile: Step = page =>
+  page.evaluate(() =>
+    window.phone.services.files.writeFile('photos/0.jpg', 'damaged'),
+  );
+
 const stallDeletion: Step = page =>
   page.evaluate(() => {
     const { files } = window.phone.services;
@@ -103,6 +123,15 @@ captureStates('gallery', {
   grid: showGallery(PHOTOS),
   projects: { ...showGallery(PROJECT_PHOTOS), isMain: true },
   selecting: { ...showGallery(PROJECT_PHOTOS, selectPhotos), isMain: true },
+  move: {
+    ...showGallery(
+      PROJECT_PHOTOS,
+      selectPhotos,
+      tapStep('Move to project'),
+      waitStep('Earlier projects'),
+    ),
+    isMain: true,
+  },
   deleteConfirmation: showGallery(
     PHOTOS,
     selectPhotos,
@@ -125,7 +154,7 @@ captureStates('photo', {
     async prepare(page) {
       await openTab(page, 'Camera');
       await waitForText(page, /London|Lambeth|Westminster/);
-      await tapButton(page, 'Take photo');
+      await takePhoto(page);
       await tapButton(page, 'Open gallery');
       await openFirstPhoto(page);
     },
@@ -134,8 +163,12 @@ captureStates('photo', {
   withoutStamp: showGallery(
     buildPhotoSeries(1, SNAPSHOT_WITHOUT_FIELDS),
     openFirstPhoto,
+    tapStep('Show details'),
   ),
-  detailsHidden: showGallery(PHOTOS, openFirstPhoto, tapStep('Hide details')),
+  details: {
+    ...showGallery(PROJECT_PHOTOS, openFirstPhoto, tapStep('Show details')),
+    isMain: true,
+  },
   missingFile: {
     ...showGallery(
       PHOTOS,
@@ -146,11 +179,15 @@ captureStates('photo', {
     isMain: true,
   },
   deleteConfirmation: showGallery(PHOTOS, openFirstPhoto, tapStep('Delete')),
-  noteEditor: showGallery(
-    PROJECT_PHOTOS,
-    openFirstPhoto,
-    tapStep(/^Edit note/),
-  ),
+  noteEditor: {
+    ...showGallery(
+      PROJECT_PHOTOS,
+      openFirstPhoto,
+      tapStep(/^Edit note/),
+      waitStep('Save and next'),
+    ),
+    isMain: true,
+  },
 });
 
 captureStates('photoExport', {
@@ -180,6 +217,39 @@ captureStates('photoExport', {
     openExport,
     waitStep('left out'),
   ),
+  withoutPositions: showGallery(
+    buildPhotoSeries(2, { lat: null, lon: null, placeName: null }),
+    openExport,
+    waitStep('no positions'),
+  ),
+  reportOptions: {
+    ...showGallery(
+      PROJECT_PHOTOS,
+      openExport,
+      chooseReport,
+      waitStep('One PDF'),
+    ),
+    isMain: true,
+  },
+  reportRunning: showGallery(
+    PROJECT_PHOTOS,
+    stallResizer,
+    openExport,
+    chooseReport,
+    startExport,
+    waitStep('33%'),
+  ),
+  reportIncomplete: {
+    ...showGallery(
+      PROJECT_PHOTOS,
+      damageFirstFile,
+      openExport,
+      chooseReport,
+      startExport,
+      waitStep('could not be read'),
+    ),
+    isMain: true,
+  },
   nothingToExport: showGallery(
     PHOTOS.slice(0, 1),
     deleteFirstFile,

@@ -6,7 +6,7 @@ import { createPhotoRepository } from '~/lib/photos/repository';
 import type { Photo } from '~/lib/photos/types';
 import type { SqlStatement } from '~/services/storage';
 
-import { openTab, tapButton } from './preview';
+import { openApp, openTab, tapButton } from './preview';
 
 /** Returns the statements with which the app's repository inserts `photos`. */
 async function recordInserts(photos: Photo[]): Promise<SqlStatement[]> {
@@ -20,7 +20,7 @@ async function recordInserts(photos: Photo[]): Promise<SqlStatement[]> {
   return statements;
 }
 
-/** Stores rows and drawn landscapes. Call it before Camera opens, because no query is invalidated. */
+/** Stores rows and drawn landscapes with a band for the stamp. Call it before Camera opens, because no query is invalidated. */
 export async function seedPhotos(page: Page, photos: Photo[]) {
   const input = JSON.stringify([
     await recordInserts(photos),
@@ -44,6 +44,7 @@ export async function seedPhotos(page: Page, photos: Photo[]) {
         [`hsl(${hue} 60% 76%)`, 'M0 0H360V480H0Z'],
         [`hsl(${hue} 16% 48%)`, `M-90 380L${peakX} 130L450 380Z`],
         ['hsl(130 20% 32%)', `M0 330Q${360 - peakX} 250 360 350V480H0Z`],
+        ['rgb(0 0 0 / 62%)', 'M0 389H360V480H0Z'],
       ] as const) {
         context.fillStyle = color;
         context.fill(new Path2D(path));
@@ -65,6 +66,18 @@ export const getTiles = (page: Page) => page.getByLabel(/^Photo, /);
 export async function openGallery(page: Page) {
   await openTab(page, 'Camera');
   await tapButton(page, 'Open gallery');
+}
+
+export async function openSeededGallery(page: Page, photos: Photo[]) {
+  await openApp(page);
+  await seedPhotos(page, photos);
+  await openGallery(page);
+  await getTiles(page).first().waitFor();
+}
+
+export async function openFirstPhoto(page: Page) {
+  const name = await getTiles(page).first().getAttribute('aria-label');
+  await tapButton(page, name ?? '');
 }
 
 /** Taps a button that shares a file, which the preview downloads. */
