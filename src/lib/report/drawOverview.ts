@@ -1,4 +1,4 @@
-import { runTask, type Task } from '~/lib/async/task';
+import type { Task } from '~/lib/async/task';
 import { formatCompassPoint } from '~/util/direction';
 
 import {
@@ -153,31 +153,39 @@ function drawLegend(painter: Painter, markers: Marker[], { x, y }: Point) {
   drawLabel(t('True north is up'), 0);
 }
 
-/** Draws a plan of the photos' positions and directions, with its legend, in `box`. */
-export async function drawOverview(
+function* drawPlan(
   painter: Painter,
   entries: readonly Entry[],
-  box: Box,
-): Promise<void> {
+  frame: Box,
+): Task<Marker[]> {
   const { document } = painter;
-  const frame = { ...box, height: box.height - LEGEND_HEIGHT };
   const traceFrame = () =>
     document.roundedRect(frame.x, frame.y, frame.width, frame.height, 6);
-  const { markers, pointsPerMetre } = await runTask(
-    layOutOverview(entries, frame),
-  );
+  const { markers, pointsPerMetre } = yield* layOutOverview(entries, frame);
 
   document.save();
   traceFrame().clip();
   traceFrame().fill(COLORS.panel);
   for (const { dot, accuracyRadius } of markers) {
     document.circle(dot.x, dot.y, accuracyRadius).fill(COLORS.accuracy);
+    yield;
   }
   drawGridAndScale(painter, frame, pointsPerMetre);
   document.restore();
   traceFrame().lineWidth(0.75).stroke(COLORS.rule);
 
   drawNorthArrow(painter, frame);
-  await runTask(drawMarkers(painter, markers));
+  yield* drawMarkers(painter, markers);
+  return markers;
+}
+
+/** Draws a plan of the photos' positions and directions, with its legend, in `box`. */
+export function* drawOverview(
+  painter: Painter,
+  entries: readonly Entry[],
+  box: Box,
+): Task<void> {
+  const frame = { ...box, height: box.height - LEGEND_HEIGHT };
+  const markers = yield* drawPlan(painter, entries, frame);
   drawLegend(painter, markers, { x: box.x, y: frame.y + frame.height + 10 });
 }

@@ -21,6 +21,7 @@ async function loadLibraries() {
   const { TextDecoder } = require('@exodus/bytes/encoding-lite.js');
   Object.assign(globalThis, { TextDecoder });
 
+  await yieldToEventLoop();
   const fontkit: typeof Fontkit = require('fontkit');
   await yieldToEventLoop();
   const pdfkit: { PDFDocument: typeof PdfKit } = require('pdfkit');
@@ -83,6 +84,8 @@ export async function createPdfFile(
       bodyFont.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
 
     async close() {
+      document.flushPages();
+      await yieldToEventLoop();
       await new Promise(resolve => document.on('end', resolve).end());
       await flushOutput();
     },

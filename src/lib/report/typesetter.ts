@@ -19,8 +19,9 @@ const MAX_CACHED_WIDTH_COUNT = 2000;
  * Inter's contextual alternates would print a user's "3x4" as "3×4". Features also bypass pdfkit's cache of shaped
  * words, which has no bound. fontkit changes the object, and pdfkit's types know only the form that enables features.
  */
-const getTextOptions = (): PDFKit.Mixins.TextOptions => ({
-  features: { calt: false } as never,
+const getTextOptions = ({ font }: TextStyle): PDFKit.Mixins.TextOptions => ({
+  // Kerning is three quarters of the time that shaping takes, and shows only at the size of a heading.
+  features: { calt: false, kern: font === 'title' } as never,
   lineBreak: false,
   baseline: 'alphabetic',
 });
@@ -52,7 +53,7 @@ export function createTypesetter(
     const key = `${style.font} ${style.fontSize} ${text}`;
     const width =
       widths.get(key) ??
-      selectFont(style).widthOfString(text, getTextOptions());
+      selectFont(style).widthOfString(text, getTextOptions(style));
     if (widths.size >= MAX_CACHED_WIDTH_COUNT) widths.clear();
     widths.set(key, width);
     return width;
@@ -108,7 +109,7 @@ export function createTypesetter(
       y + style.lineHeight / 2 + BASELINE_OFFSET * style.fontSize;
     selectFont(style)
       .fillColor(style.color, opacity)
-      .text(text, x, baselineY, getTextOptions());
+      .text(text, x, baselineY, getTextOptions(style));
   }
 
   return {

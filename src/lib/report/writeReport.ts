@@ -68,6 +68,8 @@ export async function writeReport(
     for (const item of items) {
       if (item.kind === 'rule') {
         document.rect(body.x, item.y, body.width, 0.5).fill(COLORS.rule);
+      } else if (item.kind === 'overview') {
+        yield* drawOverview(context, item.entries, item);
       } else if (item.kind === 'text') {
         const { line, x, y, url } = item;
         typesetter.drawLine(line, item);
@@ -89,14 +91,13 @@ export async function writeReport(
   let pageNumber = 0;
   await paginateReport(context, sections, async items => {
     await yieldToEventLoop();
+    // This compresses the previous page, which takes a task of its own.
     document.addPage();
+    await yieldToEventLoop();
     drawFrame(++pageNumber, pageCount);
     await runTask(drawItems(items));
     for (const item of items) {
       if (item.kind === 'photo') await drawPhoto(item.photo, item);
-      if (item.kind === 'overview') {
-        await drawOverview(context, item.entries, item);
-      }
     }
     await pdfFile.flushOutput();
     onProgress(

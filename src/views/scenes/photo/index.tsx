@@ -114,6 +114,7 @@ const useStyles = createThemedStyles(colors => ({
   scene: {
     flex: 1,
     justifyContent: 'space-between',
+    paddingTop: 4,
     backgroundColor: colors.mediaBackground,
   },
 }));
