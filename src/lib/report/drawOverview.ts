@@ -35,13 +35,27 @@ function drawCenteredText(
   });
 }
 
+/** A very short line with round caps is a quarter of the bytes of four curves, which shortens the page's compression. */
+function drawDisc(
+  { document }: Painter,
+  { x, y }: Point,
+  radius: number,
+  color: string,
+) {
+  document.lineCap('round').lineWidth(2 * radius);
+  document
+    .moveTo(x, y)
+    .lineTo(x + 0.01, y)
+    .stroke(color);
+}
+
 function drawDirection(
   { document }: Painter,
   dot: Point,
   directionDeg: number,
   length = DIRECTION_LENGTH,
 ) {
-  const corners = [-1, -0.5, 0, 0.5, 1].map(share =>
+  const corners = [-1, 0, 1].map(share =>
     movePoint(dot, directionDeg + share * DIRECTION_HALF_ANGLE_DEG, length),
   );
   document
@@ -59,7 +73,7 @@ function drawBadge(painter: Painter, { number, badge }: Marker) {
     fontSize: Math.min(8, 20 / text.length),
     color: COLORS.paper,
   };
-  painter.document.circle(badge.x, badge.y, BADGE_RADIUS).fill(COLORS.brand);
+  drawDisc(painter, badge, BADGE_RADIUS, COLORS.brand);
   drawCenteredText(painter, text, style, badge);
 }
 
@@ -74,7 +88,7 @@ function* drawMarkers(painter: Painter, markers: Marker[]): Task<void> {
     yield;
   }
   for (const marker of markers) {
-    document.circle(marker.dot.x, marker.dot.y, DOT_RADIUS).fill(COLORS.text);
+    drawDisc(painter, marker.dot, DOT_RADIUS, COLORS.text);
     drawBadge(painter, marker);
     yield;
   }
@@ -131,7 +145,7 @@ function drawNorthArrow(painter: Painter, frame: Box) {
 }
 
 function drawLegend(painter: Painter, markers: Marker[], { x, y }: Point) {
-  const { document, typesetter, format } = painter;
+  const { typesetter, format } = painter;
   const { t } = format;
   const style = TEXT_STYLES.label;
   const middleY = y + style.lineHeight / 2;
@@ -142,13 +156,18 @@ function drawLegend(painter: Painter, markers: Marker[], { x, y }: Point) {
     itemX += symbolWidth + typesetter.measureWidth(text, style) + 16;
   }
 
-  document.circle(itemX + DOT_RADIUS, middleY, DOT_RADIUS).fill(COLORS.text);
+  drawDisc(
+    painter,
+    { x: itemX + DOT_RADIUS, y: middleY },
+    DOT_RADIUS,
+    COLORS.text,
+  );
   drawLabel(t('Camera position'), 10);
   if (markers.some(marker => marker.directionDeg !== null)) {
     drawDirection(painter, { x: itemX, y: middleY }, 90, 16);
     drawLabel(t('Direction of view'), 22);
   }
-  document.circle(itemX + 6, middleY, 6).fill(COLORS.accuracy);
+  drawDisc(painter, { x: itemX + 6, y: middleY }, 6, COLORS.accuracy);
   drawLabel(t('Position accuracy'), 18);
   drawLabel(t('True north is up'), 0);
 }
@@ -167,7 +186,7 @@ function* drawPlan(
   traceFrame().clip();
   traceFrame().fill(COLORS.panel);
   for (const { dot, accuracyRadius } of markers) {
-    document.circle(dot.x, dot.y, accuracyRadius).fill(COLORS.accuracy);
+    drawDisc(painter, dot, accuracyRadius, COLORS.accuracy);
     yield;
   }
   drawGridAndScale(painter, frame, pointsPerMetre);

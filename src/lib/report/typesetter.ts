@@ -20,8 +20,8 @@ const MAX_CACHED_WIDTH_COUNT = 2000;
  * words, which has no bound. fontkit changes the object, and pdfkit's types know only the form that enables features.
  */
 const getTextOptions = ({ font }: TextStyle): PDFKit.Mixins.TextOptions => ({
-  // Kerning is three quarters of the time that shaping takes, and shows only at the size of a heading.
-  features: { calt: false, kern: font === 'title' } as never,
+  // Composition and kerning take most of the time. The text is already composed, and kerning shows only in headings.
+  features: { calt: false, ccmp: false, kern: font === 'title' } as never,
   lineBreak: false,
   baseline: 'alphabetic',
 });
@@ -64,14 +64,18 @@ export function createTypesetter(
     style: TextStyle,
     maxWidth: number,
   ): Promise<TextLine[]> {
-    const supportedText = [...text].filter(hasGlyph).join('');
-    const lines = await runTask(
-      wrapText(supportedText, maxWidth, part => measureWidth(part, style)),
-    );
+    const supportedText = Array.from(text, character =>
+      hasGlyph(character) ? character : ' ',
+    ).join('');
+    const wrapLines = (plainText: string) =>
+      runTask(wrapText(plainText, maxWidth, part => measureWidth(part, style)));
+
     if (supportedText === text) {
+      const lines = await wrapLines(text);
       return lines.map(line => ({ ...line, style, height: style.lineHeight }));
     }
 
+    const searchableLines = await wrapLines(supportedText.replace(/ +/g, ' '));
     const images = await imaging.runOperation(rasterizeText, {
       text,
       style,
@@ -82,7 +86,7 @@ export function createTypesetter(
       ...image,
       style,
       isRightToLeft,
-      text: lines
+      text: searchableLines
         .slice(index, index === images.length - 1 ? undefined : index + 1)
         .map(line => line.text)
         .join(''),
