@@ -5,7 +5,7 @@ import {
   getFieldDistanceUt,
   isOutOfRange,
 } from './interference';
-import type { LevelledMagneticField } from './types';
+import type { LevelledMagneticField, NorthMeasurement } from './types';
 
 /** Three times a magnetometer's noise. */
 const UNCHANGED_FIELD_DISTANCE_UT = 2;
@@ -62,16 +62,20 @@ function isMorePlausible(
 export function getRestartDelayS(
   disagreement: Disagreement,
   innovationDeg: number,
-  field: LevelledMagneticField,
+  { field, isCarried }: NorthMeasurement,
   acceptedField: LevelledMagneticField,
   expectedField: LevelledMagneticField | null,
 ): number {
-  // A magnet rarely changes the azimuth alone, so the gyroscope has missed a rotation.
-  if (isUnchanged(field, acceptedField)) return SHORT_RESTART_DELAY_S;
+  // Along a route, the field meets these two conditions by chance.
+  if (!isCarried) {
+    // A magnet rarely changes the azimuth alone, so the gyroscope has missed a rotation.
+    if (isUnchanged(field, acceptedField)) return SHORT_RESTART_DELAY_S;
 
-  // The estimate was made inside a disturbance, which has now cleared.
-  if (hasFieldReturned(disagreement, innovationDeg))
-    return SHORT_RESTART_DELAY_S;
+    // The estimate was made inside a disturbance, which has now cleared.
+    if (hasFieldReturned(disagreement, innovationDeg))
+      return SHORT_RESTART_DELAY_S;
+  }
+
   const { previousField } = disagreement;
   const referenceField =
     expectedField ?? (isOutOfRange(previousField) ? null : previousField);

@@ -1,13 +1,13 @@
 import { getShortestTurnDeg } from '~/lib/geo/angles';
 
 /** Standard deviation of the bias that the operating system leaves in the rotation rate. */
-const INITIAL_DRIFT_DEVIATION_DEG_S = 0.3;
+const INITIAL_DRIFT_DEVIATION_DEG_S = 0.4;
 /** Variance that the gyroscope's scale and timing errors add per second: 2.4° in a minute. */
 const ANGLE_NOISE_DEG2_PER_S = 0.1;
 /** Variance that the drift gains per second, with temperature and pose: 0.1°/s in 100 s. */
 const DRIFT_NOISE_DEG2_PER_S3 = 1e-4;
-/** One second of an undisturbed magnetometer gives north to about 3°. */
-const MEASUREMENT_NOISE_DEG2_S = 10;
+/** One second of an undisturbed magnetometer gives north to 4 or 5°. */
+const MEASUREMENT_NOISE_DEG2_S = 20;
 /** The first measurement can be wrong by any angle. */
 const INITIAL_ANGLE_DEVIATION_DEG = 180;
 

@@ -1,7 +1,7 @@
 import { toDegrees, toRadians } from '~/lib/geo/angles';
 
 import { createAttitudeTracker, LEVELLED_UP } from './attitudeTracker';
-import { isAccelerating } from './motionClassifier';
+import { createCarryDetector, isAccelerating } from './motionClassifier';
 import type { NorthTracker } from './northTracker';
 import {
   createOrientation,
@@ -17,6 +17,7 @@ export function createFusionFilter(
   northTracker: NorthTracker,
 ): OrientationFilter {
   let attitudeTracker = createAttitudeTracker(firstSample.accelerationMps2);
+  const carryDetector = createCarryDetector();
   northTracker.resetFrame();
 
   function addSample(
@@ -24,9 +25,10 @@ export function createFusionFilter(
     intervalS: number,
     expectedField: LevelledMagneticField | null,
   ): FilterOutput {
+    const rotationRateRadS = sample.rotationRateRadS ?? [0, 0, 0];
     const levelling = attitudeTracker.addSample(
       sample.accelerationMps2,
-      sample.rotationRateRadS ?? [0, 0, 0],
+      rotationRateRadS,
       intervalS,
     );
     if (levelling === null) {
@@ -44,6 +46,7 @@ export function createFusionFilter(
       azimuthDeg: toDegrees(Math.atan2(x, y)),
       field: { horizontalUt: Math.hypot(x, y), downUt: -z },
       tiltErrorDeg,
+      isCarried: carryDetector.addRotationRate(rotationRateRadS, intervalS),
       isAccelerating: isAccelerating(sample.accelerationMps2),
     };
     const { northDeg, accuracyDeg, hasFieldChanged } =

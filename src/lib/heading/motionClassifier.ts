@@ -2,6 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import { toRadians } from '~/lib/geo/angles';
 
+import { createRunningMean } from './smoothing';
 import { STANDARD_GRAVITY_MPS2, type Vector3 } from './types';
 
 /**
@@ -22,11 +23,26 @@ const MIN_DURATION_S = 1;
 
 /** Steps exceed it; a hand that is held still and an accelerometer's offset do not. */
 const MIN_MOVEMENT_ACCELERATION_MPS2 = 1;
+/** Even a slow walk exceeds this mean rate. */
+const MIN_CARRIED_RATE_RAD_S = toRadians(5);
+const CARRIED_RATE_TIME_CONSTANT_S = 1;
 
 /** Whether the device is changing its position, as opposed to resting or only rotating. */
 export function isAccelerating(accelerationMps2: Vector3): boolean {
   const excessMps2 = vec3.length(accelerationMps2) - STANDARD_GRAVITY_MPS2;
   return Math.abs(excessMps2) > MIN_MOVEMENT_ACCELERATION_MPS2;
+}
+
+/** Detects the continual small turns of a device that is carried, as opposed to lying or held still. */
+export function createCarryDetector() {
+  const rateRadS = createRunningMean(CARRIED_RATE_TIME_CONSTANT_S);
+
+  return {
+    addRotationRate(rotationRateRadS: Vector3, intervalS: number): boolean {
+      rateRadS.addValue(vec3.length(rotationRateRadS), intervalS);
+      return rateRadS.getMean() > MIN_CARRIED_RATE_RAD_S;
+    },
+  };
 }
 
 function classifySample(levelledMps2: Vector3, rateRadS: Vector3): Motion {

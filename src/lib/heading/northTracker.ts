@@ -7,13 +7,9 @@ import {
   type Disagreement,
 } from './disagreement';
 import { differsFromModel } from './interference';
-import {
-  createNorthEstimate,
-  type NorthEstimate,
-  type NorthMeasurement,
-} from './northEstimate';
+import { createNorthEstimate, type NorthEstimate } from './northEstimate';
 import { getLowPassGain } from './smoothing';
-import type { LevelledMagneticField } from './types';
+import type { LevelledMagneticField, NorthMeasurement } from './types';
 
 /** A smaller innovation is left to the filter, which still gives it a large weight. */
 const MAX_INNOVATION_DEG = 15;
@@ -65,11 +61,12 @@ export function createNorthTracker() {
   }
 
   function updateDisagreement(
-    { field, isAccelerating }: NorthMeasurement,
+    measurement: NorthMeasurement,
     intervalS: number,
     acceptedField: LevelledMagneticField,
     expectedField: LevelledMagneticField | null,
   ) {
+    const { field, isAccelerating } = measurement;
     if (Math.abs(innovationDeg) > MAX_INNOVATION_DEG) {
       disagreement ??= {
         previousField: acceptedField,
@@ -80,7 +77,7 @@ export function createNorthTracker() {
       const delayS = getRestartDelayS(
         disagreement,
         innovationDeg,
-        field,
+        measurement,
         acceptedField,
         expectedField,
       );

@@ -41,3 +41,14 @@ export interface HeadingEstimate {
   fieldStrengthUt: number;
   hasInterference: boolean;
 }
+
+export interface NorthMeasurement {
+  /** The magnetic field in the levelled frame. */
+  vectorUt: Vector3;
+  /** The direction of its horizontal component, clockwise from the frame's y axis. */
+  azimuthDeg: number;
+  field: LevelledMagneticField;
+  tiltErrorDeg: number;
+  isCarried: boolean;
+  isAccelerating: boolean;
+}

@@ -222,6 +222,16 @@ describe.each(FIX_CONDITIONS)(
   },
 );
 
+it('covers the error from a start in 3 µT without a fix', () => {
+  const steps = runInLondon({
+    durationS: 30,
+    fixTimeS: Infinity,
+    getState: createMagnet(3, 0),
+  });
+
+  expect(findUncoveredStep(steps)).toBeUndefined();
+});
+
 it('warns of 45 µT without a fix or a gyroscope', () => {
   const steps = runInLondon({
     durationS: 120,

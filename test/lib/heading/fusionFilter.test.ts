@@ -185,6 +185,30 @@ describe('disturbances', () => {
     expect(getMaxErrorDeg(steps, 25)).toBeLessThan(1);
   });
 
+  it('leaves a disturbed start within 2 s while the device is carried', () => {
+    const steps = runScenario({
+      durationS: 30,
+      getState: timeS => ({
+        ...createDisturbance([10, 0, 0], 0, 20)(timeS),
+        headingDeg: 30 * timeS,
+      }),
+    });
+
+    expect(getMaxErrorDeg(steps, 22)).toBeLessThan(10);
+  });
+
+  it('holds north while a carried device passes a field that only differs in azimuth', () => {
+    const steps = runScenario({
+      durationS: 35,
+      getState: timeS => ({
+        ...createDisturbance([20, -20, 0], 20, 25)(timeS),
+        headingDeg: 30 * timeS,
+      }),
+    });
+
+    expect(getMaxErrorDeg(steps)).toBeLessThan(3);
+  });
+
   it('keeps the tilt when a magnet passes', () => {
     const steps = runScenario({
       durationS: 10,
