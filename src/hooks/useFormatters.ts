@@ -3,12 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '~/services/context';
 import { useAppSelector } from '~/store/hooks';
 import { selectLanguage } from '~/store/selectors';
-import {
-  formatTime,
-  isSameDay,
-  type TimeStyle,
-  type ZonedTime,
-} from '~/util/time';
+import { formatTime, type TimeStyle, type ZonedTime } from '~/util/time';
 import { createUnitFormatter } from '~/util/units';
 
 import { useSetting } from './useSettings';
@@ -44,12 +39,6 @@ export const useTimeFormatter = () => {
 
       formatGmtTime: (timeMs: number, style: TimeStyle) =>
         formatTime({ timeMs, utcOffsetMinutes: 0 }, style, language),
-
-      /** "13:41" on the day of `nowMs`, and "10 Jun 13:41" on any other. */
-      formatPastTime: (timeMs: number, nowMs: number) =>
-        isSameDay(toLocalTime(timeMs), toLocalTime(nowMs))
-          ? formatLocalTime(timeMs, 'time')
-          : `${formatLocalTime(timeMs, 'dayMonth')} ${formatLocalTime(timeMs, 'time')}`,
     };
   }, [clock, language]);
 };
