@@ -70,6 +70,7 @@ captureStates('camera', {
   ready: { ...actOnCamera(takePhoto), isMain: true },
   sight: { ...showSight({ pitchDeg: 102.4 }, takePhoto), isMain: true },
   sightLandscape: showSight({ pitchDeg: 8, rollDeg: -90, headingDeg: 120 }),
+  sightOtherLandscape: showSight({ pitchDeg: 8, rollDeg: 90, headingDeg: 300 }),
   sightZoomed: showSight({}, page => tapZoomSlider(page, 0.95)),
   sightInaccurate: {
     ...showSight({ interferenceUt: 60 }, page =>

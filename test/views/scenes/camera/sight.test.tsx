@@ -83,13 +83,20 @@ describe('the tape', () => {
     },
   );
 
-  it('has the same scale in landscape', async () => {
-    await launchSight({
-      simulator: { headingDeg: 0, pitchDeg: 0, rollDeg: -90 },
-    });
+  it.each([
+    { rollDeg: -90, azimuthDeg: 110 },
+    { rollDeg: 90, azimuthDeg: 290 },
+  ])(
+    'has the same scale and direction in landscape at a roll of $rollDeg°',
+    async ({ rollDeg, azimuthDeg }) => {
+      await launchSight({ simulator: { headingDeg: 0, pitchDeg: 0, rollDeg } });
 
-    expect(getTransform('tape-110')?.translateX).toBeCloseTo(142, 0);
-  });
+      expect(getTransform(`tape-${azimuthDeg}`)?.translateX).toBeCloseTo(
+        142,
+        0,
+      );
+    },
+  );
 
   it('marks the target', async () => {
     await launchSight(withBearing(70));
@@ -127,6 +134,12 @@ it.each([
     rollDeg: -90,
     expectedDeg: -10,
   },
+  {
+    pose: 'the other landscape, turned anticlockwise',
+    pitchDeg: 10,
+    rollDeg: 90,
+    expectedDeg: 10,
+  },
 ])(
   'turns the level line by $expectedDeg° in $pose',
   async ({ pitchDeg, rollDeg, expectedDeg }) => {
@@ -138,6 +151,18 @@ it.each([
     );
   },
 );
+
+it('turns the level line as the phone rolls', async () => {
+  const phone = await launchSight({ simulator: { pitchDeg: 0, rollDeg: -90 } });
+
+  await phone.setSimulator({ pitchDeg: 10 });
+  await advanceTime(2000);
+
+  expect(parseFloat(getTransform('level-line')?.rotate ?? '')).toBeCloseTo(
+    -10,
+    0,
+  );
+});
 
 it('hands the azimuth to Compass', async () => {
   const phone = await launchSight({ simulator: { headingDeg: 214 } });

@@ -1,5 +1,8 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import { getShortestTurnDeg } from '~/lib/geo/angles';
@@ -31,16 +34,15 @@ export const LevelLine = ({ angles, rotationDeg }: Props) => {
   const styles = useStyles();
   const { bearingAligned, mediaAccent } = useTheme().colors;
 
-  const getAngleDeg = () => {
-    'worklet';
-    return getShortestTurnDeg(rotationDeg, -angles.get().rollDeg);
-  };
+  const angleDeg = useDerivedValue(() =>
+    getShortestTurnDeg(rotationDeg, -angles.get().rollDeg),
+  );
   const lineStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${getAngleDeg()}deg` }],
+    transform: [{ rotate: `${angleDeg.get()}deg` }],
   }));
   const colorStyle = useAnimatedStyle(() => ({
     backgroundColor:
-      Math.abs(getAngleDeg()) <= LEVEL_TOLERANCE_DEG
+      Math.abs(angleDeg.get()) <= LEVEL_TOLERANCE_DEG
         ? bearingAligned
         : mediaAccent,
   }));
