@@ -5,6 +5,7 @@ export type SkiaModule = Pick<
   typeof SkiaPackage,
   | 'Skia'
   | 'AlphaType'
+  | 'BlendMode'
   | 'ColorType'
   | 'FilterMode'
   | 'ImageFormat'

@@ -7,7 +7,7 @@ import type {
 
 import type { SkiaContext } from '~/services/imaging';
 
-import { getBrighteningStrength } from './nightMode';
+import { brightenCanvas, getBrighteningStrength } from './nightMode';
 import { requireResult, runInSkiaScope, type TrackObject } from './skiaScope';
 import { drawStamp, type Stamp } from './stampPainter';
 import type { ImageSize } from './types';
@@ -79,33 +79,25 @@ function resizeImage(
   return surface;
 }
 
-/** It measures the surface, because each use of the encoded capture would decode it again. */
-function brightenSurface(scope: Scope, surface: SkSurface): void {
+/** Its snapshot is freed on return, because a draw on the surface would otherwise copy the whole image. */
+function samplePixels(skia: SkiaContext, surface: SkSurface) {
   'worklet';
-  const { Skia, AlphaType, ColorType, FilterMode } = scope.skia;
-  const image = takeSnapshot(scope, surface);
-  // An image's readPixels() would create a GPU context on phones. A canvas's does not.
-  const pixels = resizeImage(
-    scope,
-    image,
-    BRIGHTNESS_SAMPLE_SIZE,
-    FilterMode.Nearest,
-  )
-    .getCanvas()
-    .readPixels(0, 0, {
+  return runInSkiaScope(trackObject => {
+    const scope = { skia, trackObject };
+    const samples = resizeImage(
+      scope,
+      takeSnapshot(scope, surface),
+      BRIGHTNESS_SAMPLE_SIZE,
+      skia.FilterMode.Nearest,
+    );
+    // An image's readPixels() would create a GPU context on phones. A canvas's does not.
+    const pixels = samples.getCanvas().readPixels(0, 0, {
       ...BRIGHTNESS_SAMPLE_SIZE,
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Premul,
+      colorType: skia.ColorType.RGBA_8888,
+      alphaType: skia.AlphaType.Premul,
     });
-  const strength = getBrighteningStrength(requireResult(pixels, 'pixels'));
-  if (strength === 0) return;
-
-  const paint = scope.trackObject(Skia.Paint(), 'paint');
-  paint.setColorFilter(
-    scope.trackObject(Skia.ColorFilter.MakeLinearToSRGBGamma(), 'filter'),
-  );
-  paint.setAlphaf(strength);
-  surface.getCanvas().drawImage(image, 0, 0, paint);
+    return requireResult(pixels, 'pixels');
+  });
 }
 
 function summarizeImage(scope: Scope, image: SkImage) {
@@ -152,8 +144,13 @@ export function renderPhoto(
       skia.FilterMode.Linear,
       cropRect,
     );
-    if (nightMode) brightenSurface(scope, surface);
-    const stampHeight = drawStamp(skia, surface.getCanvas(), outputSize, stamp);
+    const canvas = surface.getCanvas();
+    if (nightMode) {
+      // Sampling the encoded capture would decode it again.
+      const strength = getBrighteningStrength(samplePixels(skia, surface));
+      brightenCanvas(skia, canvas, strength);
+    }
+    const stampHeight = drawStamp(skia, canvas, outputSize, stamp);
 
     const photo = takeSnapshot(scope, surface);
     return {

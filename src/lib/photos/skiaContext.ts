@@ -4,11 +4,12 @@ import { requireResult } from './skiaScope';
 
 /** Takes what the app uses from the Skia package, whose other exports cannot be copied to a worklet runtime. */
 export function selectSkiaExports(module: SkiaModule): SkiaModule {
-  const { Skia, AlphaType, ColorType, FilterMode } = module;
+  const { Skia, AlphaType, BlendMode, ColorType, FilterMode } = module;
   const { ImageFormat, MipmapMode, PaintStyle } = module;
   return {
     Skia,
     AlphaType,
+    BlendMode,
     ColorType,
     FilterMode,
     ImageFormat,

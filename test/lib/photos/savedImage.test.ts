@@ -142,7 +142,7 @@ describe('night mode', () => {
   const NIGHT_OPTIONS = { nightMode: true, snapshot: SNAPSHOT_WITHOUT_FIELDS };
 
   it.each([
-    [0, 0],
+    [0, 10],
     [25, 80],
     [80, 106],
     [131, 131],
