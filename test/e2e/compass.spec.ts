@@ -27,6 +27,13 @@ async function getDialPoint(page: Page, screenAngleDeg: number) {
   };
 }
 
+function getRotationDeg(page: Page, testId: string) {
+  return page.getByTestId(testId).evaluate(view => {
+    const { a, b } = new DOMMatrix(getComputedStyle(view).transform);
+    return Math.round((Math.atan2(b, a) * 180) / Math.PI);
+  });
+}
+
 /** How far the view that holds the dial can scroll. */
 function getScrollRange(page: Page) {
   return page.getByTestId('dial').evaluate(dial => {
@@ -76,6 +83,28 @@ test('a long press clears the bearing', async ({ page }) => {
     .click({ position: await getDialPoint(page, 90), delay: 1200 });
 
   await expect(page.getByText('Tap the dial to set a bearing')).toBeVisible();
+});
+
+test.describe('with reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the dial follows a turn', async ({ page }) => {
+    await openApp(page);
+
+    await setSimulator(page, { headingDeg: 150 });
+
+    await expect.poll(() => getRotationDeg(page, 'dial-rose')).toBe(-150);
+  });
+
+  test('the marker moves to a new bearing', async ({ page }) => {
+    await openApp(page, { target: createBearingTarget(120) });
+
+    await page
+      .getByTestId('dial')
+      .tap({ position: await getDialPoint(page, -45) });
+
+    await expect.poll(() => getRotationDeg(page, 'bearing-layer')).toBe(-45);
+  });
 });
 
 for (const language of LANGUAGES) {

@@ -49,6 +49,25 @@ function followTrack(
   };
 }
 
+/** After the next start, the query for a track's points never settles. */
+function stallTrackQuery(page: Page) {
+  return page.evaluate(async () => {
+    const { services } = window.phone;
+    const database = await services.openDatabase();
+    services.openDatabase = async () => ({
+      ...database,
+      query: (sql, parameters) =>
+        sql.includes('trackChunk')
+          ? new Promise(() => {})
+          : database.query(sql, parameters),
+    });
+  });
+}
+
+function scrollToLastRow(page: Page) {
+  return page.getByText('Reset stats').evaluate(text => text.scrollIntoView());
+}
+
 async function openBearingEditor(page: Page) {
   await waitForText(page, '±4 m');
   await tapButton(page, 'Set bearing');
@@ -92,9 +111,34 @@ captureStates('compass', {
   onTrack: { ...followTrack('left', {}), isMain: true },
   offTrack: followTrack('Off track', { lat: 51.505, lon: -0.117 }),
   trackFinished: followTrack('Finished', { lat: 51.5286 }),
+  trackLoading: {
+    target: createTrackTarget('ridge', 'Eiger Trail'),
+    async prepare(page) {
+      await stallTrackQuery(page);
+      await seedFollowedTrack(page, 'ridge');
+      await waitForText(page, 'Loading track…');
+    },
+  },
   trackFailed: showText('could not be loaded', {
     target: createTrackTarget('missing', 'Eiger Trail'),
   }),
+  markBesideWarning: {
+    simulator: { needsCalibration: true, speedMs: 3 },
+    async prepare(page) {
+      await tapButton(page, 'Mark this position');
+      await tapButton(page, 'Go to');
+      await waitForText(page, /\d s ago/);
+    },
+  },
+  recording: {
+    ...WALKING,
+    isMain: true,
+    async prepare(page) {
+      await tapButton(page, 'Record');
+      await waitForText(page, 'Stop');
+      await scrollToLastRow(page);
+    },
+  },
   oldDeclination: {
     ...WALKING,
     target: createBearingTarget(277, 'true'),
@@ -131,6 +175,8 @@ captureStates('compass', {
   approximate: showText('Approximate', {
     simulator: { isLocationPrecise: false },
     settings: { coordFormat: 'DMS' },
+    target: createWaypointTarget('Camp', 51.53, -0.11),
+    isMain: true,
   }),
   locationDenied: showText('Grant', {
     simulator: { locationPermission: 'blocked' },

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '~/hooks/useTheme';
+import { createThemedStyles, useTheme } from '~/hooks/useTheme';
 import type { HeadingFeed } from '~/runtime/headingFeed';
 import { Gradient } from '~/views/components/Gradient';
 
@@ -13,16 +13,17 @@ import { SkyFigures } from './SkyFigures';
 /** The dial and its guidance, on the header's colour. */
 export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
   const { colors } = useTheme();
+  const styles = useStyles();
   const { dialAreaHeight, dialSize, hasFreeCorners } = useCompassLayout();
 
   return (
     <View style={styles.section}>
-      <Gradient
-        direction="down"
-        startColor={colors.primary}
-        endColor={colors.primaryGradientEnd}
-      />
       <View style={[styles.dialArea, { height: dialAreaHeight }]}>
+        <Gradient
+          direction="down"
+          startColor={colors.primary}
+          endColor={colors.primaryGradientEnd}
+        />
         <Dial feed={feed} size={dialSize} />
         {hasFreeCorners && <SkyFigures style={styles.topCorners} />}
         {hasFreeCorners && <OldDeclinationNote style={styles.bottomCorner} />}
@@ -33,8 +34,12 @@ export const DialSection = ({ feed }: { feed: HeadingFeed }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  section: { paddingBottom: PANEL_RADIUS },
+const useStyles = createThemedStyles(colors => ({
+  // The gradient ends above the guidance line, whose red text has too little contrast on the start colour.
+  section: {
+    paddingBottom: PANEL_RADIUS,
+    backgroundColor: colors.primaryGradientEnd,
+  },
   dialArea: { alignItems: 'center', justifyContent: 'center' },
   topCorners: {
     position: 'absolute',
@@ -49,4 +54,4 @@ const styles = StyleSheet.create({
     width: 92,
   },
   noteBelow: { paddingHorizontal: CONTENT_MARGIN, paddingBottom: 12 },
-});
+}));

@@ -141,6 +141,16 @@ describe('the flag', () => {
     expect(screen.getByText('Saved “Mark 1” · ±4 m')).toBeOnTheScreen();
   });
 
+  it('saves a mark with approximate location too', async () => {
+    await launchApp({ simulator: { isLocationPrecise: false } });
+
+    await pressButton('Mark this position');
+
+    expect(
+      screen.getByText('Saved “Mark 1” at an approximate position · ±2000 m'),
+    ).toBeOnTheScreen();
+  });
+
   it('guides to the mark with the time since it was made', async () => {
     await launchApp({ simulator: { speedMs: 10 } });
     await pressButton('Mark this position');
@@ -161,6 +171,14 @@ describe('location access', () => {
     });
 
     await pressButton('Grant');
+
+    expect(phone.eventLog.getDetails('openSettings')).toEqual(['app']);
+  });
+
+  it('opens the system settings from Improve', async () => {
+    const phone = await launchApp({ simulator: { isLocationPrecise: false } });
+
+    await pressButton(/Improve/);
 
     expect(phone.eventLog.getDetails('openSettings')).toEqual(['app']);
   });

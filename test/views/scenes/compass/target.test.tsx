@@ -96,6 +96,12 @@ describe('a waypoint target', () => {
     expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
   });
 
+  it('states the accuracy of a coarse fix beside the bearing', async () => {
+    await launchApp({ simulator: { ...start, accuracyM: 900 }, target });
+
+    expect(getGuidanceLine()).toHaveTextContent(/1.34 km199° M · ±900 m$/);
+  });
+
   describe('with a stale fix', () => {
     async function launchAndLoseSignal() {
       const phone = await launchApp({ simulator: start, target });

@@ -124,7 +124,7 @@ it('waits for a fix', async () => {
 it.each([
   ['Loading track…', () => new Promise<never>(() => {})],
   [
-    'The track could not be loaded.',
+    'The track could not be loaded',
     () => Promise.reject(new Error('injected fault')),
   ],
 ])('says "%s"', async (expected, readPoints) => {

@@ -6,7 +6,6 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
-import { getShortestTurnDeg } from '~/lib/geo/angles';
 import type { HeadingFeed } from '~/runtime/headingFeed';
 import { useAppSelector } from '~/store/hooks';
 import { selectDrawnBearingDeg } from '~/store/targetSelectors';
@@ -15,16 +14,17 @@ import { TRANSITION_DURATION_MS } from '~/util/theme';
 import { useIsOnBearing } from '../steering';
 import { useSkyBodies } from '../useSkyBodies';
 import { FadingLayer } from './FadingLayer';
-import { ARC_WIDTH, type DialGeometry } from './geometry';
+import {
+  ARC_WIDTH,
+  areMarkersOverlapping,
+  type DialGeometry,
+} from './geometry';
 import { HalfArc } from './HalfArc';
 import { RotatingLayer } from './RotatingLayer';
 import { useScreenAngle, type ScreenAngle } from './rotation';
 
 const MARKER_SIZE = 22;
 const MARKER_PATH = 'M1.5 2H20.5L11 20.5Z';
-
-/** At a smaller angle between them, the marker would cover the sun or the moon. */
-const MIN_SKY_SEPARATION_DEG = 10;
 
 interface MarkerProps {
   geometry: DialGeometry;
@@ -35,10 +35,8 @@ interface MarkerProps {
 /** Sits outside the ring, and moves in onto the ticks where the sun or the moon is. */
 const BearingMarker = ({ geometry, bearingDeg, isOnBearing }: MarkerProps) => {
   const { colors } = useTheme();
-  const isAtSkyBody = useSkyBodies().some(
-    ({ azimuth }) =>
-      Math.abs(getShortestTurnDeg(bearingDeg, azimuth.angleDeg)) <
-      MIN_SKY_SEPARATION_DEG,
+  const isAtSkyBody = useSkyBodies().some(({ azimuth }) =>
+    areMarkersOverlapping(bearingDeg, azimuth.angleDeg),
   );
 
   const offset = isAtSkyBody ? MARKER_SIZE - 2 : 0;

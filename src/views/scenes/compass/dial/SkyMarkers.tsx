@@ -5,7 +5,11 @@ import { Icon } from '~/views/components/Icon';
 
 import { useSkyBodies, type SkyBody } from '../useSkyBodies';
 import { FadingLayer } from './FadingLayer';
-import { getDialPoint, type DialGeometry } from './geometry';
+import {
+  areMarkersOverlapping,
+  getDialPoint,
+  type DialGeometry,
+} from './geometry';
 import { RotatingLayer } from './RotatingLayer';
 import { useScreenAngle, type ScreenAngle } from './rotation';
 import { UprightItem } from './UprightItem';
@@ -21,7 +25,8 @@ const SkyMarker = ({
   geometry,
   northAngle,
   body,
-}: Props & { body: SkyBody }) => {
+  isOpaque = false,
+}: Props & { body: SkyBody; isOpaque?: boolean }) => {
   const styles = useStyles();
   const { name, icon, azimuth, isAboveHorizon } = body;
   const angle = useScreenAngle(northAngle, azimuth.angleDeg);
@@ -35,7 +40,7 @@ const SkyMarker = ({
       >
         <View
           testID={isAboveHorizon ? `${name}-filled` : `${name}-hollow`}
-          style={styles.badge}
+          style={[styles.badge, isOpaque && styles.opaque]}
         >
           <Icon name={icon} size={name === 'sun' ? 19 : 16} color={name} />
         </View>
@@ -48,11 +53,15 @@ export const SkyMarkers = (props: Props) => {
   const [sun, moon] = useSkyBodies();
   if (!sun || !moon) return null;
 
-  // The sun is drawn last, so that it covers the moon at the same azimuth.
+  const isSunCoveringMoon = areMarkersOverlapping(
+    sun.azimuth.angleDeg,
+    moon.azimuth.angleDeg,
+  );
+
   return (
     <FadingLayer>
       <SkyMarker {...props} body={moon} />
-      <SkyMarker {...props} body={sun} />
+      <SkyMarker {...props} body={sun} isOpaque={isSunCoveringMoon} />
     </FadingLayer>
   );
 };
@@ -64,6 +73,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: BADGE_SIZE / 2,
-    backgroundColor: colors.primaryGradientEnd,
   },
+  opaque: { backgroundColor: colors.primaryGradientEnd },
 }));

@@ -1,4 +1,4 @@
-import { toRadians } from '~/lib/geo/angles';
+import { getShortestTurnDeg, toRadians } from '~/lib/geo/angles';
 
 /** Radii of the dial's parts, which all share one centre. */
 export interface DialGeometry {
@@ -18,6 +18,13 @@ export interface DialGeometry {
 const RIM_MARGIN = 29;
 export const MAJOR_TICK_LENGTH = 15;
 export const ARC_WIDTH = 7;
+
+/** The angle that a marker covers outside the ring. */
+const MARKER_SPAN_DEG = 10;
+
+export function areMarkersOverlapping(firstDeg: number, secondDeg: number) {
+  return Math.abs(getShortestTurnDeg(firstDeg, secondDeg)) < MARKER_SPAN_DEG;
+}
 
 export function getDialGeometry(size: number): DialGeometry {
   const center = size / 2;

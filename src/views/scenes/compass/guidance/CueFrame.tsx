@@ -14,18 +14,20 @@ interface Props extends Pick<ViewProps, 'role'> {
   children: ReactNode;
 }
 
-/** The left part of the guidance line: an icon beside its text. It fades in whenever the icon changes. */
+/** The left part of the guidance line: an icon beside its text. */
 export const CueFrame = ({ icon, color, role, children }: Props) => {
   const { hasLargeText } = useTheme();
 
   return (
     <Animated.View
-      key={icon}
       role={role}
       entering={ENTERING}
       style={[styles.frame, !hasLargeText && styles.flexible]}
     >
-      <Icon name={icon} size={28} color={color} />
+      {/* Only the icon fades at a change of cue, so the text stays legible while the heading oscillates around the bearing. */}
+      <Animated.View key={icon} entering={ENTERING}>
+        <Icon name={icon} size={28} color={color} />
+      </Animated.View>
       <View style={styles.flexible}>{children}</View>
     </Animated.View>
   );

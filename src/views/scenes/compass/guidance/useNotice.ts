@@ -22,7 +22,8 @@ export const useNotice = (feed: HeadingFeed): BannerProps | null => {
   if (status === 'trackFailed') {
     return {
       icon: 'alert-circle-outline',
-      title: t('The track could not be loaded.'),
+      title: t('The track could not be loaded'),
+      message: t('Follow it again from Places.'),
     };
   }
 

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
+import { useDescribeReading } from '~/hooks/usePositionReading';
 import type { NorthReference } from '~/lib/geo/types';
 import type { Target } from '~/lib/settings/target';
 import type { TrackProgress } from '~/lib/tracks/following/follower';
 import type { Guidance } from '~/lib/waypoints/guidance';
 import { useAppSelector } from '~/store/hooks';
+import { selectPositionReading } from '~/store/selectors';
 import {
   selectBearing,
   selectGuidance,
@@ -34,6 +36,8 @@ export const useTargetFigures = (
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDistance, formatAltitude } = useUnitFormatter();
+  const describeReading = useDescribeReading();
+  const reading = useAppSelector(selectPositionReading);
   const status = useAppSelector(selectTargetStatus);
   const bearing = useAppSelector(selectBearing);
   const guidance = useAppSelector(selectGuidance);
@@ -71,6 +75,7 @@ export const useTargetFigures = (
       detail: joinParts(
         bearing && formatDirection(bearing),
         durationS === null ? null : formatDuration(durationS, t),
+        reading?.isCoarse ? describeReading(reading) : null,
       ),
       color,
     };

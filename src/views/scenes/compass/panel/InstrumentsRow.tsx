@@ -17,6 +17,9 @@ import { selectCourse } from '../steering';
 
 const TREND_ARROWS = { rising: '↑', falling: '↓', steady: '→' };
 
+/** At 390 pt this aligns Pressure with Speed, in the row above. */
+const LEFT_COLUMN_GROW = 1.55;
+
 /** A column's width does not depend on its value, so a changing number never shifts its neighbours. */
 const useColumnStyle = (widthAtDefaultTextSize: number, flexGrow = 1) => ({
   flexGrow,
@@ -32,7 +35,7 @@ const CourseReading = () => {
       label={t('Course')}
       value={course ? `${roundDirectionDeg(course.angleDeg)}°` : MISSING_VALUE}
       unit={course ? formatNorthSuffix(course.reference) : undefined}
-      style={useColumnStyle(56)}
+      style={useColumnStyle(56, LEFT_COLUMN_GROW)}
     />
   );
 };
@@ -49,7 +52,7 @@ const FieldReading = ({ feed }: { feed: HeadingFeed }) => {
       label={t('Field')}
       value={value}
       unit="µT"
-      style={useColumnStyle(66)}
+      style={useColumnStyle(66, LEFT_COLUMN_GROW)}
     />
   );
 };

@@ -13,12 +13,14 @@ import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
 import type { PositionReading } from '~/lib/location/reading';
 import { useAppSelector } from '~/store/hooks';
 import { selectPositionReading } from '~/store/selectors';
+import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { MISSING_VALUE } from '~/util/units';
 import { Button } from '~/views/components/Button';
 import { Icon } from '~/views/components/Icon';
 import { IconButton } from '~/views/components/IconButton';
 import { Reading } from '~/views/components/Reading';
 import { Text } from '~/views/components/Text';
+import { Touchable } from '~/views/components/Touchable';
 
 /** The width of DMS coordinates. With less room than this, the buttons move below them. */
 const COORDINATES_WIDTH = 200;
@@ -96,33 +98,41 @@ const PositionDetails = ({ reading }: { reading: PositionReading }) => {
     ? t('Approximate position · {{accuracy}}', { accuracy })
     : t('Position · {{accuracy}}', { accuracy });
 
-  return (
+  const textStyle = [styles.text, { flexBasis: COORDINATES_WIDTH * fontScale }];
+  const text = (
     <>
-      <View
-        accessible
-        style={[styles.text, { flexBasis: COORDINATES_WIDTH * fontScale }]}
-      >
+      <View style={styles.label}>
         <Text
           variant="caption"
           color={isStale || isCoarse ? 'warning' : 'textMuted'}
         >
           {label}
         </Text>
-        <Text variant="title" color={isStale ? 'textMuted' : 'text'} isTabular>
-          {coordinates}
-        </Text>
-      </View>
-      <View style={styles.buttons}>
-        {isApproximate ? (
-          <Button
-            variant="text"
-            size="small"
-            label={t('Improve')}
-            onPress={grantAccess}
-          />
-        ) : (
-          <MarkButton />
+        {isApproximate && (
+          <Text variant="caption" weight="semibold" color="accent">
+            {t('Improve')}
+          </Text>
         )}
+      </View>
+      <Text variant="title" color={isStale ? 'textMuted' : 'text'} isTabular>
+        {coordinates}
+      </Text>
+    </>
+  );
+
+  return (
+    <>
+      {isApproximate ? (
+        <Touchable onPress={grantAccess} style={textStyle}>
+          {text}
+        </Touchable>
+      ) : (
+        <View accessible style={textStyle}>
+          {text}
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <MarkButton />
         <ShareButton title={coordinates} message={label} />
       </View>
     </>
@@ -176,7 +186,13 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 4,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  label: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   // The negative margin aligns the last icon, not its touch area, with the panel's edge.
   buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -12 },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },
