@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useCurrentTemperatureC } from '~/hooks/useCurrentTemperatureC';
 import { useLanguage, useUnitFormatter } from '~/hooks/useFormatters';
@@ -17,14 +23,22 @@ import { selectCourse } from '../steering';
 
 const TREND_ARROWS = { rising: '↑', falling: '↓', steady: '→' };
 
-/** At 390 pt this aligns Pressure with Speed, in the row above. */
-const LEFT_COLUMN_GROW = 1.55;
+// These two widths hold at the default text size.
+const PRESSURE_WIDTH = 104;
+const MIN_SCREEN_WIDTH_FOR_ONE_ROW = 360;
 
-/** A column's width does not depend on its value, so a changing number never shifts its neighbours. */
-const useColumnStyle = (widthAtDefaultTextSize: number, flexGrow = 1) => ({
-  flexGrow,
-  flexBasis: widthAtDefaultTextSize * useTheme().fontScale,
-});
+/**
+ * The columns align with Altitude and Speed, and wrap into halves where one row is too narrow. A width does not depend
+ * on its value, so a changing number never shifts its neighbours.
+ */
+const useColumnStyle = (widthInOneRow: DimensionValue): ViewStyle => {
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useTheme();
+
+  return width >= MIN_SCREEN_WIDTH_FOR_ONE_ROW * fontScale
+    ? { width: widthInOneRow }
+    : { width: '50%', minWidth: PRESSURE_WIDTH * fontScale };
+};
 
 const CourseReading = () => {
   const { t } = useTranslation();
@@ -35,7 +49,7 @@ const CourseReading = () => {
       label={t('Course')}
       value={course ? `${roundDirectionDeg(course.angleDeg)}°` : MISSING_VALUE}
       unit={course ? formatNorthSuffix(course.reference) : undefined}
-      style={useColumnStyle(56, LEFT_COLUMN_GROW)}
+      style={useColumnStyle('25%')}
     />
   );
 };
@@ -52,7 +66,7 @@ const FieldReading = ({ feed }: { feed: HeadingFeed }) => {
       label={t('Field')}
       value={value}
       unit="µT"
-      style={useColumnStyle(66, LEFT_COLUMN_GROW)}
+      style={useColumnStyle('25%')}
     />
   );
 };
@@ -61,7 +75,7 @@ const PressureReading = () => {
   const { t } = useTranslation();
   const language = useLanguage();
   const { reading, trend } = usePressure();
-  const style = useColumnStyle(104);
+  const style = useColumnStyle('33%');
 
   return reading === 'unavailable' ? (
     <Reading
@@ -97,7 +111,7 @@ const TemperatureReading = () => {
     <Reading
       label={t('Temp')}
       {...formatTemperature(tempC)}
-      style={useColumnStyle(54, 0)}
+      style={useColumnStyle('16.5%')}
     />
   );
 };

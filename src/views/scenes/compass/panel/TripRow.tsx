@@ -76,11 +76,11 @@ const ResetButton = () => {
 };
 
 export const TripRow = () => {
-  const { hasLargeText } = useTheme();
+  const { fontScale, hasLargeText } = useTheme();
   const isRecording = useAppSelector(selectIsRecording);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { columnGap: 8 * fontScale }]}>
       <View style={hasLargeText ? styles.summaryAbove : styles.summaryBeside}>
         {isRecording ? <RecordingSummary /> : <TripSummary />}
       </View>
@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: 8,
     // Aligns the last button's text, not its touch area, with the panel's edge.
     marginRight: -4,
   },
