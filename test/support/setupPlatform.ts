@@ -5,6 +5,9 @@ import { createSimulatedDatabase } from '~dev/services/database';
 
 setUpTests();
 
+// React's development build captures a stack for every element, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 6;
+
 // Reanimated waits for a frame that it has requested, so the next test's timers must not drop that request.
 afterEach(async () => {
   await cleanupAsync();
