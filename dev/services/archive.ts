@@ -1,6 +1,7 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
+import { joinChunks } from '~/lib/storage/joinChunks';
 import type { ArchiveService } from '~/services/archive';
 import type { FilePath } from '~/services/files';
 import type { Simulator } from '~dev/simulator/state';
@@ -47,16 +48,4 @@ export function createSimulatedArchive({
       await files.writeFile(archivePath, joinChunks(chunks));
     },
   };
-}
-
-function joinChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    chunks.reduce((total, chunk) => total + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -78,7 +78,7 @@ test('returns to the viewfinder after notes on the last two photos', async ({
   page,
 }) => {
   await openApp(page);
-  await seedPhotos(page, buildPhotoSeries(2));
+  await seedPhotos(page, buildPhotoSeries(2).reverse());
   await openCamera(page);
   const field = page.getByLabel('Note on this photo');
 

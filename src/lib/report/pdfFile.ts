@@ -2,6 +2,7 @@ import type * as Fontkit from 'fontkit';
 import type PdfKit from 'pdfkit';
 
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
+import { joinChunks } from '~/lib/storage/joinChunks';
 import type { FilePath, FileService } from '~/services/files';
 
 import { PAPER_SIZES, type PaperSize, type TextStyle } from './style';
@@ -27,18 +28,6 @@ async function loadLibraries() {
   const pdfkit: { PDFDocument: typeof PdfKit } = require('pdfkit');
   await yieldToEventLoop();
   return { fontkit, PDFDocument: pdfkit.PDFDocument };
-}
-
-function joinChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    chunks.reduce((total, chunk) => total + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** A document without pages, whose output is streamed to `path`. */
