@@ -5,7 +5,7 @@ import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import { joinChunks } from '~/lib/storage/joinChunks';
 import type { FilePath, FileService } from '~/services/files';
 
-import { PAPER_SIZES, type PaperSize, type TextStyle } from './style';
+import { PAPER_SIZES, type Box, type PaperSize, type TextStyle } from './style';
 
 interface PdfOptions {
   paperSize: PaperSize;
@@ -16,12 +16,14 @@ interface PdfOptions {
   fonts: Record<TextStyle['font'], Uint8Array>;
 }
 
-/** Each library loads in a task of its own. */
+/** Loads in several tasks, because fontkit alone takes about 100 ms. */
 async function loadLibraries() {
   // fontkit decodes ASCII and UTF-16 through the global TextDecoder, and Expo's supports only UTF-8.
   const { TextDecoder } = require('@exodus/bytes/encoding-lite.js');
   Object.assign(globalThis, { TextDecoder });
 
+  await yieldToEventLoop();
+  require('fontkit/formats/TTFFont');
   await yieldToEventLoop();
   const fontkit: typeof Fontkit = require('fontkit');
   await yieldToEventLoop();
@@ -67,6 +69,9 @@ export async function createPdfFile(
   return {
     document,
     flushOutput,
+
+    drawJpeg: (bytes: Uint8Array, { x, y, width, height }: Box) =>
+      document.image(new Uint8Array(bytes).buffer, x, y, { width, height }),
 
     /** The two weights have the same characters. */
     hasGlyph: (character: string) =>

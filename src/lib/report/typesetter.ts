@@ -41,7 +41,7 @@ export const getTextHeight = (lines: readonly TextLine[]) =>
 
 /** Sets text in Inter. pdfkit has no font fallback and no bidirectional ordering, so Skia draws any other paragraph. */
 export function createTypesetter(
-  { document, hasGlyph }: PdfFile,
+  { document, drawJpeg, hasGlyph }: PdfFile,
   imaging: ImagingService,
 ) {
   const widths = new Map<string, number>();
@@ -134,7 +134,8 @@ export function createTypesetter(
     drawLine({ text, style, width, height, jpegBytes }: TextLine, at: Point) {
       if (jpegBytes === undefined) return drawText(text, style, at);
 
-      document.image(jpegBytes, at.x, at.y, { width, height }).save();
+      drawJpeg(jpegBytes, { x: at.x, y: at.y, width, height });
+      document.save();
       drawText(text, style, at, 0);
       document.restore();
     },

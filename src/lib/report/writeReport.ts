@@ -48,13 +48,13 @@ export async function writeReport(
   const sections = buildSections(photos, format.t);
   const unreadablePhotos: Photo[] = [];
 
-  async function drawPhoto(photo: Photo, { x, y, width, height }: Box) {
+  async function drawPhoto(photo: Photo, box: Box) {
     try {
-      const jpegBytes = await encodeReportImage(services, photo);
-      document.image(jpegBytes, x, y, { width, height });
+      pdfFile.drawJpeg(await encodeReportImage(services, photo), box);
     } catch (error) {
       logError('encodeReportImage', error);
       unreadablePhotos.push(photo);
+      const { x, y, width, height } = box;
       const text = format.t('This photo cannot be shown');
       document.rect(x, y, width, height).fill(COLORS.panel);
       typesetter.drawText(text, TEXT_STYLES.label, {
