@@ -27,6 +27,7 @@ function createResponse(status: number, text: string) {
   return {
     status,
     ok: status === 200,
+    headers: new Headers(),
     json: async (): Promise<unknown> => JSON.parse(text),
   };
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from './types';
 export type Fetch = (
   url: string,
   init: { headers?: Record<string, string>; signal: AbortSignal },
-) => Promise<Pick<Response, 'ok' | 'status' | 'json'>>;
+) => Promise<Pick<Response, 'ok' | 'status' | 'headers' | 'json'>>;
 
 export interface ConnectivityService {
   /** Reports the present state, then every change. */

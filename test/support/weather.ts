@@ -149,6 +149,7 @@ export function createVersion5Forecast() {
 export function createTextFetch(text: string, status = 200): Fetch {
   return async () => ({
     ok: status === 200,
+    headers: new Headers(),
     status,
     json: async (): Promise<unknown> => JSON.parse(text),
   });

@@ -1,10 +1,11 @@
 import { createSerialQueue } from '~/lib/async/serialQueue';
 import { HttpStatusError } from '~/lib/http/fetchJson';
 import type { GeocoderOptions } from '~/services/geocoder';
+import { SECOND_MS } from '~/util/time';
 
 // The policy allows one request a second. The extra 100 ms absorbs timer and network jitter.
 const REQUEST_INTERVAL_MS = 1100;
-const PAUSE_DURATION_MS = 60_000;
+const DEFAULT_PAUSE_DURATION_S = 60;
 const TOO_MANY_REQUESTS = 429;
 
 /** The server answered with status 429, to this request or a recent one. */
@@ -18,7 +19,7 @@ export class RateLimitError extends Error {
 
 /**
  * Returns a function that starts requests in call order, `REQUEST_INTERVAL_MS` apart. It rejects without
- * sending if `signal` is aborted, or if the server answered 429 within `PAUSE_DURATION_MS`.
+ * sending if `signal` is aborted, or during the pause that the server asked for with status 429.
  *
  * Intervals use the monotonic `performance.now()`, because the user can set the wall clock.
  */
@@ -57,7 +58,8 @@ export function createRateLimiter() {
         error instanceof HttpStatusError && error.status === TOO_MANY_REQUESTS;
       if (!isRateLimited) throw error;
 
-      const pauseEndMs = performance.now() + PAUSE_DURATION_MS;
+      const pauseDurationS = error.retryAfterS ?? DEFAULT_PAUSE_DURATION_S;
+      const pauseEndMs = performance.now() + pauseDurationS * SECOND_MS;
       pauseEndMsByServerUrl.set(options.serverUrl, pauseEndMs);
       throw new RateLimitError(pauseEndMs);
     }

@@ -4,7 +4,11 @@ import { awaitWithTimeout } from '~/lib/async/timeout';
 import type { Fetch } from '~/services/network';
 
 export class HttpStatusError extends Error {
-  constructor(readonly status: number) {
+  constructor(
+    readonly status: number,
+    /** The Retry-After header, or null if it is not a positive number of seconds. */
+    readonly retryAfterS: number | null = null,
+  ) {
     super(`expected a 2xx response, received status ${status}`);
     this.name = 'HttpStatusError';
   }
@@ -25,7 +29,13 @@ export async function fetchJson<Body>(
 
   const requestBody = async () => {
     const response = await fetch(url, { headers, signal: controller.signal });
-    if (!response.ok) throw new HttpStatusError(response.status);
+    if (!response.ok) {
+      const retryAfterS = Number(response.headers.get('Retry-After'));
+      throw new HttpStatusError(
+        response.status,
+        retryAfterS > 0 ? retryAfterS : null,
+      );
+    }
     return schema.parse(await response.json());
   };
 

@@ -23,6 +23,7 @@ interface RecordedRequest {
 
 interface StubResponse {
   status?: number;
+  headers?: Record<string, string>;
   body?: unknown;
 }
 
@@ -43,8 +44,13 @@ export function createRecordingGeocoder(
     async fetch(href, { headers }) {
       const url = new URL(href);
       requests.push({ url, headers, timeMs: performance.now() });
-      const { status = 200, body } = await getResponse(url);
-      return { ok: status === 200, status, json: async () => body };
+      const { status = 200, ...response } = await getResponse(url);
+      return {
+        ok: status === 200,
+        status,
+        headers: new Headers(response.headers),
+        json: async () => response.body,
+      };
     },
   });
   return { geocoder, requests };

@@ -104,6 +104,21 @@ describe('pause', () => {
     await expect(request).rejects.toMatchObject({ pauseEndMs: 60_000 });
   });
 
+  it.each([
+    ['300', 300_000],
+    ['5', 5000],
+    ['Sat, 12 Jun 2027 13:40:00 GMT', 60_000],
+  ])('after "Retry-After: %s" lasts %d ms', async (value, pauseEndMs) => {
+    const { geocoder } = createRecordingGeocoder(() => ({
+      status: 429,
+      headers: { 'Retry-After': value },
+    }));
+
+    await expect(geocoder.reverse(LONDON, OPTIONS)).rejects.toMatchObject({
+      pauseEndMs,
+    });
+  });
+
   it('is not extended by a rejected request', async () => {
     const limitRequest = await createLimiterAfterStatus(429, 20_000);
 

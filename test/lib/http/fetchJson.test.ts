@@ -11,7 +11,7 @@ const REQUEST = {
 
 const createFetch =
   (status: number, json: () => Promise<unknown>): Fetch =>
-  async () => ({ status, ok: status === 200, json });
+  async () => ({ status, ok: status === 200, headers: new Headers(), json });
 
 it('returns a body that matches the schema', async () => {
   await expect(
