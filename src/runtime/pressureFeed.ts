@@ -1,14 +1,16 @@
 import { createObservable } from '~/lib/async/observable';
 import { logError } from '~/lib/diagnostics/logError';
 import {
+  findLastSpot,
   listPressureSamples,
   writePressureSample,
 } from '~/lib/pressure/repository';
 import {
   addSample,
-  getSite,
+  createSample,
   shouldAddSample,
   type PressureSample,
+  type Spot,
 } from '~/lib/pressure/samples';
 import type { RootState } from '~/store';
 import { selectIsForeground } from '~/store/selectors';
@@ -37,28 +39,34 @@ export function createPressureFeed(
 ) {
   const reading = createObservable<BarometerReading>(null);
   const history = createObservable<readonly PressureSample[]>([]);
+  let lastSpot: Spot | null = null;
   let isHistoryLoaded = false;
 
   function recordSample() {
     const pressureHpa = reading.getState();
     if (!isHistoryLoaded || typeof pressureHpa !== 'number') return;
 
-    const sample = {
-      timeMs: clock.getTimeMs(),
-      pressureHpa,
-      site: getSite(fixPipeline.readPosition()),
-    };
+    const { sample, spot } = createSample(
+      { timeMs: clock.getTimeMs(), pressureHpa },
+      fixPipeline.readPosition(),
+      lastSpot,
+    );
     if (!shouldAddSample(history.getState(), sample)) return;
 
+    lastSpot = spot;
     history.setState(addSample(history.getState(), sample));
-    writePressureSample(database, sample).catch(error =>
+    writePressureSample(database, sample, spot).catch(error =>
       logError('writePressureSample', error),
     );
   }
 
-  listPressureSamples(database)
-    .then(history.setState)
-    .catch(error => logError('listPressureSamples', error))
+  async function loadHistory() {
+    lastSpot = await findLastSpot(database);
+    history.setState(await listPressureSamples(database));
+  }
+
+  loadHistory()
+    .catch(error => logError('loadPressureHistory', error))
     .finally(() => {
       isHistoryLoaded = true;
     });

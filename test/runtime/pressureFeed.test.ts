@@ -67,6 +67,34 @@ it('keeps the samples through a restart', async () => {
   ]);
 });
 
+it('recognizes its spot after a restart', async () => {
+  const { feed, services, simulator } = await launchFeed();
+  const [first] = feed.getSamples();
+  simulator.setState({ isForeground: false });
+  simulator.setState({ time: '2027-06-12T16:32:00Z' });
+
+  const { pressureFeed } = await startRuntime(services);
+  simulator.setState({ isForeground: true });
+  await jest.advanceTimersByTimeAsync(1500);
+
+  expect(pressureFeed.getSamples().at(1)?.site).toEqual({
+    altM: 128,
+    spotId: first?.timeMs,
+  });
+});
+
+it('stores no position but the latest', async () => {
+  const { runtime, resumeWith } = await launchFeed();
+
+  await resumeWith({ time: '2027-06-12T16:32:00Z', lat: 51.6 });
+
+  const rows = [
+    ...(await runtime.database.query<object>('SELECT * FROM pressureSample')),
+    ...(await runtime.database.query<object>('SELECT * FROM pressureSpot')),
+  ];
+  expect(rows.filter(row => 'lat' in row)).toMatchObject([{ lat: 51.6 }]);
+});
+
 it.each([
   ['are over 12 hours old', '2027-06-13T01:40:00Z'],
   ['are ahead of a clock that was set back', '2027-06-12T10:00:00Z'],

@@ -1,7 +1,11 @@
 import type { Forecast } from '~/lib/weather/forecast';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
 
-import { MAX_SAMPLE_INTERVAL_MS, selectSameHeightSamples } from './sameHeight';
+import {
+  isWeatherRate,
+  MAX_SAMPLE_INTERVAL_MS,
+  selectSameHeightSamples,
+} from './sameHeight';
 import {
   HISTORY_DURATION_MS,
   type PressurePoint,
@@ -9,9 +13,9 @@ import {
 } from './samples';
 
 const TREND_DURATION_MS = 3 * HOUR_MS;
-/** The barometer runs only while the app is open, so a change over this range of durations is scaled to 3 hours. */
+/** The barometer runs only while the app is open, so the trend needs a sample whose age is in this range. */
 const MIN_SPAN_MS = 150 * MINUTE_MS;
-const MAX_SPAN_MS = 4 * HOUR_MS;
+const MAX_SPAN_MS = 6 * HOUR_MS;
 const MIN_UNSTEADY_CHANGE_HPA = 1;
 
 type PressureSource = 'barometer' | 'forecast';
@@ -52,13 +56,18 @@ function splitAtGaps(points: PressurePoint[], maxIntervalMs: number) {
   return lines;
 }
 
-function interpolateHpa(hours: PressurePoint[], timeMs: number): number | null {
-  const endIndex = hours.findIndex(hour => hour.timeMs > timeMs);
-  const start = hours[endIndex - 1];
-  const end = hours[endIndex];
-  if (!start || !end || end.timeMs - start.timeMs > HOUR_MS) return null;
+/** null outside `points`, and between two that are over `maxIntervalMs` apart. */
+function interpolateHpa(
+  points: PressurePoint[],
+  timeMs: number,
+  maxIntervalMs: number,
+): number | null {
+  const endIndex = points.findIndex(point => point.timeMs > timeMs);
+  const start = points[endIndex - 1];
+  const end = points[endIndex];
+  if (!start || !end || end.timeMs - start.timeMs > maxIntervalMs) return null;
 
-  const fraction = (timeMs - start.timeMs) / HOUR_MS;
+  const fraction = (timeMs - start.timeMs) / (end.timeMs - start.timeMs);
   return start.pressureHpa + fraction * (end.pressureHpa - start.pressureHpa);
 }
 
@@ -71,11 +80,11 @@ function getForecastReport(
       ? { timeMs, pressureHpa }
       : [],
   );
-  const pressureHpa = interpolateHpa(hours, nowMs);
+  const pressureHpa = interpolateHpa(hours, nowMs, HOUR_MS);
   if (pressureHpa === null) return null;
 
   const present = { timeMs: nowMs, pressureHpa };
-  const earlierHpa = interpolateHpa(hours, nowMs - TREND_DURATION_MS);
+  const earlierHpa = interpolateHpa(hours, nowMs - TREND_DURATION_MS, HOUR_MS);
   const pastHours = hours.filter(hour => hour.timeMs < nowMs);
   const comingHours = hours.filter(hour => hour.timeMs > nowMs);
 
@@ -91,22 +100,20 @@ function getForecastReport(
   };
 }
 
-function getBarometerTrend(samples: PressureSample[], present: PressurePoint) {
-  const getSpanMs = ({ timeMs }: PressurePoint) => present.timeMs - timeMs;
-  const getSpanErrorMs = (sample: PressurePoint) =>
-    Math.abs(getSpanMs(sample) - TREND_DURATION_MS);
-
-  const [earlier] = samples
-    .filter(sample => getSpanMs(sample) >= MIN_SPAN_MS)
-    .filter(sample => getSpanMs(sample) <= MAX_SPAN_MS)
-    .sort((first, second) => getSpanErrorMs(first) - getSpanErrorMs(second));
-  if (!earlier) return null;
-
-  const scale = TREND_DURATION_MS / getSpanMs(earlier);
-  return createTrend(
-    (present.pressureHpa - earlier.pressureHpa) * scale,
-    'barometer',
+/** Interpolates the pressure of 3 hours ago, or scales the change since the oldest sample if that is younger. */
+function getBarometerTrend(series: PressurePoint[], present: PressurePoint) {
+  const points = series.filter(
+    ({ timeMs }) => present.timeMs - timeMs <= MAX_SPAN_MS,
   );
+  const [oldest = present] = points;
+  const spanMs = Math.min(present.timeMs - oldest.timeMs, TREND_DURATION_MS);
+  const timeMs = present.timeMs - spanMs;
+  const pressureHpa = interpolateHpa(points, timeMs, MAX_SPAN_MS);
+  if (spanMs < MIN_SPAN_MS || pressureHpa === null) return null;
+  if (!isWeatherRate({ timeMs, pressureHpa }, present)) return null;
+
+  const scale = TREND_DURATION_MS / spanMs;
+  return createTrend((present.pressureHpa - pressureHpa) * scale, 'barometer');
 }
 
 /** One altitude outlier must not remove the trend, so each recent sample is tried as the present one, newest first. */

@@ -1,22 +1,23 @@
-import { getApproximateDistanceM } from '~/lib/geo/geodesic';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
 
-import type { PressureSample } from './samples';
+import type { PressurePoint, PressureSample } from './samples';
 
 /** Samples further apart than this have a gap between them. */
 export const MAX_SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
 
 const MAX_ALTITUDE_DIFFERENCE_M = 10;
-const SAME_SPOT_RADIUS_M = 30;
-const MAX_SEA_LEVEL_ALTITUDE_M = 12;
 const LEVEL_TRAVEL_TOLERANCE_M = 5;
+
+// A satellite altitude below the sea is noise, so the range extends further down than up.
+const MIN_SEA_LEVEL_ALTITUDE_M = -25;
+const MAX_SEA_LEVEL_ALTITUDE_M = 12;
 
 // As fractions of the pressure. Together they allow 0.85% in 3 h, whereas a climb of 100 m gives 1.2%.
 const MAX_WEATHER_STEP = 0.001;
 const MAX_WEATHER_CHANGE_PER_HOUR = 0.0025;
 
-/** A faster change means a lift or a staircase, where the satellite altitude does not follow. */
-function isWeatherRate(earlier: PressureSample, later: PressureSample) {
+/** A faster change means a climb that the satellite altitude did not follow, such as a lift. */
+export function isWeatherRate(earlier: PressurePoint, later: PressurePoint) {
   const hourCount = Math.min((later.timeMs - earlier.timeMs) / HOUR_MS, 3);
   const change = Math.abs(later.pressureHpa / earlier.pressureHpa - 1);
   return change <= MAX_WEATHER_STEP + MAX_WEATHER_CHANGE_PER_HOUR * hourCount;
@@ -47,14 +48,13 @@ export function selectSameHeightSamples(
       differenceM <= LEVEL_TRAVEL_TOLERANCE_M &&
       next.timeMs - sample.timeMs <= MAX_SAMPLE_INTERVAL_MS;
     const isAtSeaLevel = [site, last.site].every(
-      ({ altM }) => Math.abs(altM) <= MAX_SEA_LEVEL_ALTITUDE_M,
+      ({ altM }) =>
+        altM >= MIN_SEA_LEVEL_ALTITUDE_M && altM <= MAX_SEA_LEVEL_ALTITUDE_M,
     );
-    const isSameSpot =
-      getApproximateDistanceM(site, last.site) <= SAME_SPOT_RADIUS_M;
-    const isSameHeight =
-      differenceM <= MAX_ALTITUDE_DIFFERENCE_M &&
-      (isSameSpot || isAtSeaLevel || isLevelTravel);
-    if (!isSameHeight) continue;
+    const isAtSameSpot =
+      site.spotId === last.site.spotId &&
+      differenceM <= MAX_ALTITUDE_DIFFERENCE_M;
+    if (!isAtSameSpot && !isAtSeaLevel && !isLevelTravel) continue;
 
     if (!isWeatherRate(sample, next)) break;
     selected.unshift(sample);

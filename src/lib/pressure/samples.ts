@@ -1,3 +1,4 @@
+import { getApproximateDistanceM } from '~/lib/geo/geodesic';
 import type { Position } from '~/lib/geo/types';
 import type { PositionReading } from '~/lib/location/reading';
 import { HOUR_MS, MINUTE_MS } from '~/util/time';
@@ -7,31 +8,50 @@ const SLOT_DURATION_MS = 5 * MINUTE_MS;
 export const HISTORY_DURATION_MS = 12 * HOUR_MS;
 /** A coarser fix usually comes from Wi-Fi, whose altitude does not follow the phone. */
 const MAX_SITE_ACCURACY_M = 20;
+const SPOT_RADIUS_M = 30;
 
 export interface PressurePoint {
   timeMs: number;
   pressureHpa: number;
 }
 
+/** Where the phone has stayed since its last move. Only the latest is kept, so that the history is not a track. */
+export interface Spot extends Position {
+  /** The time of arrival. */
+  id: number;
+}
+
 /** One reading of the barometer, not reduced to sea level. */
 export interface PressureSample extends PressurePoint {
-  /** Where it was taken, or null without a current satellite fix. */
-  site: (Position & { altM: number }) | null;
+  /** null without a current satellite fix. */
+  site: { altM: number; spotId: Spot['id'] } | null;
 }
 
 export function getSlotIndex(timeMs: number): number {
   return Math.floor(timeMs / SLOT_DURATION_MS);
 }
 
-export function getSite(
+/** `spot` is `lastSpot` unless `reading` shows that the phone has left it. */
+export function createSample(
+  point: PressurePoint,
   reading: PositionReading | null,
-): PressureSample['site'] {
-  if (reading === null || reading.isStale) return null;
+  lastSpot: Spot | null,
+): { sample: PressureSample; spot: Spot | null } {
+  if (
+    reading === null ||
+    reading.altM === null ||
+    reading.isStale ||
+    reading.accuracyM > MAX_SITE_ACCURACY_M
+  ) {
+    return { sample: { ...point, site: null }, spot: lastSpot };
+  }
 
-  const { lat, lon, altM, accuracyM } = reading;
-  return altM !== null && accuracyM <= MAX_SITE_ACCURACY_M
-    ? { lat, lon, altM }
-    : null;
+  const { lat, lon, altM } = reading;
+  const spot =
+    lastSpot && getApproximateDistanceM(lastSpot, reading) <= SPOT_RADIUS_M
+      ? lastSpot
+      : { id: point.timeMs, lat, lon };
+  return { sample: { ...point, site: { altM, spotId: spot.id } }, spot };
 }
 
 /** Whether `sample` is the first of its slot, or the first there with a site. */

@@ -10,14 +10,13 @@ const EVERY_5_MINUTES = Array.from(
   { length: 37 },
   (_, index) => 180 - 5 * index,
 );
-const METRES_PER_DEGREE = 111_195;
 
 interface Situation {
   /** The change that the weather causes from 3 hours ago until now. */
   changeHpa?: number;
   startAltM?: number;
   climbM?: number;
-  travelM?: number;
+  isTravelling?: boolean;
   getReportedAltM?: (altM: number, index: number) => number;
 }
 
@@ -28,7 +27,7 @@ function createSamples(
     changeHpa = 0,
     startAltM = 500,
     climbM = 0,
-    travelM = 0,
+    isTravelling = false,
     getReportedAltM = altM => altM,
   }: Situation,
 ): PressureSample[] {
@@ -39,8 +38,7 @@ function createSamples(
       timeMs: NOW_MS - ageMinutes * MINUTE_MS,
       pressureHpa: 1013 * Math.exp(-altM / 8400) + changeHpa * fraction,
       site: {
-        lat: (travelM * fraction) / METRES_PER_DEGREE,
-        lon: 0,
+        spotId: isTravelling ? index : 0,
         altM: getReportedAltM(altM, index),
       },
     };
@@ -66,11 +64,25 @@ describe('from the barometer', () => {
     });
   });
 
-  it.each([
+  it.each<[string, number[], Situation]>([
     ['at one spot, opened twice', [180, 0], {}],
-    ['at sea, opened twice', [180, 0], { startAltM: 2, travelM: 30_000 }],
-    ['on a lake, open throughout', EVERY_5_MINUTES, { travelM: 30_000 }],
-    ['at one spot, opened 4 hours ago', [240, 0], {}],
+    ['at sea, opened twice', [180, 0], { startAltM: 2, isTravelling: true }],
+    ['on a lake, open throughout', EVERY_5_MINUTES, { isTravelling: true }],
+    ['at one spot, opened 160 minutes ago', [160, 0], {}],
+    [
+      'at sea, opened 5 and 2 hours ago',
+      [300, 120, 0],
+      { startAltM: 2, isTravelling: true },
+    ],
+    [
+      'at sea, with altitudes of −14 m and 9 m',
+      [180, 0],
+      {
+        startAltM: 2,
+        isTravelling: true,
+        getReportedAltM: (_, index) => (index === 0 ? -14 : 9),
+      },
+    ],
   ])('finds a fall %s', (_, ages, situation) => {
     const samples = createSamples(ages, { changeHpa: -6, ...situation });
 
@@ -88,17 +100,33 @@ describe('from the barometer', () => {
 
   it.each<[string, number[], Situation]>([
     ['samples that span 2 hours', [120, 60, 0], {}],
-    ['a climb of 100 m', EVERY_5_MINUTES, { climbM: 100, travelM: 3000 }],
+    ['a climb of 100 m', EVERY_5_MINUTES, { climbM: 100, isTravelling: true }],
     ['a climb of 100 m on the spot', [180, 0], { climbM: 100 }],
     [
       'a climb of 100 m that the altitude misses',
       [180, 0],
       { climbM: 100, getReportedAltM: () => 500 },
     ],
+    ['samples that are 7 hours apart', [420, 0], { changeHpa: -1 }],
+    [
+      'a climb of 100 m from the shore',
+      EVERY_5_MINUTES,
+      { startAltM: 0, climbM: 100, isTravelling: true },
+    ],
+    [
+      'a climb of 100 m from the shore that the altitude misses, open throughout',
+      EVERY_5_MINUTES,
+      {
+        startAltM: 0,
+        climbM: 100,
+        isTravelling: true,
+        getReportedAltM: () => 0,
+      },
+    ],
     [
       'a slow climb of 30 m that noise hides',
       [180, 0],
-      { climbM: 30, travelM: 3000, getReportedAltM: () => 515 },
+      { climbM: 30, isTravelling: true, getReportedAltM: () => 515 },
     ],
   ])('gives no trend for %s', (_, ages, situation) => {
     expect(getTrend(createSamples(ages, situation))).toBeNull();
@@ -127,7 +155,7 @@ describe('from the barometer', () => {
         fc.record({
           startAltM: fc.constantFrom(0, 500, 3000),
           climbM: fc.integer({ min: 0, max: 150 }),
-          travelM: fc.integer({ min: 1000, max: 12_000 }),
+          isTravelling: fc.constant(true),
         }),
         fc.subarray(EVERY_5_MINUTES.slice(1, -1)),
         fc.array(fc.integer({ min: -15, max: 15 }), {

@@ -20,8 +20,12 @@ export const ADD_WEATHER_DETAILS = [
     slotIndex INTEGER PRIMARY KEY,
     timeMs INTEGER NOT NULL,
     pressureHpa REAL NOT NULL,
-    lat REAL,
-    lon REAL,
-    altM REAL
+    altM REAL,
+    spotId INTEGER
+  )`,
+  `CREATE TABLE pressureSpot (
+    id INTEGER PRIMARY KEY,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL
   )`,
 ];
