@@ -21,10 +21,18 @@ interface Formatters {
   formatSpeed: (speedMs: number) => string;
 }
 
-function getHourType(hour: Hour): PrecipitationType | null {
-  return (
-    getPrecipitationType(hour.code) ?? (hour.precipitationMm ? 'rain' : null)
-  );
+function getHourType({
+  code,
+  precipitationMm,
+  tempC,
+}: Hour): PrecipitationType | null {
+  const type = getPrecipitationType(code);
+  if (type !== null || !precipitationMm) return type;
+  return tempC !== null && tempC <= 0 ? 'snow' : 'rain';
+}
+
+function isKnownHour({ code, precipitationMm }: Hour): boolean {
+  return getWeatherKind(code) !== null || precipitationMm !== null;
 }
 
 function getTypeName(type: PrecipitationType, t: TFunction): string {
@@ -98,7 +106,7 @@ function describeDryHours(hours: Hour[], formatters: Formatters) {
     return [fog, t('Up to {{percent}}% chance of precipitation.', { percent })];
   }
 
-  const isKnown = hours.every(hour => getWeatherKind(hour.code) !== null);
+  const isKnown = hours.every(isKnownHour);
   return [
     fog ??
       (isKnown ? describePeriod(t('Dry'), hours, hours, formatters) : null),
@@ -118,12 +126,14 @@ export function describeComingHours(
   formatters: Formatters,
 ): string {
   const hours = remainingHours.slice(0, HOUR_COUNT);
-  const precipitation = describePrecipitation(hours, formatters);
+  // Where the values end, the rain need not.
+  const knownHours = hours.slice(0, hours.findLastIndex(isKnownHour) + 1);
+  const precipitation = describePrecipitation(knownHours, formatters);
 
   return [
     ...(precipitation.length > 0
       ? precipitation
-      : describeDryHours(hours, formatters)),
+      : describeDryHours(knownHours, formatters)),
     describeGusts(hours, formatters),
   ]
     .filter(clause => clause !== null)

@@ -24,7 +24,7 @@ function toHour(start: Conditions, end: Conditions | undefined): Hour {
     gustMs: end?.gustMs ?? null,
     precipitationPct: end?.precipitationPct ?? null,
     precipitationMm: end?.precipitationMm ?? null,
-    code: hasPrecipitationCode ? (end?.code ?? start.code) : start.code,
+    code: hasPrecipitationCode ? (end?.code ?? null) : start.code,
   };
 }
 
@@ -65,6 +65,7 @@ export function getRemainingHours(
   const present = {
     ...current,
     timeMs: hour.timeMs,
+    code: current.code ?? hour.code,
     precipitationPct: hour.precipitationPct,
     precipitationMm: hour.precipitationMm,
     visibilityM: hour.visibilityM,
@@ -76,7 +77,7 @@ export function getRemainingHours(
     gustMs: getMaximum([current.gustMs, hour.gustMs]),
     code: getPrecipitationType(hour.code)
       ? getMaximum([current.code, hour.code])
-      : current.code,
+      : present.code,
   };
   return {
     present,

@@ -8,6 +8,8 @@ import { getUserAltitudeM } from './point';
 const MAX_FORECAST_AGE_MS = 6 * HOUR_MS;
 const MAX_FIX_AGE_MS = HOUR_MS;
 const MAX_DISTANCE_M = 15_000;
+/** Where a height is unknown, a forecast from further away may be the valley's or the summit's. */
+const MAX_DISTANCE_WITHOUT_HEIGHT_M = 2000;
 /** About 1.3 °C. */
 const MAX_HEIGHT_DIFFERENCE_M = 200;
 
@@ -43,8 +45,12 @@ export function hasLocalTemperature(
   reading: PositionReading,
   nowMs: number,
 ): boolean {
-  return (
-    isLocalForecast(forecast, reading, nowMs) &&
-    getHeightMismatchM(forecast, getUserAltitudeM(reading)) === null
-  );
+  const altM = getUserAltitudeM(reading);
+  const isAtUserHeight =
+    altM === null || forecast.elevationM === null
+      ? getApproximateDistanceM(reading, forecast) <=
+        MAX_DISTANCE_WITHOUT_HEIGHT_M
+      : getHeightMismatchM(forecast, altM) === null;
+
+  return isAtUserHeight && isLocalForecast(forecast, reading, nowMs);
 }

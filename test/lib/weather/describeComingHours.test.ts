@@ -9,6 +9,7 @@ const { t } = createI18n('en');
 const RAIN = { weather_code: 63, precipitation: 2 };
 const SNOW = { weather_code: 73, precipitation: 1 };
 const STORM = { weather_code: 95, precipitation: 6 };
+const NO_VALUES = { weather_code: null, precipitation: null };
 const FOG = { weather_code: 45 };
 
 /** `rows` are keyed by the hour at which the provider reports them, which ends their interval. */
@@ -37,6 +38,11 @@ it.each([
     { 17: RAIN, 20: SNOW, 22: STORM },
   ],
   ['Rain from 19:00 to 20:00.', { 20: { precipitation: 0.1 } }],
+  [
+    'Snow from 19:00 to 20:00.',
+    { 19: { temperature_2m: -6 }, 20: { precipitation: 0.1 } },
+  ],
+  ['Rain from 23:00 to 01:00.', { 24: RAIN, 25: RAIN }],
   ['Fog from 22:00 to 00:00.', { 22: FOG, 23: FOG }],
   [
     'Up to 45% chance of precipitation.',
@@ -52,7 +58,11 @@ it('names no end for rain that lasts', () => {
 });
 
 it('does not call hours without values dry', () => {
-  expect(describeAt16({}, { weather_code: null, precipitation: null })).toBe(
-    '',
+  expect(describeAt16({}, NO_VALUES)).toBe('');
+});
+
+it('names no end for rain after which the values are missing', () => {
+  expect(describeAt16({ 16: {}, 17: {}, 18: RAIN }, NO_VALUES)).toBe(
+    'Rain from 17:00.',
   );
 });
