@@ -52,7 +52,7 @@ describe('start-up', () => {
   });
 });
 
-describe('stored settings that are cut short', () => {
+describe('truncated stored settings', () => {
   async function launchWithDamagedSettings() {
     const phone = createTestPhone({ settings: { stampFields: [] } });
     const damagedText = phone.storedTexts.get(STORAGE_KEY)?.slice(0, -5) ?? '';
@@ -75,7 +75,7 @@ describe('stored settings that are cut short', () => {
     expect(storedTexts.get(STORAGE_KEY)).toBe(damagedText);
   });
 
-  it('give way to the compass once the user has confirmed', async () => {
+  it('are replaced, and the compass opens, once the user has confirmed', async () => {
     await launchWithDamagedSettings();
 
     await pressButton('Start afresh');
@@ -100,7 +100,7 @@ describe('storage that cannot be opened', () => {
     expect(screen.getByText('30U 699889 5709362')).toBeOnTheScreen();
   });
 
-  it('stays on the compass when a retry fails after the user has moved on', async () => {
+  it('stays on the compass when a retry fails after the user has continued without saving', async () => {
     const { services } = createTestPhone({
       simulator: { hasMagnetometer: false },
     });
@@ -210,15 +210,22 @@ it('recovers from a rendering error', async () => {
 
 it('lists a rendering error in the shared diagnostics', async () => {
   const eventLog = await launchWithRenderingError();
-  await pressButton('Back to the compass');
+
+  await pressButton('Share diagnostics');
+
+  expect(eventLog.getDetails('share')).toEqual([
+    expect.stringContaining(' render ×1 Error'),
+  ]);
+});
+
+it('shares the versions and sensor rates from About', async () => {
+  const { eventLog } = await launchApp();
   await openTab('Settings');
   await pressButton(/^About/);
 
   await pressButton(/^Share diagnostics/);
 
   expect(eventLog.getDetails('share')).toEqual([
-    expect.stringMatching(
-      /^Northmark .* on simulator\nMotion: 50.0 Hz\n[^]* render ×1 Error/,
-    ),
+    expect.stringMatching(/^Northmark .* on simulator\nMotion: 50.0 Hz\n/),
   ]);
 });

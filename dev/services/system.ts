@@ -17,6 +17,8 @@ export function createSimulatedSystem(
     getLanguageCodes: () => [simulator.getState().deviceLanguage],
     watchForeground: onChange =>
       watchField(simulator, 'isForeground', onChange),
+    // The browser's console and Jest report them.
+    interceptUncaughtErrors: () => {},
     openAppSettings: async () => eventLog.record('openSettings', 'app'),
     openLocationSettings: async () =>
       eventLog.record('openSettings', 'location'),

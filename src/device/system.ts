@@ -25,6 +25,13 @@ export const systemService: SystemService = {
     return () => subscription.remove();
   },
 
+  interceptUncaughtErrors(onError) {
+    const handleError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+      void onError(error).finally(() => handleError(error, isFatal));
+    });
+  },
+
   openAppSettings: () => Linking.openSettings(),
 
   // iOS has no public link to the system-wide location switch.

@@ -18,11 +18,12 @@ const entrySchema = z.object({
 
 export type ErrorLogEntry = z.infer<typeof entrySchema>;
 
-/** Receives `logError`'s reports and keeps the latest on the phone. A repeated error is one entry with a count. */
+/** Keeps the latest of `logError`'s reports and of the uncaught errors on the phone. A repeated error is one entry with a count. */
 export function createErrorLog({
   clock,
   keyValueStorage,
-}: Pick<Services, 'clock' | 'keyValueStorage'>) {
+  system,
+}: Pick<Services, 'clock' | 'keyValueStorage' | 'system'>) {
   const enqueueTask = createSerialQueue();
   let entries: ErrorLogEntry[] = [];
 
@@ -43,24 +44,32 @@ export function createErrorLog({
 
   /** A failure is recorded in memory only, because another write would fail again. */
   function runStorageTask(operationName: string, runTask: () => Promise<void>) {
-    enqueueTask(runTask).catch(error =>
+    return enqueueTask(runTask).catch(error =>
       addReport({ operationName, description: describeError(error) }),
     );
   }
 
-  runStorageTask('readErrorLog', async () => {
+  void runStorageTask('readErrorLog', async () => {
     const text = await keyValueStorage.getItem(STORAGE_KEY);
     const newEntries = entries;
     entries = z.array(entrySchema).parse(JSON.parse(text ?? '[]'));
     newEntries.forEach(addEntry);
   });
 
-  setErrorReceiver(report => {
+  function storeReport(report: ErrorReport) {
     addReport(report);
-    runStorageTask('writeErrorLog', () =>
+    return runStorageTask('writeErrorLog', () =>
       keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(entries)),
     );
-  });
+  }
+
+  setErrorReceiver(storeReport);
+  system.interceptUncaughtErrors(error =>
+    storeReport({
+      operationName: 'uncaught',
+      description: describeError(error),
+    }),
+  );
 
   return {
     /** Oldest first. */

@@ -1,4 +1,5 @@
 import { createEmitter } from '~/lib/async/observable';
+import type { Task } from '~/lib/async/task';
 import { logError } from '~/lib/diagnostics/logError';
 import { createRateMeter } from '~/lib/diagnostics/rateMeter';
 import { isValidPosition } from '~/lib/geo/position';
@@ -20,6 +21,7 @@ import {
   locationFailed,
 } from '~/store/location';
 import {
+  selectFix,
   selectIsForeground,
   selectIsRecording,
   selectMagneticField,
@@ -43,7 +45,7 @@ const selectUsableAccess = (state: RootState) =>
     ? state.location.access
     : null;
 
-/** The one way from a fix to the store, and through it to the readings and statistics, on every tab. */
+/** The only path from a fix to the store, and through it to the readings and statistics, on every tab. */
 export function createFixPipeline({ services, store }: RuntimeContext) {
   const { location, clock } = services;
   const fixEmitter = createEmitter<Fix>();
@@ -60,18 +62,17 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
   function addFix(fix: Fix, source: 'foreground' | 'recording') {
     if (!isValidPosition(fix)) return;
 
-    // Both sources can report one fix, and the recording's can come late.
-    const intervalMs = fix.time - (previousTiming?.fixTimeMs ?? -Infinity);
-    if (source === 'recording' && intervalMs <= 0) return;
+    // Both sources can report one fix, and the recording's can be late. In the foreground, an earlier time means that the clock was set back.
+    const latestTime = selectFix(store.getState())?.time ?? -Infinity;
+    const isLate = source === 'recording' && fix.time < latestTime;
+    if (isLate || fix.time === latestTime) return;
 
     const timing = { fixTimeMs: fix.time, receivedAtMs: clock.getTimeMs() };
     const observedAtMs = getObservationTimeMs(timing, previousTiming);
     const ageMs = getFixAgeMs(observedAtMs, timing.receivedAtMs);
     const isCached = source === 'foreground' && ageMs > STALE_FIX_AGE_MS;
-    if (intervalMs !== 0) {
-      previousTiming = timing;
-      rateMeter.addEvent(fix.time / 1000);
-    }
+    previousTiming = timing;
+    rateMeter.addEvent(fix.time / 1000);
 
     store.dispatch(
       fixReceived({
@@ -149,10 +150,15 @@ export function createFixPipeline({ services, store }: RuntimeContext) {
       return fix && getPositionReading(fix, trip, readAgeMs());
     },
 
-    addRecordedFixes(fixes: readonly Fix[]) {
-      [...fixes]
-        .sort((first, second) => first.time - second.time)
-        .forEach(fix => addFix(fix, 'recording'));
+    /** A task, because Android can deliver the fixes of many minutes in one batch. */
+    *addRecordedFixes(fixes: readonly Fix[]): Task<void> {
+      const sortedFixes = [...fixes].sort(
+        (first, second) => first.time - second.time,
+      );
+      for (const fix of sortedFixes) {
+        addFix(fix, 'recording');
+        yield;
+      }
     },
 
     /** Reports each measured fix after the store has it. */

@@ -1,5 +1,6 @@
 import { createObservable } from '~/lib/async/observable';
 import { createSerialQueue } from '~/lib/async/serialQueue';
+import { runTask } from '~/lib/async/task';
 import { logError } from '~/lib/diagnostics/logError';
 import type { Fix } from '~/lib/geo/types';
 import { createI18n } from '~/lib/i18n';
@@ -38,7 +39,7 @@ const selectHasLostAccess = (state: RootState) =>
   state.location.access !== null &&
   !canReceiveFixes(state.location.access);
 
-/** Records the user's way, with the screen off too. Its operations are serialized. */
+/** Records a track, with the screen off too. Its operations are serialized. */
 export function createRecorder(
   context: RuntimeContext,
   fixPipeline: FixPipeline,
@@ -48,14 +49,18 @@ export function createRecorder(
   const enqueueTask = createSerialQueue();
   const lines = createObservable<RecordedLines>([]);
   let session: RecordingSession | null = null;
-  /** True until the app is first in the foreground: the process may have been restarted for the recording's sake. */
+  /** True until the app is first in the foreground: Android may have restarted the process to deliver fixes. */
   let isHeadless = true;
 
   const setStatus = (status: RecordingState['status']) =>
     store.dispatch(recordingChanged({ status }));
 
-  const runInQueue = (operationName: string, runTask: () => Promise<unknown>) =>
-    enqueueTask(runTask).catch(error => logError(operationName, error));
+  const runInQueue = (
+    operationName: string,
+    runOperation: () => Promise<void>,
+  ) => enqueueTask(runOperation).catch(error => logError(operationName, error));
+
+  const storeChanges = async () => session?.storeChanges();
 
   async function loadRecording() {
     const stored = await readRecording(database);
@@ -74,10 +79,13 @@ export function createRecorder(
     });
   }
 
+  /** Never rejects. After a failure, the next fix that arrives causes another attempt. */
   async function stopUpdates() {
-    await services.recording.stopUpdates();
     session?.endSegment();
     if (session) setStatus('interrupted');
+    await services.recording
+      .stopUpdates()
+      .catch(error => logError('stopRecordingUpdates', error));
   }
 
   /** A registration outlives a kill, whereas Android's service may not. */
@@ -86,24 +94,23 @@ export function createRecorder(
   }
 
   async function receiveFixes(fixes: Fix[]) {
-    await loading;
     if (session && isHeadless) setStatus('running');
-    if (!selectIsRecording(store.getState())) return;
+    if (!selectIsRecording(store.getState())) return stopUpdates();
 
-    fixPipeline.addRecordedFixes(fixes);
-    await enqueueTask(async () => session?.storeChanges());
+    await runTask(fixPipeline.addRecordedFixes(fixes));
+    await storeChanges();
   }
 
   function addFix(fix: Fix) {
-    if (!selectIsRecording(store.getState())) return;
+    if (!session || !selectIsRecording(store.getState())) return;
 
-    const point = session?.addFix(fix);
-    if (!point) return;
-    lines.setState(extendLines(lines.getState(), [point]));
-    void enqueueTask(async () => session?.storeChanges());
+    const points = session.addFix(fix);
+    if (points.length === 0) return;
+    lines.setState(extendLines(lines.getState(), points));
+    void enqueueTask(storeChanges);
   }
 
-  /** Guidance along the recording carries on along `savedTrack`, or ends without one. */
+  /** Guidance along the recording continues along `savedTrack`, or ends without one. */
   async function endSession(savedTrack: Track | null) {
     const { target } = store.getState();
     if (
@@ -118,13 +125,13 @@ export function createRecorder(
     session = null;
     lines.setState([]);
     store.dispatch(recordingEnded());
-    await services.recording.stopUpdates();
+    await stopUpdates();
   }
 
   const loading = runInQueue('readRecording', loadRecording);
   fixPipeline.watchFixes(addFix);
   services.recording.watchFixes({
-    onFixes: receiveFixes,
+    onFixes: fixes => runInQueue('recordFixes', () => receiveFixes(fixes)),
     onError(error) {
       logError('recordingUpdates', error);
       void locationAccess.refreshAccess();
@@ -136,7 +143,7 @@ export function createRecorder(
     void runInQueue('reconcileRecording', reconcileUpdates);
   });
   watchSelector(store, selectHasLostAccess, hasLostAccess => {
-    if (hasLostAccess) void runInQueue('stopRecording', stopUpdates);
+    if (hasLostAccess) void enqueueTask(stopUpdates);
   });
 
   return {
@@ -149,7 +156,7 @@ export function createRecorder(
         await session.storeChanges();
       }),
 
-    /** Ends the recording as a track. It needs a point. After a failure it carries on as before. */
+    /** Ends the recording as a track. It needs a point. After a failure the recording continues. */
     save: (name: string) =>
       enqueueTask(async () => {
         const segments = splitSegments(session?.points ?? []);
@@ -180,5 +187,3 @@ export function createRecorder(
     watchLines: lines.watchState,
   };
 }
-
-export type Recorder = ReturnType<typeof createRecorder>;

@@ -7,6 +7,9 @@ import { recordingChanged } from '~/store/recording';
 
 import type { RuntimeContext } from './context';
 
+/** Without a new point, the totals are stored this often. */
+const STORE_INTERVAL_S = 5;
+
 /** One recording, from its start to its end, across interruptions. `stored` is null for a new one. */
 export function createRecordingSession(
   { services, database, store }: RuntimeContext,
@@ -20,7 +23,7 @@ export function createRecordingSession(
       durationS: 0,
     },
   );
-  let isStored = stored !== null;
+  let storedDurationS = stored?.totals.durationS ?? -Infinity;
   let storedPointCount = points.length;
 
   function publishTotals() {
@@ -37,12 +40,12 @@ export function createRecordingSession(
   return {
     points: points as readonly RecordedPoint[],
 
-    /** Returns the new point, if the fix gave one. */
-    addFix(fix: Fix): RecordedPoint | null {
-      const point = selector.addFix(fix);
-      if (point) points.push(point);
+    /** Returns the new points. */
+    addFix(fix: Fix): RecordedPoint[] {
+      const newPoints = selector.addFix(fix);
+      points.push(...newPoints);
       publishTotals();
-      return point;
+      return newPoints;
     },
 
     /** The next point starts a segment, and the way to it is not counted. */
@@ -53,16 +56,13 @@ export function createRecordingSession(
     /** Calls must not overlap. After a failure, the next call writes these points too. */
     async storeChanges() {
       const newPoints = points.slice(storedPointCount);
-      if (isStored && newPoints.length === 0) return;
+      const totals = selector.getTotals();
+      const isDue = totals.durationS - storedDurationS >= STORE_INTERVAL_S;
+      if (newPoints.length === 0 && !isDue) return;
 
       try {
-        await writeRecording(
-          database,
-          selector.getTotals(),
-          newPoints,
-          storedPointCount,
-        );
-        isStored = true;
+        await writeRecording(database, totals, newPoints, storedPointCount);
+        storedDurationS = totals.durationS;
         storedPointCount += newPoints.length;
         store.dispatch(recordingChanged({ hasSaveFailed: false }));
       } catch (error) {

@@ -10,6 +10,8 @@ export interface SystemService {
   getRegionCode(): string | null;
   /** Reports the present state, then every change. */
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  /** An uncaught error takes its usual course, which can end the process, once `onError` has settled. */
+  interceptUncaughtErrors(onError: (error: unknown) => Promise<void>): void;
   openAppSettings(): Promise<void>;
   openLocationSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;

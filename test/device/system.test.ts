@@ -33,6 +33,20 @@ it.each<[AppStateStatus, boolean]>([
   expect(onChange).toHaveBeenNthCalledWith(2, expected);
 });
 
+it('passes an uncaught error on only after the listener has finished', async () => {
+  const calls: string[] = [];
+  ErrorUtils.setGlobalHandler(() => calls.push('crash'));
+  systemService.interceptUncaughtErrors(async () => {
+    await Promise.resolve();
+    calls.push('stored');
+  });
+
+  ErrorUtils.getGlobalHandler()(new Error('injected fault'), true);
+  await new Promise(resolve => setTimeout(resolve));
+
+  expect(calls).toEqual(['stored', 'crash']);
+});
+
 it('opens the location settings where the platform has a link to them', async () => {
   await systemService.openLocationSettings();
 

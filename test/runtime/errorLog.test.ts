@@ -1,4 +1,5 @@
 import { logError } from '~/lib/diagnostics/logError';
+import { createFakeTimerPhone } from '~test/support/phone';
 import { launchRuntime, startRuntime } from '~test/support/runtime';
 
 const FULL_DISK = new Error('database or disk is full');
@@ -57,4 +58,15 @@ it('logs a failed query under the first element of its key only', async () => {
   expect(runtime.errorLog.listEntries()).toMatchObject([
     { operationName: 'query forecast' },
   ]);
+});
+
+it('stores an uncaught error before the process ends', async () => {
+  const { services } = createFakeTimerPhone();
+  const intercept = jest.spyOn(services.system, 'interceptUncaughtErrors');
+  await startRuntime(services);
+
+  await intercept.mock.lastCall?.[0](new TypeError('invalid state'));
+  const { errorLog } = await startRuntime(services);
+
+  expect(errorLog.listEntries()).toMatchObject([{ operationName: 'uncaught' }]);
 });

@@ -70,6 +70,20 @@ it('keeps the last position when a fix has invalid coordinates', async () => {
   expect(fixPipeline.readPosition()?.lat).toBe(51.5);
 });
 
+it('reports a repeated fix once', async () => {
+  const { services } = createFakeTimerPhone();
+  const { watchFixes } = services.location;
+  services.location.watchFixes = ({ onFix, onError }) =>
+    watchFixes({ onError, onFix: fix => [fix, fix].forEach(onFix) });
+  const { fixPipeline } = await startRuntime(services);
+  const onFix = jest.fn();
+  fixPipeline.watchFixes(onFix);
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(onFix).toHaveBeenCalledTimes(3);
+});
+
 it('subscribes again after the location service reports an error', async () => {
   const { services } = createFakeTimerPhone();
   jest

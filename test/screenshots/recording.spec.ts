@@ -10,6 +10,22 @@ import { captureStates, waitForText } from './captureStates';
 
 captureStates('recording', {
   running: { prepare: recordTravelEast },
+  weakGps: {
+    async prepare(page) {
+      await recordTravelEast(page);
+      await setSimulator(page, { accuracyM: 80 });
+      await waitForText(page, 'Paused: weak GPS');
+    },
+    isMain: true,
+  },
+  noGps: {
+    simulator: { hasGpsSignal: false },
+    async prepare(page) {
+      await tapButton(page, 'Record');
+      await openTab(page, 'Settings');
+      await waitForText(page, 'Recording · Paused: no GPS');
+    },
+  },
   menu: {
     async prepare(page) {
       await recordTravelEast(page);

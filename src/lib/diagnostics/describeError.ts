@@ -1,4 +1,4 @@
-const MAX_MESSAGE_LENGTH = 200;
+const MAX_WORD_COUNT = 40;
 const MAX_FRAME_COUNT = 6;
 
 /** A message can quote a position, a name or a note. Only the words below are kept, so that none can reach the log. */
@@ -14,12 +14,17 @@ const SYSTEM_WORDS = new Set(
   ),
 );
 
+/** A Java exception's class, and the domain and code of an iOS error. */
+const NATIVE_ERROR_NAME = /^([\w.]+Exception|Domain=\w+|Code=-?\d+)$/;
+
+const isSystemWord = (word: string) =>
+  SYSTEM_WORDS.has(word.toLowerCase()) || NATIVE_ERROR_NAME.test(word);
+
 function redactMessage(message: string): string {
   return message
-    .slice(0, MAX_MESSAGE_LENGTH)
-    .split(/\s+/)
+    .split(/\s+/, MAX_WORD_COUNT)
     .map(word => word.replace(/[.,:;]$/, ''))
-    .map(word => (SYSTEM_WORDS.has(word.toLowerCase()) ? word : '…'))
+    .map(word => (isSystemWord(word) ? word : '…'))
     .join(' ')
     .replace(/…( …)+/g, '…');
 }
@@ -34,11 +39,16 @@ function listFrames({ stack = '', message }: Error): string[] {
     .map(([, functionName, offset]) => `${functionName}${offset}`);
 }
 
-/** Describes `error` by its class, code, stack and the system's words in its message. */
+function summarizeError(error: Error & { code?: unknown; status?: unknown }) {
+  const label = [error.name, error.code, error.status].filter(Boolean);
+  return `${label.join(' ')}: ${redactMessage(error.message)}`;
+}
+
+/** Describes `error` by its class, code or HTTP status, the system's words in its message, its cause and its stack. */
 export function describeError(error: unknown): string {
   if (!(error instanceof Error)) return redactMessage(String(error));
 
-  const code = 'code' in error ? ` ${String(error.code)}` : '';
-  const summary = `${error.name}${code}: ${redactMessage(error.message)}`;
-  return [summary, ...listFrames(error)].join(' < ');
+  const cause =
+    error.cause instanceof Error ? ` (${summarizeError(error.cause)})` : '';
+  return [summarizeError(error) + cause, ...listFrames(error)].join(' < ');
 }

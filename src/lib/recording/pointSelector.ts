@@ -4,38 +4,54 @@ import type { TrackPoint } from '~/lib/tracks/types';
 
 import type { RecordedPoint, RecordingTotals } from './types';
 
-const POINT_SPACING_M = 5;
+const MIN_SPACING_M = 5;
+/** Closer points zigzag with the position error: at ±15 m and 5 m spacing, a track was 40% too long. */
+const SPACING_PER_ACCURACY = 2;
 
-/** After this long without a counted fix, the way between two points is unknown. */
-const MAX_GAP_MS = 60_000;
+const toPoint = (
+  { lat, lon, altM, time }: Fix,
+  isSegmentStart: boolean,
+): RecordedPoint => ({ lat, lon, altM, time, isSegmentStart });
 
 /**
- * Selects a point at each segment's start and for every 5 m that the statistics count. They count neither the drift of a phone at rest, nor a
+ * Selects points along the distance that the statistics count. They count neither the drift of a phone at rest, nor a
  * position jump, nor a coarse fix, so none of those reaches the track.
  */
 export function createPointSelector(earlierTotals: RecordingTotals) {
   let statsState = createStatsState(new Date(earlierTotals.startedAtMs));
   let distanceAtLastPointM = 0;
   let lastCountedTime = -Infinity;
-  let isSegmentStart = true;
+  /** A segment's first point waits for its second, so that a fix from which no travel follows is left out. */
+  let pendingPoints: RecordedPoint[] = [];
 
   return {
-    addFix(fix: Fix): RecordedPoint | null {
+    /** Returns the points to append. */
+    addFix(fix: Fix): RecordedPoint[] {
       const previousStats = statsState.stats;
       statsState = applyFix(statsState, fix);
       const { totalDistanceM, countedSeconds } = statsState.stats;
-      if (countedSeconds === previousStats.countedSeconds) return null;
+      const countedMs = Math.round(
+        (countedSeconds - previousStats.countedSeconds) * 1000,
+      );
+      if (countedMs === 0) return [];
 
-      isSegmentStart ||= Math.abs(fix.time - lastCountedTime) > MAX_GAP_MS;
+      // The statistics leave out the time of a gap or a position shift. The way across it is unknown.
+      const isContinuous = fix.time - lastCountedTime === countedMs;
       lastCountedTime = fix.time;
-      const isDue = totalDistanceM - distanceAtLastPointM >= POINT_SPACING_M;
-      if (!isSegmentStart && !isDue) return null;
+      if (!isContinuous) {
+        pendingPoints = [toPoint(fix, true)];
+        distanceAtLastPointM = totalDistanceM;
+      }
+      const spacingM = Math.max(
+        MIN_SPACING_M,
+        SPACING_PER_ACCURACY * fix.accuracyM,
+      );
+      if (totalDistanceM - distanceAtLastPointM < spacingM) return [];
 
-      const { lat, lon, altM, time } = fix;
-      const point = { lat, lon, altM, time, isSegmentStart };
+      const points = [...pendingPoints, toPoint(fix, false)];
+      pendingPoints = [];
       distanceAtLastPointM = totalDistanceM;
-      isSegmentStart = false;
-      return point;
+      return points;
     },
 
     getTotals: (): RecordingTotals => ({
@@ -45,8 +61,6 @@ export function createPointSelector(earlierTotals: RecordingTotals) {
     }),
   };
 }
-
-export type PointSelector = ReturnType<typeof createPointSelector>;
 
 export function splitSegments(
   points: readonly RecordedPoint[],

@@ -17,7 +17,11 @@ import { CrashScreen } from './CrashScreen';
 const Screens = () => (
   <AppearanceProvider themeName={useSetting('theme')} language={useLanguage()}>
     <ErrorBoundary
-      FallbackComponent={CrashScreen}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <ToastProvider>
+          <CrashScreen onRestart={resetErrorBoundary} />
+        </ToastProvider>
+      )}
       onError={error => logError('render', error)}
     >
       <ActionSheetHost>

@@ -1,11 +1,13 @@
-import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { useShareDiagnostics } from '~/hooks/useShareDiagnostics';
+import { Button } from '~/views/components/Button';
 import { EmptyState } from '~/views/components/EmptyState';
 import { Header } from '~/views/components/Header';
 
-export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => {
+export const CrashScreen = ({ onRestart }: { onRestart: () => void }) => {
   const { t } = useTranslation();
+  const shareDiagnostics = useShareDiagnostics();
 
   return (
     <>
@@ -16,9 +18,15 @@ export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => {
         message={t('Your photos, places and settings are safe.')}
         action={{
           label: t('Back to the compass'),
-          onPress: resetErrorBoundary,
+          onPress: onRestart,
         }}
-      />
+      >
+        <Button
+          variant="text"
+          label={t('Share diagnostics')}
+          onPress={shareDiagnostics}
+        />
+      </EmptyState>
     </>
   );
 };

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '~/util/theme';
 import { Icon } from '~/views/components/Icon';
 import { Text } from '~/views/components/Text';
 import { Touchable } from '~/views/components/Touchable';
 
+import { usePauseNotice } from './usePauseNotice';
 import { useRecordingActions } from './useRecordingActions';
 import { useRecordingTotals } from './useRecordingTotals';
 
@@ -13,18 +14,28 @@ import { useRecordingTotals } from './useRecordingTotals';
 export const RecordingSummary = () => {
   const { t } = useTranslation();
   const totals = useRecordingTotals();
+  const pauseNotice = usePauseNotice();
   const { openMenu } = useRecordingActions();
 
   return (
     <Touchable
-      aria-label={t('Recording · {{totals}}', { totals })}
+      aria-label={t('Recording · {{totals}}', {
+        totals: pauseNotice ? `${totals} · ${pauseNotice}` : totals,
+      })}
       onPress={openMenu}
       style={styles.summary}
     >
       <Icon name="radio-button-on" size={16} color="deviation" />
-      <Text variant="secondary" weight="semibold" isTabular style={styles.text}>
-        {totals}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="secondary" weight="semibold" isTabular>
+          {totals}
+        </Text>
+        {pauseNotice && (
+          <Text variant="caption" color="warning">
+            {pauseNotice}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 };

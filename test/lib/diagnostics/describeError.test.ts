@@ -36,3 +36,33 @@ it('keeps the function and offset of a Hermes frame, without its path', () => {
 it('redacts a thrown value that is not an Error', () => {
   expect(describeError('Mill Lane not found')).toBe('… not found');
 });
+
+it('keeps an HTTP status', () => {
+  expect(describeError(createError('failed', { status: 429 }))).toBe(
+    'Error 429: failed',
+  );
+});
+
+it.each(['java.lang.SecurityException', 'Domain=NSCocoaErrorDomain Code=640'])(
+  'keeps %s',
+  message => {
+    expect(describeError(createError(message))).toBe(`Error: ${message}`);
+  },
+);
+
+it('redacts the cause too', () => {
+  const cause = new SyntaxError('unexpected Mill Lane');
+
+  expect(describeError(createError('failed', { cause }))).toBe(
+    'Error: failed (SyntaxError: unexpected …)',
+  );
+});
+
+it('takes no frame from a note that looks like one', () => {
+  const message = 'invalid\n  at Harbour (meet:14:30)';
+  const stack = `Error: ${message}`;
+
+  expect(describeError(createError(message, { stack }))).toBe(
+    'Error: invalid …',
+  );
+});

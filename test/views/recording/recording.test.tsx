@@ -68,3 +68,23 @@ it('asks for the precise location before it records', async () => {
     screen.getByText('Recording needs your precise location'),
   ).toBeOnTheScreen();
 });
+
+it('says on Compass that coarse fixes pause the recording', async () => {
+  const phone = await recordWalk();
+
+  await phone.setSimulator({ accuracyM: 80 });
+  await advanceTime(1000, 1000);
+
+  expect(screen.getByText('Paused: weak GPS')).toBeOnTheScreen();
+});
+
+it('says on another tab that the recording gets no fixes', async () => {
+  await launchApp({
+    simulator: { hasMagnetometer: false, hasGpsSignal: false },
+  });
+  await pressButton('Record');
+
+  await openTab('Settings');
+
+  expect(screen.getByText('Recording · Paused: no GPS')).toBeOnTheScreen();
+});

@@ -3,13 +3,12 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOpenUrl } from '~/hooks/useOpenUrl';
+import { useShareDiagnostics } from '~/hooks/useShareDiagnostics';
 import { useServices } from '~/services/context';
 import { ListRow } from '~/views/components/ListRow';
 import { ListSection } from '~/views/components/ListSection';
 import { NightTint } from '~/views/components/NightTint';
 import { Text } from '~/views/components/Text';
-
-import { useShareDiagnostics } from './useShareDiagnostics';
 
 const useCredits = () => {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
-import { useRuntime } from '~/hooks/useRuntime';
-import { useShareText } from '~/hooks/useShareText';
 import { formatDiagnostics } from '~/lib/diagnostics/report';
+
+import { useRuntime } from './useRuntime';
+import { useShareText } from './useShareText';
 
 export const useShareDiagnostics = () => {
   const { services, errorLog, headingFeed, fixPipeline } = useRuntime();
