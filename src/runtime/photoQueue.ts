@@ -120,7 +120,7 @@ export function createPhotoQueue({
     await enqueueWrite(() => saveCaptures(listCaptureIds('diskFull')));
   }
 
-  async function recover() {
+  async function runRecovery() {
     // Nothing else has used this directory yet. A failure only leaves its files for the next start.
     await files
       .deleteDirectory('temporary')
@@ -161,7 +161,9 @@ export function createPhotoQueue({
     state => state.system.isStartupComplete,
     isStartupComplete => {
       if (!isStartupComplete) return;
-      enqueueWrite(recover).catch(error => logError('recoverPhotos', error));
+      enqueueWrite(runRecovery).catch(error =>
+        logError('recoverPhotos', error),
+      );
     },
   );
 

@@ -104,9 +104,9 @@ it('starts one runtime for all operations', async () => {
 
 it('loads the fonts again after a failed attempt', async () => {
   mockReadFont.mockRejectedValueOnce(new Error('EIO'));
-  const summarize = () =>
+  const summarizeCapture = () =>
     imagingService.runOperation(summarizePhoto, request.captureBytes);
-  await expect(summarize()).rejects.toThrow('EIO');
+  await expect(summarizeCapture()).rejects.toThrow('EIO');
 
-  expect(await summarize()).toMatchObject({ width: 120 });
+  expect(await summarizeCapture()).toMatchObject({ width: 120 });
 });

@@ -13,6 +13,7 @@ import { Icon } from '~/views/components/Icon';
 import { NightTint } from '~/views/components/NightTint';
 import { Text } from '~/views/components/Text';
 
+import { MAX_OVERLAY_FONT_SCALE } from './layout';
 import { ShutterBlink } from './ShutterBlink';
 import type { CameraControls } from './useCameraControls';
 import type { CameraSession } from './useCameraSession';
@@ -40,7 +41,12 @@ const PreviewPlaceholder = ({ isInterrupted }: { isInterrupted: boolean }) => {
   return (
     <View style={styles.placeholder}>
       <Icon name="camera-outline" size={32} color="onMedia" />
-      <Text variant="secondary" color="onMedia" align="center">
+      <Text
+        variant="secondary"
+        color="onMedia"
+        align="center"
+        maxFontScale={MAX_OVERLAY_FONT_SCALE}
+      >
         {isInterrupted
           ? t('The camera is paused. Another app may be using it.')
           : t('Starting the camera…')}

@@ -46,7 +46,7 @@ const CameraContent = () => {
     return <CameraUnavailable reason="missing" />;
   }
   if (session.status === 'failed') {
-    const retry = { label: t('Try again'), onPress: session.restart };
+    const retry = { label: t('Try again'), onPress: session.restartSession };
     return <CameraUnavailable reason="failed" action={retry} />;
   }
 

@@ -11,7 +11,7 @@ export const useCameraSession = () => {
   const isActive = useIsSceneActive();
   const [state, setState] = useState<CameraState>(STARTING);
   const { status } = state;
-  const restart = useCallback(() => setState(STARTING), []);
+  const restartSession = useCallback(() => setState(STARTING), []);
   const reportFailure = useCallback(() => setState({ status: 'failed' }), []);
 
   // A session that fails also reports that it stopped, which must not hide the failure.
@@ -39,7 +39,8 @@ export const useCameraSession = () => {
   }, [isActive, status, reportFailure]);
 
   // Returning to the scene tries an unavailable camera again.
-  if (!isActive && (status === 'failed' || status === 'missing')) restart();
+  if (!isActive && (status === 'failed' || status === 'missing'))
+    restartSession();
 
   return {
     status,
@@ -47,7 +48,7 @@ export const useCameraSession = () => {
     reportState,
     reportFailure,
     reportUnmount,
-    restart,
+    restartSession,
   };
 };
 
