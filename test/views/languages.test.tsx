@@ -121,6 +121,6 @@ describe('in German', () => {
       sharedFiles.flatMap(file =>
         readCsv(readZip(file.bytes).get('photos.csv')),
       ),
-    ).toMatchObject([{ latitude: '47.7', longitude: '9.05' }]);
+    ).toMatchObject([{ latitude: '47.700000', longitude: '9.050000' }]);
   });
 });
