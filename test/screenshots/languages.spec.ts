@@ -5,7 +5,7 @@ import { createI18n } from '~/lib/i18n';
 import { HOUR_MS } from '~/util/time';
 import { findControlFaults } from '~test/e2e/support/audit';
 import { seedPhotos } from '~test/e2e/support/gallery';
-import { panMap, seedWaypoints } from '~test/e2e/support/map';
+import { panMap } from '~test/e2e/support/map';
 import {
   expect,
   openApp,
@@ -13,6 +13,7 @@ import {
   tapButton,
   test,
 } from '~test/e2e/support/preview';
+import { storeWaypoints } from '~test/e2e/support/waypoints';
 import { createWaypointTarget } from '~test/support/storedState';
 import { buildPhotoSeries } from '~test/support/storePhotos';
 import { createWaypoint } from '~test/support/waypoints';
@@ -50,13 +51,13 @@ const TAB_STEPS: Steps = {
       .scrollIntoViewIfNeeded(),
   async map(page, t) {
     await openTab(page, t('Map'));
-    await waitForText(page, 'St Thomas’ Hospital');
+    await waitForText(page, 'Westminster Bridge Road');
     await panMap(page, -120, -110);
     await waitForText(page, 'Big Ben');
   },
   async camera(page, t) {
     await openTab(page, t('Camera'));
-    await waitForText(page, /GPS ±/);
+    await waitForText(page, '© OpenStreetMap');
   },
   settings: (page, t) => openTab(page, t('Settings')),
   settingsBottom: (page, t) =>
@@ -65,7 +66,7 @@ const TAB_STEPS: Steps = {
 
 const WAYPOINT_STEPS: Steps = {
   async waypoints(page, t) {
-    await seedWaypoints(page, [WAYPOINT]);
+    await storeWaypoints(page, [WAYPOINT]);
     await tapButton(page, t('Places'));
   },
   async bearingEditor(page, t) {
@@ -93,7 +94,7 @@ const PHOTO_STEPS: Steps = {
   async photoExport(page, t) {
     await tapButton(page, t('Back'));
     await tapButton(page, t('Export day: {{day}}', { day: t('Today') }));
-    await waitForText(page, t('Stamped photos'));
+    await waitForText(page, t('Original files'));
   },
 };
 

@@ -76,9 +76,7 @@ describe('in German', () => {
   it('translates the date', async () => {
     await launchApp({ simulator: { deviceLanguage: 'de' } });
 
-    expect(
-      screen.getByLabelText('Datum · Sa.: 12. Juni 2027'),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Datum: Sa. 12. Juni 2027')).toBeOnTheScreen();
   });
 
   it.each([
