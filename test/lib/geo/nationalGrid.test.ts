@@ -50,6 +50,7 @@ describe('a typed national reference', () => {
     ['NN 166 712', 'NN 1665 7125'],
     ['Summit cairn at NN 166 712 by noon', 'NN 1665 7125'],
     ['NN 16 71', 'NN 1650 7150'],
+    ['JV 154 000', 'JV 1545 0005'],
     ['NN 1 7', 'NN 1500 7500'],
     ['J338740', 'J 3385 7405'],
     ['Grid ref J 338 740', 'J 3385 7405'],

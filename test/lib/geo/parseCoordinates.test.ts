@@ -67,6 +67,13 @@ describe('angles', () => {
     });
   });
 
+  it('reads a hemisphere between a label and its value', () => {
+    expect(parsePosition('Latitud Sur 33.5, Longitud Oeste 70.5')).toEqual({
+      lat: -33.5,
+      lon: -70.5,
+    });
+  });
+
   it('reads whole degrees', () => {
     expect(parsePosition('51, 5')).toEqual({ lat: 51, lon: 5 });
   });
@@ -128,6 +135,28 @@ describe('other notations', () => {
     'POINT(9.84321 46.81234)',
     '{"type": "Point", "coordinates": [9.84321, 46.81234]}',
     '<coordinates>9.84321,46.81234,0</coordinates>',
+    'geom: POINT (9.84321 46.81234)',
+    '46,81234,9,84321',
+    '+46.81234+009.84321+1562/',
+    'φ 46.81234 λ 9.84321',
+    'Latitude (deg): 46.81234 Longitude (deg): 9.84321',
+    `GPS Latitude : 46 deg 48' 44" N\nGPS Longitude : 9 deg 50' 36" E`,
+    '9.84321 longitude, 46.81234 latitude',
+    '46°48′44″ north latitude, 9°50′36″ east longitude',
+    '46°48′44″ de latitude nord, 9°50′36″ de longitude est',
+    '46° 48′ 44″ nördlicher Breite, 9° 50′ 36″ östlicher Länge',
+    '46 grados, 48 minutos, 44 segundos norte, 9 grados, 50 minutos, 36 segundos este',
+    `46o48'44"N 9o50'36"E`,
+    "46°48'740 N 9°50'593 E",
+    "46°48',740 N 9°50',593 E",
+    '46°48·740N 9°50·593E',
+    '46N48.740 9E50.593',
+    'N4648.740 E00950.593',
+    'N464844 E0095036',
+    '564329mE 5184656mN Zone 32T',
+    'Zone 32, Band T, 564329 E, 5184656 N',
+    '32T5643295184656',
+    '32T 564,329 5,184,656',
     '<wpt lat="46.81234" lon="9.84321">',
   ])('reads %s', text => {
     expect(getErrorM(text, HUT)).toBeLessThan(20);
@@ -312,6 +341,13 @@ describe('refusal', () => {
     'St.Anton/Arlberg',
     '+41 81 415 21 21',
     '216677 771281',
+    '12:30',
+    '10:30 11:45',
+    '+44 20',
+    '+33 1 23 45 67 89',
+    '1,250,000',
+    'Preis 12.500 13.750 Euro',
+    '15 rue 1234',
   ])('does not read "%s" as coordinates', text => {
     expect(parseCoordinates(text)).toEqual({ status: 'unrecognized' });
   });
@@ -342,6 +378,7 @@ describe('refusal', () => {
     ['degrees and minutes of one angle', '51° 30'],
     ['minutes after decimal degrees', '51.5°30′N 0°W'],
     ['longitude named first in one label', 'lon, lat: -0.120000, 51.500000'],
+    ['longitude named first after the pair', '9.84321, 46.81234 (lon, lat)'],
     ['axis names in another language', 'Länge, Breite: 7.120000, 51.500000'],
     ['an odd count of MGRS digits', '30UXC998890936'],
     ['MGRS groups of different lengths', '30U XC 99889 093'],

@@ -19,6 +19,7 @@ describe('links', () => {
     'https://maps.apple.com/?q=10%2020&ll=51.5,-0.12',
     'https://maps.apple.com/place?coordinate=51.5%2C-0.12&name=Marked%20Location',
     'geo:51.5, -0.12',
+    'geo:51.5,-0.12?q=12+14',
     'geo:51.5,-0.12(Old%20mill)',
     'geo:51.5,-1.2E-1',
     'google.com/maps/@51.5,-0.12,17z',
@@ -28,6 +29,16 @@ describe('links', () => {
     'https://www.bing.com/maps?cp=51.5~-0.12&lvl=16',
     'https://share.here.com/l/51.5,-0.12,Pin',
     'https://yandex.com/maps/?ll=-0.12%2C51.5&z=12',
+    'https://www.google.com/maps/dir?api=1&destination=51.5%2C-0.12',
+    'https://www.google.com/maps/%4051.5%2C-0.12,17z',
+    'https://www.waze.com/livemap?lat=51.5&lon=-0.12',
+    'https://opentopomap.org/#marker=15/51.5/-0.12',
+    'https://mapy.cz/turisticka?x=-0.12&y=51.5&z=15',
+    'geo:0,0?q=(Hut)51.5,-0.12',
+    'comgooglemaps://?q=51.5,-0.12',
+    'maps://?ll=51.5,-0.12',
+    'waze://?ll=51.5,-0.12',
+    'bingmaps:?cp=51.5~-0.12',
     'https://example.com/map?lon=-0.12&lat=51.5',
     'Meet me here (https://maps.apple.com/?ll=51.5,-0.12).',
   ])('reads %s', text => {
@@ -46,6 +57,10 @@ describe('links', () => {
     'https://osmand.net/map?pin=51.5,-0.12#16/51.9/-0.7',
     'https://www.bing.com/maps?cp=51.9~-0.7&sp=point.51.5_-0.12_Pin',
     'https://yandex.com/maps/?ll=-0.7,51.9&pt=-0.12,51.5',
+    'https://yandex.com/maps/?ll=-0.7,51.9&mode=poi&poi%5Bpoint%5D=-0.12%2C51.5',
+    'https://www.bing.com/maps?cp=51.9~-0.7&ppois=51.5_-0.12_Pin',
+    'https://share.here.com/r/48.8,2.3/51.5,-0.12,Hut?m=w',
+    'https://mapy.com/en/zakladni?source=coor&id=-0.12%2C51.5&x=-0.7&y=51.9',
   ])(
     'prefers the marker or destination to the centre of the view in %s',
     text => {
@@ -61,6 +76,10 @@ describe('links', () => {
     'https://maps.apple.com/search?query=cafe&center=51.9,-0.7',
     'https://www.openstreetmap.org/node/123#map=5/51.9/-0.7',
     'https://www.openstreetmap.org/search?query=paris#map=5/51.9/-0.7',
+    'https://www.bing.com/maps?cp=51.9~-0.7&ss=yp.pizza',
+    'https://yandex.com/maps/?ll=-0.7,51.9&oid=123',
+    'https://mapy.com/en/zakladni?source=osm&id=123&x=-0.7&y=51.9',
+    'https://share.here.com/r/51.9,-0.7/Hut?map=51.9,-0.7,9',
   ])('does not take the centre of the view for the named place in %s', text => {
     expect(parseCoordinates(text)).toEqual({ status: 'unreadableLink' });
   });

@@ -6,7 +6,11 @@ import {
 } from '~/lib/geo/formatCoordinates';
 import { getDistanceAndBearing } from '~/lib/geo/geodesic';
 import { parseCoordinates } from '~/lib/geo/parseCoordinates';
-import { COORDINATE_FORMATS, type Position } from '~/lib/geo/types';
+import {
+  COORDINATE_FORMATS,
+  NORTH_REFERENCES,
+  type Position,
+} from '~/lib/geo/types';
 import { createI18n } from '~/lib/i18n';
 import {
   formatLocationMessage,
@@ -14,10 +18,10 @@ import {
   type MessageSubject,
 } from '~/lib/location/message';
 import { getPositionReading } from '~/lib/location/reading';
-import { LANGUAGES } from '~/lib/settings/schema';
-import { formatCompassPoint } from '~/util/direction';
-import { formatTime } from '~/util/time';
+import { buildStampLines } from '~/lib/photos/stampLines';
+import { LANGUAGES, UNIT_SYSTEMS } from '~/lib/settings/schema';
 import { createUnitFormatter } from '~/util/units';
+import { buildSnapshot } from '~test/support/photos';
 
 import { getErrorM } from './parseHelpers';
 import { createPositionArbitrary } from './positionArbitrary';
@@ -58,13 +62,40 @@ const names = fc.constantFrom(
   'Car park S',
   'North',
   'A9 km 12.5',
+  // The stamp puts direction marks around these.
+  'شارع 12',
+  'רחוב הרצל 5',
 );
 
-const stampDetails = fc.record({
-  name: names,
-  headingDeg: fc.integer({ min: 0, max: 359 }),
-  timeMs: fc.noBias(fc.integer({ min: 1.7e12, max: 1.9e12 })),
-});
+const createOptionalArbitrary = (min: number, max: number) =>
+  fc.option(
+    fc
+      .noBias(fc.integer({ min: min * 10, max: max * 10 }))
+      .map(tenths => tenths / 10),
+  );
+
+const snapshots = fc
+  .record({
+    position: positions,
+    placeName: fc.option(names),
+    projectName: fc.option(names),
+    projectNumber: fc.integer({ min: 1, max: 999 }),
+    accuracyM: createOptionalArbitrary(1, 3000),
+    altM: createOptionalArbitrary(-400, 9000),
+    headingDeg: createOptionalArbitrary(0, 359),
+    headingAccuracyDeg: createOptionalArbitrary(1, 45),
+    northReference: fc.constantFrom(...NORTH_REFERENCES),
+    elevationDeg: createOptionalArbitrary(-90, 90),
+    takenAt: fc
+      .noBias(fc.integer({ min: 1.7e12, max: 1.9e12 }))
+      .map(timeMs => new Date(timeMs).toISOString()),
+    utcOffsetMinutes: fc.constantFrom(-480, 0, 120, 345),
+    isLocalTimeStamped: fc.boolean(),
+    isGmtStamped: fc.boolean(),
+  })
+  .map(({ position, ...values }) => ({ ...position, ...values }));
+
+const unitSystems = fc.constantFrom(...UNIT_SYSTEMS);
 
 const subjects = fc
   .record({
@@ -120,27 +151,23 @@ describe.each(COORDINATE_FORMATS)('a position in %s', format => {
 
     it('parses back from a whole stamp', () => {
       fc.assert(
-        fc.property(
-          positions,
-          stampDetails,
-          (position, { name, headingDeg, timeMs }) => {
-            const date = formatTime(
-              { timeMs, utcOffsetMinutes: 120 },
-              'date',
+        fc.property(snapshots, unitSystems, (snapshot, units) => {
+          const lines = buildStampLines(buildSnapshot(snapshot), {
+            coordFormat: format,
+            language,
+            unitFormatter: createUnitFormatter({
+              units,
+              tempUnit: 'C',
               language,
-            );
-            const text = [
-              name,
-              `${formatCoordinatesWithFallback(position, format)} ±4 m · 2061 m`,
-              `${headingDeg}° ${formatCompassPoint(headingDeg, t)} T ±5° · Tilt +12.4°`,
-              `${date} 15:32:16 +02:00 · 13:32:16 GMT`,
-            ].join('\n');
+            }),
+            t,
+          });
+          const text = lines.map(line => line.text).join('\n');
 
-            expect(getNearestErrorM(text, position)).toBeLessThan(
-              MAX_ERROR_M[format],
-            );
-          },
-        ),
+          expect(getNearestErrorM(text, snapshot)).toBeLessThan(
+            MAX_ERROR_M[format],
+          );
+        }),
       );
     });
 

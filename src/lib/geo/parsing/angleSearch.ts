@@ -11,9 +11,13 @@ import type { Finding, ParseOptions } from './result';
 /** Prices, times and distances have fewer. */
 const MIN_FRACTION_DIGIT_COUNT = 3;
 const HEMISPHERE = /^[NSEWO]$/;
+const QUANTITY_UNIT = /^(?:[€$£%]|EUROS?|EUR|USD|GBP|CHF|KM|KG)$/;
+const TIME = String.raw`(?:[01]?\d|2[0-3]):\d\d(?::\d\d)?`;
+const TIMES = new RegExp(`^${TIME}(?:[ ,;/]+${TIME})?$`);
+const TELEPHONE_NUMBER = /^(?:\+|0\d)[\d ]+$/;
 /** Matches joined tokens that announce another axis order, or a geometry of several points. */
 const LONGITUDE_FIRST =
-  /\bLON (?:[,/~-] )?LAT (?![+-]?\d+(?:\.\d+)? LON)|\bX (?:[,/] )?Y\b|LO?NG?LAT|LINESTRING|POLYGON|MULTIPOINT/;
+  /\bLON (?:[,/~-] )?LAT\b(?! [+-]?\d+(?:\.\d+)? LON)|\bX (?:[,/] )?Y\b|LO?NG?LAT|LINESTRING|POLYGON|MULTIPOINT/;
 
 function isWholeDegrees(angle: Angle): boolean {
   return (
@@ -23,12 +27,14 @@ function isWholeDegrees(angle: Angle): boolean {
   );
 }
 
-/** Whether a pair that is the whole text is more likely a telephone number, a postcode or an address. */
+/** Whether a pair that is the whole text is more likely a time, a telephone number, a postcode or an address. */
 function isOtherNumber(
   text: string,
   { first, second }: AnglePair,
   finding: Finding,
 ): boolean {
+  if (TIMES.test(text) || TELEPHONE_NUMBER.test(text)) return true;
+
   const isInvalid = 'invalidField' in finding;
   if (/^[\d ]+$/.test(text)) return isInvalid || first.components.length > 1;
 
@@ -80,10 +86,11 @@ function isStartUncertain({ first }: AnglePair, before: string[]): boolean {
   );
 }
 
-/** Whether the token after the pair could be the hemisphere or the remainder of its second angle. */
+/** Whether the token after the pair could be the hemisphere, the unit or the remainder of its second angle. */
 function isEndUncertain({ first, second }: AnglePair, next = ''): boolean {
   if (second.style === 'suffix') return false;
   if (next === JOINER) return true;
+  if (QUANTITY_UNIT.test(next)) return !second.axis;
   if (HEMISPHERE.test(next)) return !second.hemisphere;
   if (second.fractionDigitCount > 0) return false;
 

@@ -26,13 +26,24 @@ const NORTHING_FIRST_SUFFIXED = new RegExp(
   'gi',
 );
 
-/** Removes thousands separators, and puts a labelled easting first. */
+const ZONE_LAST =
+  /^(\d{6,7}(?:\.\d+)? ?(?:M ?)?E?,? \d{7}(?:\.\d+)? ?(?:M ?)?N?),? (?:UTM )?(?:ZONE )?(\d\d? ?[A-Z])$/i;
+/** Not the minutes mark of 46°48'740. */
+const THOUSANDS_APOSTROPHE = /(?<=\d)(?<!° ?\d\d?)'(?=\d{3}(?!\d))/g;
+const GROUPED_UTM_METRES =
+  /(?<![\d.,])(\d{3})([.,])(\d{3})(,? \d)\2(\d{3})\2(\d{3})(?!\d)/g;
+const JOINED_UTM_METRES = /(?<=\b\d\d?[A-Z] ?)(\d{6})(\d{7})\b/gi;
+
+/** Removes thousands separators, and gives the order zone, easting, northing. */
 function normalizeMetres(text: string): string {
   return text
-    .replace(/(\d)'(?=\d{3}(?!\d))/g, '$1')
+    .replace(THOUSANDS_APOSTROPHE, '')
+    .replace(GROUPED_UTM_METRES, '$1$3$4$5$6')
+    .replace(JOINED_UTM_METRES, '$1 $2')
     .replace(/(?<![\w.,])(\d) (\d{3}) (\d{3})(?!\d)/g, '$1$2$3')
     .replace(NORTHING_FIRST_PREFIXED, '$2 $1')
-    .replace(NORTHING_FIRST_SUFFIXED, '$2 $1');
+    .replace(NORTHING_FIRST_SUFFIXED, '$2 $1')
+    .replace(ZONE_LAST, '$2 $1');
 }
 
 /** Returns the grid references of normalized text, and the text without them. */

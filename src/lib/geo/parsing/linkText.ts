@@ -1,5 +1,5 @@
 const LINK_STARTS = [
-  String.raw`[a-z]{2,20}:\/\/|www\.|google\.navigation:`,
+  String.raw`[a-z]{2,20}:\/\/|www\.|google\.navigation:|bingmaps:`,
   // Within other text, "geo:" can be a label.
   String.raw`^geo:|geo:(?=0,0\?|-?\d{1,2}\.)`,
   // A list of domains, since "St.Anton/Arlberg" is a search.

@@ -4,14 +4,17 @@ import { decodeComponent, getParameter } from './linkText';
 
 type CoordinateText = string | undefined;
 
+/** A search such as "q=12+14". */
+const HOUSE_NUMBERS = /^\d+ \d+$/;
+
 interface LinkParts {
   places: CoordinateText[];
   views?: CoordinateText[];
 }
 
-/** Removes the labels of "loc:lat,lon", "label@lat,lon" and "lat,lon(label)". */
+/** Removes the labels of "loc:lat,lon", "label@lat,lon", "(label)lat,lon" and "lat,lon(label)". */
 function removeLabel(text?: string): CoordinateText {
-  return text?.replace(/^(?:loc:|ll\.|.*@)/, '').replace(/\(.*/, '');
+  return text?.replace(/^(?:loc:|ll\.|.*@|\(.*?\))/, '').replace(/\(.*/, '');
 }
 
 function getPoints(link: string, ...names: string[]): CoordinateText[] {
@@ -68,7 +71,8 @@ function readOpenStreetMapLink(link: string): LinkParts {
   }
   return {
     places: [
-      ...getPoints(link, 'pin', 'finish', 'end'),
+      matchPair(link, /#marker=[\d.]+\/([^/&]+)\/([^/&]+)/),
+      ...getPoints(link, 'pin', 'marker', 'finish', 'end'),
       ...getLatLonParameters(link),
       getParameter(link, 'query'),
       /\/(?:node|way|relation|note)\/\d+/.exec(link)?.[0],
@@ -95,7 +99,7 @@ function readGoogleRoute(link: string): LinkParts {
 }
 
 function readGoogleLink(link: string): LinkParts {
-  if (/\/dir\/|[?&]daddr=/.test(link)) return readGoogleRoute(link);
+  if (/\/dir[/?]|[?&]daddr=/.test(link)) return readGoogleRoute(link);
 
   const pathSegment = /\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1];
   return {
@@ -123,16 +127,22 @@ function readAppleLink(link: string): LinkParts {
 }
 
 function readWazeLink(link: string): LinkParts {
-  return { places: getPoints(link, 'to', 'll', 'latlng') };
+  return {
+    places: getPoints(link, 'to', 'll', 'latlng', 'q'),
+    views: getLatLonParameters(link),
+  };
 }
 
 function readBingLink(link: string): LinkParts {
   const destination = getParameter(link, 'rtp')?.split('~').at(-1);
-  const pins = [destination, getParameter(link, 'sp')].map(
-    pin => matchPair(pin, /^(?:pos|point)\.(-?[\d.]+)_(-?[\d.]+)/) ?? pin,
+  const pins = [
+    destination,
+    ...['sp', 'ppois', 'collection'].map(name => getParameter(link, name)),
+  ].map(
+    pin => matchPair(pin, /^(?:pos\.|point\.)?(-?[\d.]+)_(-?[\d.]+)/) ?? pin,
   );
   return {
-    places: [...pins, ...getPoints(link, 'where1', 'q')],
+    places: [...pins, ...getPoints(link, 'where1?', 'q', 'ss')],
     views: [getParameter(link, 'cp')?.replace('~', ',')],
   };
 }
@@ -140,7 +150,12 @@ function readBingLink(link: string): LinkParts {
 function readHereLink(link: string): LinkParts {
   const placePath = /\/(?:[lpr]|directions|search|location)\//.exec(link)?.[0];
   return {
-    places: [matchPair(link, /\/l\/(-?[\d.]+),(-?[\d.]+)/), placePath],
+    places: [
+      matchPair(link, /\/l\/(-?[\d.]+),(-?[\d.]+)/),
+      // The last path segment of a route is its destination.
+      matchPair(link, /\/r\/(?:[^?]*\/)?(-?[\d.]+),(-?[\d.]+)[^/?]*(?:\?|$)/),
+      placePath,
+    ],
     views: [matchPair(getParameter(link, 'map'), /^([^,]+),([^,]+)/)],
   };
 }
@@ -150,31 +165,50 @@ function readYandexLink(link: string): LinkParts {
   const pins = getPoints(
     link,
     'pt',
-    String.raw`whatshere(?:\[|%5B)point(?:\]|%5D)`,
+    String.raw`(?:whatshere|poi)(?:\[|%5B)point(?:\]|%5D)`,
   );
   return {
     places: [
       getParameter(link, 'rtext')?.split('~').at(-1),
       ...pins.map(swapAxes),
       getParameter(link, 'text'),
-      /\/(?:org|house|geo)\//.exec(link)?.[0],
+      /\/(?:org|house|geo)\/|[?&]oid=/.exec(link)?.[0],
     ],
     views: getPoints(link, 'll').map(swapAxes),
   };
 }
 
-const READERS: [prefix: RegExp, read: (link: string) => LinkParts][] = [
+/** Mapy writes the longitude first. `id` holds coordinates only for a dropped pin. */
+function readMapyLink(link: string): LinkParts {
+  const id = getParameter(link, 'id');
+  const isPin = getParameter(link, 'source') === 'coor';
+  return {
+    places: [
+      isPin ? swapAxes(id) : id,
+      getParameter(link, 'q'),
+      /[?&]rc=/.exec(link)?.[0],
+    ],
+    views: [joinParameters(link, 'y', 'x')],
+  };
+}
+
+/** Each pattern matches the host of a web link, or the scheme of an app's link. */
+const READERS: [origin: RegExp, read: (link: string) => LinkParts][] = [
   [/^geo:/, readGeoUri],
   [
-    /(?:^|\.)(?:openstreetmap|osm|osmand|opentopomap)\.[a-z]{2,3}$/,
+    /(?:^|\.)(?:openstreetmap|osm|osmand|opentopomap|cyclosm)\.[a-z]{2,3}$/,
     readOpenStreetMapLink,
   ],
-  [/(?:^|\.)google(?:\.[a-z]{2,3}){1,2}$|^google\.navigation:/, readGoogleLink],
-  [/^maps\.apple(?:\.com)?$/, readAppleLink],
-  [/(?:^|\.)waze\.com$/, readWazeLink],
-  [/(?:^|\.)bing\.com$/, readBingLink],
+  [
+    /(?:^|\.)google(?:\.[a-z]{2,3}){1,2}$|^(?:google\.navigation|comgooglemaps):/,
+    readGoogleLink,
+  ],
+  [/^maps(?:\.apple(?:\.com)?|:)$/, readAppleLink],
+  [/(?:^|\.)waze\.com$|^waze:/, readWazeLink],
+  [/(?:^|\.)bing\.com$|^bingmaps:/, readBingLink],
   [/(?:^|\.)here\.com$/, readHereLink],
-  [/(?:^|\.)yandex(?:\.[a-z]{2,3}){1,2}$/, readYandexLink],
+  [/(?:^|\.)yandex(?:\.[a-z]{2,3}){1,2}$|^yandexmaps:/, readYandexLink],
+  [/(?:^|\.)mapy\.(?:cz|com)$/, readMapyLink],
 ];
 
 function readLink(link: string): LinkParts {
@@ -182,18 +216,21 @@ function readLink(link: string): LinkParts {
     .toLowerCase()
     .replace(/^https?:\/\//, '')
     .split(/[/?#]/)[0];
-  const read = READERS.find(([prefix]) => prefix.test(host ?? ''))?.[1];
+  const read = READERS.find(([origin]) => origin.test(host ?? ''))?.[1];
   // On an unknown site, only named parameters show the order of the axes.
   return read ? read(link) : { places: getLatLonParameters(link) };
 }
 
 /** Returns the texts in a geo: URI or a map link that may be its coordinates, the most reliable first. */
 export function getLinkCoordinateTexts(link: string): string[] {
-  const { places, views = [] } = readLink(link);
+  const { places, views = [] } = readLink(
+    link.replace(/%2C|%40/gi, decodeURIComponent),
+  );
   const hasPlace = places.some(text => text !== undefined);
 
   return (hasPlace ? places : views)
     .filter(text => text !== undefined)
+    .filter(text => !HOUSE_NUMBERS.test(text))
     .map(text =>
       text
         // Java prints values under 0.001 with an exponent.

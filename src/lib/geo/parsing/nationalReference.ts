@@ -27,7 +27,7 @@ const LV03_OFFSET: GridPoint = { eastingM: 2_000_000, northingM: 1_000_000 };
 /** British and Irish references of 10 km to 1 m precision. Returns the centre of the square. */
 export const LETTERED_GRID_NOTATION: GridNotation = {
   pattern: createGridPattern(
-    String.raw`([HNOST]?[A-HJ-Z]) ?(\d{1,5} \d{1,5}|\d{2,10})(?! \d)`,
+    String.raw`([HJNOST]?[A-HJ-Z]) ?(\d{1,5} \d{1,5}|\d{2,10})(?! \d)`,
   ),
   read({ text, groups: [letters = '', digits = ''], textAfter, isWholeText }) {
     const grid = letters.length === 2 ? 'british' : 'irish';

@@ -2,10 +2,17 @@ const NUMBER = String.raw`(-?\d{1,3}(?:\.\d{1,20})?)`;
 
 /** WKT, GeoJSON and KML points, which have the longitude first. */
 const LONGITUDE_FIRST_POINTS = [
-  String.raw`(?:^|;|\b(?=POINT\())POINT(?: ?Z)? ?\( ?${NUMBER} ${NUMBER}(?: [-\d.]{1,20})? ?\)`,
+  String.raw`(?:^|[;:=,"'\n] ?|\b(?=POINT\())POINT(?: ?Z)? ?\( ?${NUMBER} ${NUMBER}(?: [-\d.]{1,20})? ?\)`,
   String.raw`["']coordinates["'] ?:\s?\[\s?${NUMBER},\s?${NUMBER}(?:,\s?[-\d.]{1,20})?\s?\]`,
   String.raw`<coordinates>\s?${NUMBER}, ?${NUMBER}(?:, ?[-\d.]{1,20})?\s?<`,
 ].map(source => new RegExp(source, 'gi'));
+
+/** As in a video's metadata: +46.8123+009.8432+1562/. */
+const ISO_6709_POINT =
+  /(?<![\w.])([+-]\d\d\.\d{1,20})([+-]\d{3}\.\d{1,20})(?:[+-][\d.]{1,20})?\/?/g;
+/** Aviation's N464844 E0095036, which would otherwise be read as a northing and an easting. */
+const PREFIXED_COMPACT_PAIR =
+  /\b([NS])(\d{4}(?:\d\d)?(?:\.\d{1,9})?)[ ,/]{0,2}([EW])([01]\d{4}(?:\d\d)?(?:\.\d{1,9})?)\b/gi;
 
 const LEADING_LABEL =
   /^(?:GPS|POS|POSITION|POSICIÓN|LOCATION|STANDORT|UBICACIÓN|[CK]OORD[A-ZÉ]{0,7}) ?:\s?/i;
@@ -16,7 +23,7 @@ function normalizeCharacters(text: string): string {
   return (
     text
       // These precede NFKC, which would turn º into "o" and ´ into a combining accent.
-      .replace(/[º˚]/g, '°')
+      .replace(/[º˚ᵒ⁰]/g, '°')
       .replace(/[′‘’´`ʹʼ]/g, "'")
       .replace(/[″“”ʺ]|''/g, '"')
       .normalize('NFKC')
@@ -34,6 +41,8 @@ export function normalizeText(text: string): string {
     (result, pattern) => result.replace(pattern, ' LON $1 LAT $2 '),
     normalizeCharacters(text),
   )
+    .replace(ISO_6709_POINT, ' LAT $1 LON $2 ')
+    .replace(PREFIXED_COMPACT_PAIR, '$2$1 $4$3')
     .replace(/[()[\]{}<> ]+/g, ' ')
     .replace(/[\s.,;!?]{1,8}$/, '')
     .trim()

@@ -114,10 +114,10 @@ function readUtm(
 
 export const UTM_NOTATION: GridNotation = {
   pattern: createGridPattern(
-    String.raw`(?:UTM:? ?)?(?:ZONE:? ?)?(\d{1,2}) ?` +
+    String.raw`(?:UTM:? ?)?(?:ZONE:? ?)?(\d{1,2})(?:,? BAND:?)? ?` +
       // In "32 E 564329 N 5184656", E labels the easting and the band is missing.
-      String.raw`(?!E \d{6} N \d)(NORTH|SOUTH|[A-Z]):?` +
-      `${SEPARATOR}${EASTING}${SEPARATOR}${NORTHING}`,
+      String.raw`(?!E:? ?\d{6},? N:? ?\d)(NORTH|SOUTH|[A-Z]):?` +
+      String.raw`(?:${SEPARATOR}|(?=\d{6}))${EASTING}${SEPARATOR}${NORTHING}`,
   ),
   read: ({ groups }, { near }) => readUtm(groups, near),
 };
@@ -134,9 +134,10 @@ export const MGRS_NOTATION: GridNotation = {
     if (!halves || DATE.test(text)) return null;
 
     const digitCount = halves[0].length;
-    // "12 rue 3456" can be part of an address.
-    const isDistinctive = digitCount >= 3 && !/^\d+ [A-Z]{3}/i.test(text);
-    if (!isWholeText && !isDistinctive) return null;
+    // "12 rue 3456" is an address, and "10 Sep 1030" a time.
+    const hasWord = /^\d+ [A-Z]{3}/i.test(text);
+    const isShort = digitCount < 3;
+    if (isWholeText ? hasWord && isShort : hasWord || isShort) return null;
 
     const zone = Number(zoneDigits);
     if (!isValidZone(zone)) return { invalidField: 'zone' };
