@@ -1,9 +1,14 @@
+import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import { foldLetters, PUNCTUATION } from '~/lib/text/foldText';
 
 import { MAX_NAME_LENGTH } from './name';
 import type { Waypoint } from './types';
 
 export const MAX_QUERY_LENGTH = MAX_NAME_LENGTH;
+
+const MAX_TASK_MS = 20;
+/** The waypoints between two readings of the clock. */
+const BATCH_SIZE = 50;
 
 // Punctuation between two digits belongs to the number, so "2.1" is one word.
 const WORD_SEPARATOR = new RegExp(
@@ -41,19 +46,33 @@ function createWordPattern(word: string): RegExp {
   );
 }
 
-/** Keeps the waypoints whose name and note together contain every word of `query`, ignoring case and accents. */
-export function filterWaypoints(
+/**
+ * Keeps the waypoints whose name and note together contain every word of `query`, ignoring case and accents.
+ * The result is incomplete if `signal` was aborted.
+ */
+export async function filterWaypoints(
   waypoints: readonly Waypoint[],
   query: string,
-): readonly Waypoint[] {
+  signal?: AbortSignal,
+): Promise<Waypoint[]> {
   const words = foldLetters(query.slice(0, MAX_QUERY_LENGTH))
     .split(WORD_SEPARATOR)
     .filter(word => word !== '');
-  if (words.length === 0) return waypoints;
-
   const patterns = [...new Set(words)].map(createWordPattern);
-  return waypoints.filter(waypoint => {
+  const isMatch = (waypoint: Waypoint) => {
     const searchText = getSearchText(waypoint);
     return patterns.every(pattern => pattern.test(searchText));
-  });
+  };
+
+  const matches: Waypoint[] = [];
+  let taskStartMs = performance.now();
+  for (let start = 0; start < waypoints.length; start += BATCH_SIZE) {
+    if (performance.now() - taskStartMs > MAX_TASK_MS) {
+      await yieldToEventLoop();
+      if (signal?.aborted) break;
+      taskStartMs = performance.now();
+    }
+    matches.push(...waypoints.slice(start, start + BATCH_SIZE).filter(isMatch));
+  }
+  return matches;
 }

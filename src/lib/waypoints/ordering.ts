@@ -10,11 +10,15 @@ export function sortByDistance(
 ): readonly Waypoint[] {
   if (!from) return waypoints;
 
-  return waypoints
-    .map(waypoint => ({
-      waypoint,
-      distanceM: getApproximateDistanceM(from, waypoint),
-    }))
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .map(({ waypoint }) => waypoint);
+  // Each key holds a distance and an index. A typed array sorts without a comparator, whose calls take most of the time.
+  const count = waypoints.length;
+  const keys = Float64Array.from(waypoints, (waypoint, index) => {
+    const distanceCm = Math.round(
+      100 * getApproximateDistanceM(from, waypoint),
+    );
+    return distanceCm * count + index;
+  });
+  return Array.from(keys.sort(), key => waypoints[key % count]).filter(
+    waypoint => waypoint !== undefined,
+  );
 }

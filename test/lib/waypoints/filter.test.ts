@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { filterWaypoints } from '~/lib/waypoints/filter';
-import { createWaypoint } from '~test/support/waypoints';
+import { createWaypoint, createWaypoints } from '~test/support/waypoints';
 
-const isMatch = (query: string, name: string, note = '') =>
-  filterWaypoints([createWaypoint({ name, note })], query).length === 1;
+const isMatch = async (query: string, name: string, note = '') =>
+  (await filterWaypoints([createWaypoint({ name, note })], query)).length === 1;
 
 it.each([
   ['CAFE', 'Café Nord'],
@@ -26,8 +26,8 @@ it.each([
   ['wp00', 'WP007'],
   ['09:00', 'Place 10 Jan 09:00'],
   [' ', 'Car'],
-])('matches "%s" to "%s"', (query, name) => {
-  expect(isMatch(query, name)).toBe(true);
+])('matches "%s" to "%s"', async (query, name) => {
+  expect(await isMatch(query, name)).toBe(true);
 });
 
 it.each([
@@ -40,25 +40,49 @@ it.each([
   ['cafe camp', 'Café Nord'],
   ['c.*r', 'Camp'],
   ['car|camp', 'Car'],
-])('does not match "%s" to "%s"', (query, name) => {
-  expect(isMatch(query, name)).toBe(false);
+])('does not match "%s" to "%s"', async (query, name) => {
+  expect(await isMatch(query, name)).toBe(false);
 });
 
-it('finds words in the name and the note together', () => {
-  expect(isMatch('spring august', 'Spring', 'Reliable\nuntil August')).toBe(
-    true,
-  );
+it('finds words in the name and the note together', async () => {
+  expect(
+    await isMatch('spring august', 'Spring', 'Reliable\nuntil August'),
+  ).toBe(true);
 });
 
-it('ignores the text beyond 250 characters', () => {
-  expect(isMatch(`${'car '.repeat(63)}boat`, 'Car')).toBe(true);
+it('ignores the text beyond 250 characters', async () => {
+  expect(await isMatch(`${'car '.repeat(63)}boat`, 'Car')).toBe(true);
 });
 
-it('matches any name to itself', () => {
-  fc.assert(
-    fc.property(fc.string({ maxLength: 30 }), name => {
-      expect(isMatch(name, name)).toBe(true);
+it('matches any name to itself', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ maxLength: 30 }), async name => {
+      expect(await isMatch(name, name)).toBe(true);
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+describe('a list that takes longer than one task', () => {
+  const waypoints = createWaypoints(120, () => ({ name: 'Car' }));
+
+  beforeEach(() => {
+    let timeMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 15));
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is filtered whole', async () => {
+    expect(await filterWaypoints(waypoints, 'car')).toEqual(waypoints);
+  });
+
+  it('is not filtered further once a later task aborts the signal', async () => {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), 0);
+
+    const matches = await filterWaypoints(waypoints, 'car', controller.signal);
+
+    expect(matches.length).toBeLessThan(waypoints.length);
+  });
 });

@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTimeFormatter } from '~/hooks/useFormatters';
 import { useTimeMs } from '~/hooks/useTimeMs';
-import { filterWaypoints } from '~/lib/waypoints/filter';
 import { sortByDistance } from '~/lib/waypoints/ordering';
 import type { Waypoint } from '~/lib/waypoints/types';
 import { SCREEN_MARGIN } from '~/util/theme';
@@ -17,6 +16,7 @@ import { Text } from '~/views/components/Text';
 import { FilterField } from './FilterField';
 import { PositionStatus } from './PositionStatus';
 import { SelectionBar } from './SelectionBar';
+import { useMatches } from './useMatches';
 import type { Selection } from './useSelection';
 import { useSortOrigin } from './useSortOrigin';
 import { WaypointRow, type RowHandlers } from './WaypointRow';
@@ -53,16 +53,12 @@ export const WaypointList = ({ waypoints, selection, ...handlers }: Props) => {
   const listRef = useRef<FlashListRef<Waypoint>>(null);
   const { origin, isOutdated, sortFromFix, listHandlers } = useSortOrigin();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const sorted = useMemo(
     () => sortByDistance(waypoints, origin),
     [waypoints, origin],
   );
-  const matches = useMemo(
-    () => filterWaypoints(sorted, deferredQuery),
-    [sorted, deferredQuery],
-  );
+  const matches = useMatches(sorted, query);
 
   const scrollToTop = () =>
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
