@@ -38,7 +38,7 @@ export const useWaypointsHeader = (
     const { ids } = selection;
     navigation.setOptions({
       title: ids
-        ? t('{{count}} places selected', { count: ids.size })
+        ? t('{{count}} selected', { count: ids.size })
         : t('Places'),
       headerLeft: ids ? renderStopButton : undefined,
       headerRight: ids ? undefined : renderMenuButton,
