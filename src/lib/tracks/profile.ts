@@ -1,5 +1,6 @@
 import { visitEach, type Task } from '~/lib/async/task';
 
+import { accumulateClimb, type HeightSample } from './climb';
 import type { HeightPoint } from './measureLine';
 import type { ProfileSample, TrackHeights } from './types';
 
@@ -7,13 +8,19 @@ import type { ProfileSample, TrackHeights } from './types';
 const BIN_LENGTH_M = 50;
 const MAX_BIN_POINT_COUNT = 1000;
 
-/** A climb or descent counts, in full, once it exceeds this. GPS heights wander by less. */
-const NOISE_THRESHOLD_M = 10;
+/** A point farther than this from the median of its bin is neither the lowest nor the highest. */
+const MAX_EXTREME_DEVIATION_M = 10;
 
 /** A step between two points that exceeds MAX_STEP_M plus MAX_SLOPE times their distance is a receiver's fault. */
 const MAX_STEP_M = 30;
 const MAX_SLOPE = 2;
 const MAX_FAULT_LENGTH_M = 100;
+
+/** Writers give 0 for an unknown height, so a step to or from 0 has lower limits. */
+const MAX_STEP_AT_ZERO_M = 5;
+const MAX_SLOPE_AT_ZERO = 0.5;
+/** Above every summit. Writers also give 9999 for an unknown height. */
+const MAX_ALT_M = 9000;
 
 interface HeightRun {
   points: HeightPoint[];
@@ -22,7 +29,11 @@ interface HeightRun {
 }
 
 function isPlausibleStep(from: HeightPoint, to: HeightPoint): boolean {
-  const maxStepM = MAX_STEP_M + MAX_SLOPE * (to.distanceM - from.distanceM);
+  const lengthM = to.distanceM - from.distanceM;
+  const maxStepM =
+    from.altM === 0 || to.altM === 0
+      ? MAX_STEP_AT_ZERO_M + MAX_SLOPE_AT_ZERO * lengthM
+      : MAX_STEP_M + MAX_SLOPE * lengthM;
   return Math.abs(to.altM - from.altM) <= maxStepM;
 }
 
@@ -30,9 +41,11 @@ function isPlausibleStep(from: HeightPoint, to: HeightPoint): boolean {
 function* findPlausibleRuns(points: HeightPoint[]): Task<HeightRun[]> {
   const runs: HeightRun[] = [];
 
-  yield* visitEach(points, (point, index) => {
-    const previous = points[index - 1];
+  yield* visitEach(points, point => {
+    if (point.altM > MAX_ALT_M) return;
+
     const run = runs[runs.length - 1];
+    const previous = run?.points[run.points.length - 1];
     if (run && previous && isPlausibleStep(previous, point)) {
       run.points.push(point);
       run.lengthM += point.distanceM - previous.distanceM;
@@ -74,35 +87,24 @@ function* splitIntoBins(points: HeightPoint[]): Task<HeightPoint[][]> {
 export function* buildProfile(
   segments: HeightPoint[][],
 ): Task<{ profile: ProfileSample[]; heights: TrackHeights | null }> {
-  const profile: ProfileSample[] = [];
-  let ascentM = 0;
-  let descentM = 0;
+  const sampleSegments: HeightSample[][] = [];
   let minAltM = Infinity;
   let highest = null as HeightPoint | null;
 
   for (const points of segments) {
-    let countedAltM: number | null = null;
-    let direction = 0;
+    const samples: HeightSample[] = [];
+    sampleSegments.push(samples);
     yield;
 
     for (const run of yield* findPlausibleRuns(points)) {
       for (const bin of yield* splitIntoBins(run.points)) {
         const distanceM = getMiddle(bin).distanceM;
         const { altM } = getMiddle(bin.sort((a, b) => a.altM - b.altM));
-
-        countedAltM ??= altM;
-        const changeM = altM - countedAltM;
-        if (changeM * direction > 0 || Math.abs(changeM) >= NOISE_THRESHOLD_M) {
-          ascentM += Math.max(changeM, 0);
-          descentM += Math.max(-changeM, 0);
-          countedAltM = altM;
-          direction = Math.sign(changeM);
-        }
-        profile.push({ distanceM, altM, ascentM, descentM });
+        samples.push({ distanceM, altM });
 
         // The median alone would lower a summit.
         for (const point of bin) {
-          if (Math.abs(point.altM - altM) > NOISE_THRESHOLD_M) continue;
+          if (Math.abs(point.altM - altM) > MAX_EXTREME_DEVIATION_M) continue;
           minAltM = Math.min(minAltM, point.altM);
           if (!highest || point.altM > highest.altM) highest = point;
         }
@@ -111,6 +113,7 @@ export function* buildProfile(
     }
   }
 
+  const { profile, ascentM, descentM } = yield* accumulateClimb(sampleSegments);
   if (!highest || profile.length < 2) return { profile: [], heights: null };
 
   const { lat, lon } = highest.point;

@@ -3,7 +3,7 @@ import { buildPath } from '~/lib/tracks/path';
 import { buildShape } from '~/lib/tracks/shape';
 import type { TrackPoint } from '~/lib/tracks/types';
 import { estimateWalkingTimeS } from '~/lib/tracks/walkingTime';
-import { addPositionNoise } from '~test/lib/stats/noise';
+import { addPositionNoise, createNormalGenerator } from '~test/lib/stats/noise';
 import {
   createLongTrack,
   createPoint,
@@ -102,6 +102,40 @@ describe('heights', () => {
     expect(Math.abs(descentM - 100)).toBeLessThan(12);
   });
 
+  it.each([
+    ['level ground', 0],
+    ['a climb', 400],
+  ])('counts no satellite drift as descent on %s', (_name, climbM) => {
+    const getNormal = createNormalGenerator(1);
+    const corners = createPoints([
+      [0, 0, 500],
+      [0, 10_000, 500 + climbM],
+    ]);
+    // The drift has a standard deviation of 8 m and a correlation length of 100 m.
+    let driftM = 0;
+    const points = samplePoints(corners, 5).map(point => {
+      driftM = 0.95 * driftM + 2.5 * getNormal();
+      return { ...point, altM: (point.altM ?? NaN) + driftM };
+    });
+
+    expect(measure(points).heights?.descentM).toBeLessThan(50);
+  });
+
+  it('counts hills of 12 m on a track without noise', () => {
+    const corners = createPoints(
+      Array.from({ length: 21 }, (_, index) => [
+        0,
+        200 * index,
+        500 + 12 * (index % 2),
+      ]),
+    );
+
+    expect(measure(samplePoints(corners, 50.01)).heights?.ascentM).toBeCloseTo(
+      120,
+      -1,
+    );
+  });
+
   it.each([0, 150])('ignores a spike at point %d', spikeIndex => {
     const points = mapHeights((altM, index) =>
       index === spikeIndex ? altM + 800 : altM,
@@ -122,6 +156,22 @@ describe('heights', () => {
       ascentM: expect.closeTo(300, -1),
       minAltM: 1000,
     });
+  });
+
+  it('ignores a stretch of zeros near sea level', () => {
+    const points = mapHeights((_altM, index) =>
+      index > 50 && index < 120 ? 0 : 22,
+    );
+
+    expect(measure(points).heights?.ascentM).toBe(0);
+  });
+
+  it('ignores a stretch of 9999', () => {
+    const points = mapHeights((altM, index) =>
+      index > 50 && index < 120 ? 9999 : altM,
+    );
+
+    expect(measure(points).heights?.ascentM).toBeCloseTo(300, -1);
   });
 
   it('counts a climb from sea level', () => {
