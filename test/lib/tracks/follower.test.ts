@@ -118,6 +118,13 @@ describe('progress', () => {
     expect(Math.max(...getErrorsM(laps, createWalk(laps)))).toBeLessThan(60);
   });
 
+  it('begins with the first lap when the user starts 25 m before it', () => {
+    const laps = [...LOOP, ...LOOP.slice(1)];
+    const walk = createWalk(createPoints(parseCorners('25,0 0,0 0,100')));
+
+    expect(getLastProgress(laps, walk)?.doneDistanceM).toBeCloseTo(100, 0);
+  });
+
   it('stays on the way out during an hour of rest', () => {
     const rest = Array.from({ length: 3600 }, (_, index) =>
       createFix(createPoint([0, 500]), 400 + index),
@@ -148,6 +155,23 @@ describe('progress', () => {
       300,
       0,
     );
+  });
+
+  it('changes to the way back within 40 m of a gap that began at the same point', () => {
+    const walk = createWalk(OUT_AND_BACK);
+    const fixes = [...walk.slice(0, 501), ...walk.slice(1100, 1133)];
+
+    expect(
+      getLastProgress(OUT_AND_BACK, fixes)?.remainingDistanceM,
+    ).toBeCloseTo(585, 0);
+  });
+
+  it('stays on the way out after a rest of ten minutes without fixes', () => {
+    const walk = createWalk(OUT_AND_BACK).map((fix, index) =>
+      index < 500 ? fix : { ...fix, time: fix.time + 600_000 },
+    );
+
+    expect(Math.max(...getErrorsM(OUT_AND_BACK, walk))).toBeLessThan(60);
   });
 
   it('stays on the way out after a detour of ten minutes', () => {
@@ -284,6 +308,20 @@ describe('finish', () => {
       remainingDistanceM: expect.closeTo(2000, -1),
     });
   });
+
+  it.each([1, 2, 3, 4])(
+    'is not reached by approaching the crossing that starts a figure of eight (seed %d)',
+    seed => {
+      const corners = SHAPES['a figure of eight that starts at its crossing'];
+      const walk = createWalk(
+        createPoints(parseCorners('-70,-70 0,0 100,100')),
+      );
+
+      const progress = addFixes(corners, addPositionNoise(walk, NOISE, seed));
+
+      expect(progress.filter(each => each.isFinished)).toEqual([]);
+    },
+  );
 
   it('is reached where a recording ends with a rest', () => {
     const rest = parseCorners(

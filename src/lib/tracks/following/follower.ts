@@ -94,10 +94,14 @@ export function createPathFollower(
   let isOffTrack = false;
 
   /** Until the user has left the start of a loop, its end is its start. */
-  function excludeLoopEnd(matches: Match[], fix: Fix): Match[] {
+  function excludeLoopEnd(matches: Match[], nearest: Match, fix: Fix): Match[] {
     if (!isLoop || checkpoint?.hasLeftStart) return matches;
 
-    const others = matches.filter(each => each.distanceM < lengthM - closureM);
+    // A user on the last leg is approaching the start, even if a later pass crosses it.
+    const endZoneStartM = lengthM - closureM;
+    const limitM =
+      nearest.distanceM < endZoneStartM ? endZoneStartM : departureM;
+    const others = matches.filter(each => each.distanceM < limitM);
     return others.length > 0
       ? others
       : [{ distanceM: 0, offsetM: getApproximateDistanceM(fix, start) }];
@@ -139,17 +143,14 @@ export function createPathFollower(
 
     addFix(fix: Fix): TrackProgress {
       const matches = findMatches(vertices, tree, fix, MATCH_MARGIN_M);
-      const offTrackDistanceM = findNearestMatch(
-        vertices,
-        matches,
-        fix,
-      ).offsetM;
+      const nearest = findNearestMatch(vertices, matches, fix);
+      const offTrackDistanceM = nearest.offsetM;
       const thresholdM = getOffTrackThresholdM(fix.accuracyM);
       isOffTrack =
         offTrackDistanceM > thresholdM * (isOffTrack ? RETURN_FRACTION : 1);
 
       const isUsable = fix.accuracyM <= MAX_USABLE_ACCURACY_M;
-      const distanceM = locateFix(fix, excludeLoopEnd(matches, fix), {
+      const distanceM = locateFix(fix, excludeLoopEnd(matches, nearest, fix), {
         isUsable,
         isOffTrack,
       });

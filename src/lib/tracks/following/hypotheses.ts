@@ -1,3 +1,4 @@
+import type { ExpectedAdvance } from './advance';
 import type { Match } from './legTree';
 
 // A Viterbi search over the passes of the track. Costs are negative log-likelihoods.
@@ -16,14 +17,13 @@ const LATER_PASS_COST = 1.5;
 /** Most users join at the start, so a pass beyond this distance costs more again. */
 const START_ZONE_M = 50;
 const LATE_JOIN_COST = 4;
+/** A user who is this far before the start is approaching it, even beside a later pass. */
+const APPROACH_M = 30;
 
 /** Added at each step to all but the best hypothesis, so that noise cannot make an equally good pass win. */
 const RIVAL_COST = 0.2;
 
-const ADVANCE_TOLERANCE_M = 10;
-const RELATIVE_ADVANCE_TOLERANCE = 0.5;
-
-/** A place on the track where the user may be. The cost is relative to the best one's. */
+/** A distance along the track at which the user may be. The cost is relative to the best one's. */
 export interface Hypothesis {
   distanceM: number;
   cost: number;
@@ -34,13 +34,19 @@ interface Observation {
   matches: Match[];
   /** Offsets up to this are explained by the errors of the fix and of the track. */
   toleranceM: number;
-  /** How far along the track the user is expected to have moved since the previous hypotheses. */
-  expectedAdvanceM: number;
+  /** Since the previous hypotheses. */
+  advance: ExpectedAdvance;
   canBeOutlier: boolean;
 }
 
-function getOffsetCost({ offsetM }: Match, toleranceM: number): number {
-  return Math.max(offsetM / toleranceM - 1, 0) ** 2;
+/** The offset as a multiple of its tolerance. */
+function getRelativeOffset({ distanceM, offsetM }: Match, toleranceM: number) {
+  const isBeforeStart = distanceM === 0;
+  return offsetM / Math.max(toleranceM, isBeforeStart ? APPROACH_M : 0);
+}
+
+function getOffsetCost(match: Match, toleranceM: number): number {
+  return Math.max(getRelativeOffset(match, toleranceM) - 1, 0) ** 2;
 }
 
 /** Without earlier evidence, the offset counts within the tolerance too. */
@@ -48,23 +54,25 @@ function getJoinCost(match: Match, passIndex: number, toleranceM: number) {
   return (
     passIndex * LATER_PASS_COST +
     (match.distanceM > START_ZONE_M ? LATE_JOIN_COST : 0) +
-    (match.offsetM / toleranceM) ** 2
+    getRelativeOffset(match, toleranceM) ** 2
   );
 }
 
 /** Returns the hypotheses after an observation, best first. `previous` is empty when the user joins the track. */
 export function updateHypotheses(
   previous: readonly Hypothesis[],
-  { matches, toleranceM, expectedAdvanceM, canBeOutlier }: Observation,
+  { matches, toleranceM, advance, canBeOutlier }: Observation,
 ): Hypothesis[] {
-  const advanceToleranceM =
-    ADVANCE_TOLERANCE_M + RELATIVE_ADVANCE_TOLERANCE * expectedAdvanceM;
-
   function getTransitionCost({ distanceM }: Match): number {
     let minCost = JUMP_COST;
     for (const hypothesis of previous) {
-      const errorM = distanceM - hypothesis.distanceM - expectedAdvanceM;
-      const cost = hypothesis.cost + Math.abs(errorM) / advanceToleranceM;
+      const advanceM = distanceM - hypothesis.distanceM;
+      const errorM = Math.max(
+        advance.minM - advanceM,
+        advanceM - advance.maxM,
+        0,
+      );
+      const cost = hypothesis.cost + errorM / advance.toleranceM;
       if (cost < minCost) minCost = cost;
     }
     return minCost;

@@ -1,6 +1,7 @@
 import { getApproximateDistanceM } from '~/lib/geo/geodesic';
-import type { Fix, Position } from '~/lib/geo/types';
+import type { Fix } from '~/lib/geo/types';
 
+import { createPaceMeter, predictAdvance, type Placement } from './advance';
 import { updateHypotheses, type Hypothesis } from './hypotheses';
 import type { Match } from './legTree';
 
@@ -8,54 +9,10 @@ import type { Match } from './legTree';
 const STEP_M = 15;
 
 /** The error of a track's own line, and the least that is assumed of a fix. */
-const MIN_TOLERANCE_M = 10;
+const MIN_TOLERANCE_M = 7;
 
 /** After this long without a usable fix, the user's pace predicts the advance better than the displacement does. */
 const MIN_GAP_S = 30;
-/** Pace is extrapolated for no longer, because a longer gap includes rests. */
-const MAX_PACED_GAP_S = 3600;
-/** A smaller displacement across a gap is a rest. */
-const MIN_PACED_DISPLACEMENT_M = 30;
-
-const DEFAULT_PACE_MS = 1.2;
-/** Pace is measured over at least this long, so that noise hardly adds to it. */
-const PACE_WINDOW_S = 60;
-const PACE_SMOOTHING = 0.3;
-/** A faster advance than this multiple of the straight-line speed was a change of pass. */
-const MAX_WINDING_FACTOR = 3;
-
-/** A place on the track at a time. */
-interface Placement {
-  distanceM: number;
-  position: Position;
-  time: number;
-}
-
-function createPaceMeter() {
-  let paceMs = DEFAULT_PACE_MS;
-  let windowStart: Placement | null = null;
-
-  return {
-    getPaceMs: () => paceMs,
-
-    addStep(step: Placement) {
-      windowStart ??= step;
-      const elapsedS = (step.time - windowStart.time) / 1000;
-      if (elapsedS < PACE_WINDOW_S) return;
-
-      // A longer window holds a rest or a gap.
-      if (elapsedS < 2 * PACE_WINDOW_S) {
-        const advanceM = Math.min(
-          Math.abs(step.distanceM - windowStart.distanceM),
-          MAX_WINDING_FACTOR *
-            getApproximateDistanceM(windowStart.position, step.position),
-        );
-        paceMs += (advanceM / elapsedS - paceMs) * PACE_SMOOTHING;
-      }
-      windowStart = step;
-    },
-  };
-}
 
 /** Decides on which pass of the track the user is, from the fixes so far. */
 export function createLocator(start: Placement | null) {
@@ -80,16 +37,17 @@ export function createLocator(start: Placement | null) {
       : 0;
     const intervalS = (fix.time - lastUsableTime) / 1000;
     const totalGapS = gapS + (intervalS > MIN_GAP_S ? intervalS : 0);
-    const pacedAdvanceM =
-      displacementM > MIN_PACED_DISPLACEMENT_M
-        ? paceMeter.getPaceMs() * Math.min(totalGapS, MAX_PACED_GAP_S)
-        : 0;
     const nearestOffsetM = Math.min(...matches.map(({ offsetM }) => offsetM));
 
     const updated = updateHypotheses(hypotheses, {
       matches,
       toleranceM: Math.max(MIN_TOLERANCE_M, fix.accuracyM, nearestOffsetM),
-      expectedAdvanceM: Math.max(displacementM, pacedAdvanceM),
+      advance: predictAdvance({
+        displacementM,
+        elapsedS: (fix.time - (lastStep ?? fix).time) / 1000,
+        gapS: totalGapS,
+        paceMs: paceMeter.getPaceMs(),
+      }),
       canBeOutlier: totalGapS === 0 && !isAfterDetour,
     });
 
@@ -101,7 +59,9 @@ export function createLocator(start: Placement | null) {
     isAfterDetour = isOffTrack;
     if (isOffTrack) return distanceM;
 
-    if (!lastStep || displacementM >= Math.max(STEP_M, 2 * fix.accuracyM)) {
+    // A gap is evidence even without displacement, because the user may have been to a turning point and back.
+    const hasMoved = displacementM >= Math.max(STEP_M, fix.accuracyM);
+    if (!lastStep || hasMoved || totalGapS > 0) {
       hypotheses = updated;
       lastStep = { distanceM, position: fix, time: fix.time };
       paceMeter.addStep(lastStep);
