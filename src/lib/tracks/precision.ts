@@ -4,9 +4,9 @@ import type { Position } from '~/lib/geo/types';
 export const COORDINATE_DECIMAL_COUNT = 7;
 export const COORDINATE_SCALE = 10 ** COORDINATE_DECIMAL_COUNT;
 
-// Adding 0 turns -0 into 0.
+// Existing backups were rounded by toFixed, and Math.round breaks ties differently. Adding 0 turns -0 into 0.
 const roundDegrees = (angleDeg: number) =>
-  Math.round(angleDeg * COORDINATE_SCALE) / COORDINATE_SCALE + 0;
+  Number(angleDeg.toFixed(COORDINATE_DECIMAL_COUNT)) + 0;
 
 /** The GPX schema excludes longitude 180. */
 export function roundPosition({ lat, lon }: Position): Position {

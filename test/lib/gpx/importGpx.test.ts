@@ -59,6 +59,42 @@ it('undoes an import, and leaves what was there before', async () => {
   expect(await listNames()).toEqual(['Car']);
 });
 
+describe('a backup of the first release', () => {
+  const BACKUP_GPX = `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Northmark" xmlns="http://www.topografix.com/GPX/1/1">
+  <wpt lat="47.6000001" lon="-122.3300002">
+    <ele>1204.50</ele>
+    <time>2026-06-21T12:00:00.000Z</time>
+    <name>Tom&apos;s &quot;hut&quot; &amp; spring</name>
+  </wpt>
+</gpx>`;
+  const NAME = 'Tom\'s "hut" & spring';
+
+  it('imports whole', async () => {
+    await importContent(database, BACKUP_GPX);
+
+    expect(await listWaypoints(database)).toMatchObject([
+      {
+        name: NAME,
+        lat: 47.6000001,
+        lon: -122.3300002,
+        altM: 1204.5,
+        createdAt: '2026-06-21T12:00:00.000Z',
+      },
+    ]);
+  });
+
+  it('adds no waypoint again whose coordinates it rounded at a tie', async () => {
+    await insertWaypoints(database, [
+      createWaypoint({ name: NAME, lat: 47.60000015, lon: -122.33000015 }),
+    ]);
+
+    const report = await importContent(database, BACKUP_GPX);
+
+    expect(report.addedWaypointIds).toEqual([]);
+  });
+});
+
 describe('report', () => {
   it.each([
     ['duplicate', CAR_XML + CAR_XML, 'Car'],
