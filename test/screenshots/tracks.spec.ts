@@ -167,6 +167,30 @@ captureStates('tracks', {
       await chooseMenuAction(page, 'Rename');
     },
   },
+  exporting: {
+    ...ON_TRAIL,
+    async prepare(page) {
+      await openTrack(page);
+      await breakQueries(page, 'trackChunk', 'hang');
+      await tapButton(page, 'More');
+      await chooseMenuAction(page, 'Export GPX');
+      await page.getByLabel('Preparing the file…').last().waitFor();
+    },
+  },
+  deleted: {
+    async prepare(page) {
+      await openTrack(page);
+      await page.evaluate(async () => {
+        const database = await window.phone.services.openDatabase();
+        await database.execute('DELETE FROM track');
+      });
+      // A rename reads the list again.
+      await tapButton(page, 'More');
+      await chooseMenuAction(page, 'Rename');
+      await tapButton(page, 'Save');
+      await waitForText(page, 'This track has been deleted');
+    },
+  },
 
   importing: {
     async prepare(page) {

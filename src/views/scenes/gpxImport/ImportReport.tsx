@@ -13,6 +13,7 @@ import { SCREEN_MARGIN } from '~/util/theme';
 import { BottomBar } from '~/views/components/BottomBar';
 import { Button } from '~/views/components/Button';
 import { ButtonRow } from '~/views/components/ButtonRow';
+import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Icon } from '~/views/components/Icon';
 import { ListRow } from '~/views/components/ListRow';
 import { ListSection } from '~/views/components/ListSection';
@@ -94,12 +95,13 @@ export const ImportReport = ({ report }: { report: Report }) => {
         <Notices notices={notices} />
       </ScrollView>
       <BottomBar style={styles.bar}>
-        <ButtonRow>
+        <ButtonRow maxFontScale={MAX_BAR_FONT_SCALE}>
           {hasAdded && (
             <Button
               variant="secondary"
               icon="arrow-undo-outline"
               label={t('Undo')}
+              maxFontScale={MAX_BAR_FONT_SCALE}
               isDisabled={isPending}
               onPress={() =>
                 undoImport(report, { onSuccess: () => navigation.goBack() })
@@ -108,6 +110,7 @@ export const ImportReport = ({ report }: { report: Report }) => {
           )}
           <Button
             label={t('Done')}
+            maxFontScale={MAX_BAR_FONT_SCALE}
             isDisabled={isPending}
             onPress={navigation.goBack}
           />

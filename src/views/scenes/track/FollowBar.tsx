@@ -18,7 +18,6 @@ import { Button } from '~/views/components/Button';
 import { ButtonRow } from '~/views/components/ButtonRow';
 import { MAX_BAR_FONT_SCALE } from '~/views/components/Header';
 import { Text } from '~/views/components/Text';
-
 import { useTrackTarget } from '~/views/scenes/tracks/useTrackTarget';
 
 import { useIsNarrow } from './useCardWidth';
