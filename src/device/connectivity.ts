@@ -4,6 +4,7 @@ import {
   type NetworkState,
 } from 'expo-network';
 
+import { logError } from '~/lib/diagnostics/logError';
 import type { ConnectivityService } from '~/services/network';
 
 export const connectivityService: ConnectivityService = {
@@ -17,9 +18,12 @@ export const connectivityService: ConnectivityService = {
     };
 
     const subscription = addNetworkStateListener(reportState);
-    getNetworkStateAsync().then(state => {
-      if (isInitialStateNeeded) reportState(state);
-    }, console.warn);
+    getNetworkStateAsync().then(
+      state => {
+        if (isInitialStateNeeded) reportState(state);
+      },
+      error => logError('getNetworkState', error),
+    );
 
     return () => {
       isInitialStateNeeded = false;

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Dimensions } from 'react-native';
 
+import { logError } from '~/lib/diagnostics/logError';
 import type { DisplayService } from '~/services/system';
 
 const KEEP_AWAKE_TAG = 'northmark';
@@ -20,13 +21,19 @@ export const displayService: DisplayService = {
   hideSplash: () => SplashScreen.hide(),
 
   setWindowColor(color) {
-    setBackgroundColorAsync(color).catch(console.warn);
+    setBackgroundColorAsync(color).catch(error =>
+      logError('setWindowColor', error),
+    );
   },
 
   keepAwake() {
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(console.warn);
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(error =>
+      logError('activateKeepAwake', error),
+    );
     return () => {
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(console.warn);
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(error =>
+        logError('deactivateKeepAwake', error),
+      );
     };
   },
 };

@@ -1,3 +1,4 @@
+import { logError } from '~/lib/diagnostics/logError';
 import type { MotionSample, Vector3 } from '~/lib/heading/types';
 import type { MotionService } from '~/services/sensors';
 import type { Unsubscribe } from '~/services/types';
@@ -78,7 +79,11 @@ function watchMergedSensors(
 }
 
 export const motionService: MotionService = {
-  hasGyroscope: () => hasRotationRateSensor().catch(() => false),
+  hasGyroscope: () =>
+    hasRotationRateSensor().catch(error => {
+      logError('hasGyroscope', error);
+      return false;
+    }),
 
   watchSamples({ isGyroscopeEnabled, onSample, onUnavailable }) {
     // The sensors stay on after the timeout: an uncalibrated iPhone starts to report once it moves.

@@ -1,5 +1,6 @@
 import {
   openApp,
+  openTab,
   setSimulator,
   tapButton,
   test,
@@ -15,8 +16,12 @@ captureStates('app', {
     isMain: true,
   },
   unsavedChanges: {
-    simulator: { isDiskFull: true },
-    prepare: page => waitForText(page, 'not saved yet'),
+    async prepare(page) {
+      await openTab(page, 'Settings');
+      await setSimulator(page, { isDiskFull: true });
+      await page.getByRole('radio', { name: 'Nautical' }).tap();
+      await waitForText(page, 'Your changes are not saved yet');
+    },
   },
   errorBoundary: {
     async prepare(page) {
