@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '~/store/hooks';
 import { InterruptedNotice } from '~/views/recording/InterruptedNotice';
 import { RecordingStrip } from '~/views/recording/RecordingStrip';
+import { useCompassLayout } from '~/views/scenes/compass/layout';
 
 import { NoticeBar } from './NoticeBar';
 
@@ -29,15 +30,17 @@ const UnsavedChangesNotice = () => {
   );
 };
 
-/** What the user must see on every tab. Compass shows a running recording in its own panel. */
+/** What the user must see on every tab. Compass shows a running recording in its panel, unless that needs scrolling. */
 export const AppNotices = ({ isCompass }: { isCompass: boolean }) => {
   const recordingStatus = useAppSelector(state => state.recording.status);
+  const { isPanelInView } = useCompassLayout();
+  const isShownByScene = isCompass && isPanelInView;
 
   return (
     <>
       <UnsavedChangesNotice />
       {recordingStatus === 'interrupted' && <InterruptedNotice />}
-      {recordingStatus === 'running' && !isCompass && <RecordingStrip />}
+      {recordingStatus === 'running' && !isShownByScene && <RecordingStrip />}
     </>
   );
 };

@@ -94,11 +94,14 @@ export const TabBar = ({
   ...props
 }: BottomTabBarProps & { children?: ReactNode }) => {
   const { routes, index } = props.state;
+  const paletteName = getRoutePalette(routes[index]?.name);
 
   return (
     <View>
-      {children}
-      <PaletteContext value={getRoutePalette(routes[index]?.name)}>
+      <PaletteContext value={paletteName === 'media' ? 'media' : 'default'}>
+        {children}
+      </PaletteContext>
+      <PaletteContext value={paletteName}>
         <TabItems {...props} />
       </PaletteContext>
     </View>

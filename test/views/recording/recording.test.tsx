@@ -88,3 +88,11 @@ it('says on another tab that the recording gets no fixes', async () => {
 
   expect(screen.getByText('Recording · Paused: no GPS')).toBeOnTheScreen();
 });
+
+it('shows on Compass that it is running when large text moves the panel out of view', async () => {
+  const phone = await recordWalk();
+
+  await phone.setSimulator({ fontScale: 2 });
+
+  expect(screen.getByText(/^Recording · 14 m · 7 s/)).toBeOnTheScreen();
+});

@@ -27,15 +27,15 @@ export const useCompassLayout = () => {
   const { hasLargeText } = useTheme();
 
   const barsHeight = top + HEADER_HEIGHT + TAB_BAR_HEIGHT + bottom;
-  const dialAreaHeight = Math.max(
-    height - barsHeight - GUIDANCE_HEIGHT - PANEL_HEIGHT,
-    MIN_DIAL_SIZE,
-  );
+  const freeHeight = height - barsHeight - GUIDANCE_HEIGHT - PANEL_HEIGHT;
+  const dialAreaHeight = Math.max(freeHeight, MIN_DIAL_SIZE);
 
   return {
     dialAreaHeight,
     /** The largest dial with which every reading still fits on the screen. */
     dialSize: Math.min(dialAreaHeight, width, MAX_DIAL_SIZE),
+    /** The panel's last row shows without scrolling. */
+    isPanelInView: freeHeight >= MIN_DIAL_SIZE && !hasLargeText,
     hasFreeCorners: width >= MIN_WIDTH_FOR_CORNERS && !hasLargeText,
   };
 };
