@@ -21,6 +21,8 @@ import { WindArrow } from './WindArrow';
 
 /** Fits "−10°" and "100°" in semibold. */
 const DEGREES_WIDTH = 41;
+/** Fits "Today", so that large text wraps every row alike. */
+const NAME_WIDTH = 48;
 const SUMMARY_WIDTH = 176;
 /** On a narrower screen the temperatures take a line of their own. */
 const MIN_SINGLE_LINE_WIDTH = 360;
@@ -79,7 +81,14 @@ export const DayRow = ({
             isStacked ? styles.wrapping : { width: SUMMARY_WIDTH * fontScale },
           ]}
         >
-          <Text weight="semibold" numberOfLines={1} style={styles.name}>
+          <Text
+            weight="semibold"
+            numberOfLines={1}
+            style={[
+              styles.name,
+              isStacked && { minWidth: NAME_WIDTH * fontScale },
+            ]}
+          >
             {name}
           </Text>
           <View style={[styles.weather, { minWidth: 34 * fontScale }]}>
@@ -132,7 +141,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 4,
   },
-  singleLine: { flexDirection: 'row', alignItems: 'center' },
+  singleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   stacked: { gap: 4, paddingVertical: 4 },
   part: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   wrapping: { flexWrap: 'wrap' },
