@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGoTo } from '~/hooks/useGoTo';
+import { useSetting } from '~/hooks/useSettings';
+import { formatCoordinatesForDisplay } from '~/lib/geo/formatCoordinates';
 import type { MapPoint } from '~/lib/map/mapState';
 import type { Waypoint } from '~/lib/waypoints/types';
 
@@ -40,6 +42,7 @@ const usePointName = ({ point, waypoint }: Props) => {
 export const PointCard = ({ point, waypoint }: Props) => {
   const { t } = useTranslation();
   const { goToPosition, goToWaypoint } = useGoTo();
+  const coordFormat = useSetting('coordFormat');
   const { name, subtitle, isLoading } = usePointName({ point, waypoint });
   const title = name ?? t('Selected point');
   const position = { lat: point.lat, lon: point.lon };
@@ -55,7 +58,11 @@ export const PointCard = ({ point, waypoint }: Props) => {
       }
       location={{ kind: 'point', position, name }}
       weatherParams={{
-        point: { ...position, name: title, altM: waypoint?.altM ?? null },
+        point: {
+          ...position,
+          name: name ?? formatCoordinatesForDisplay(position, coordFormat),
+          altM: waypoint?.altM ?? null,
+        },
       }}
       saveButton={
         !waypoint && <SaveButton readDraft={() => ({ ...position, name })} />
