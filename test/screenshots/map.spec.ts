@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import {
   panMap,
-  seedWaypoints,
   submitSearchText,
   typeSearchText,
 } from '~test/e2e/support/map';
 import { openTab, setSimulator, tapButton } from '~test/e2e/support/preview';
 import { recordTravelEast } from '~test/e2e/support/recording';
+import { storeWaypoints } from '~test/e2e/support/waypoints';
 import { TRACK_GPX } from '~test/support/mapTrack';
 import {
   createBearingTarget,
@@ -176,7 +176,7 @@ captureStates('map', {
   markers: {
     target: createWaypointTarget('Car', 51.5012, -0.1205),
     async prepare(page) {
-      await seedWaypoints(page, WAYPOINTS);
+      await storeWaypoints(page, WAYPOINTS);
       await openTab(page, 'Map');
       await tapButton(page, 'Mooring');
       await waitForText(page, 'Saved in Places');

@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { Waypoint } from '~/lib/waypoints/types';
-
 /** Drags the map, so that the cross moves `right` and `down` by these points. */
 export async function panMap(page: Page, right: number, down: number) {
   const [x, y] = [160, 220];
@@ -18,17 +16,4 @@ export async function typeSearchText(page: Page, text: string) {
 export async function submitSearchText(page: Page, text: string) {
   await typeSearchText(page, text);
   await page.getByRole('searchbox').press('Enter');
-}
-
-/** Call it before the app first reads the waypoints. */
-export async function seedWaypoints(page: Page, waypoints: Waypoint[]) {
-  await page.evaluate(async rows => {
-    const database = await window.phone.services.openDatabase();
-    await database.executeTransaction(
-      rows.map(({ id, name, lat, lon, createdAt }) => ({
-        sql: 'INSERT INTO waypoint (id, name, lat, lon, createdAt) VALUES (?, ?, ?, ?, ?)',
-        parameters: [id, name, lat, lon, createdAt],
-      })),
-    );
-  }, waypoints);
 }
