@@ -74,6 +74,20 @@ describe('moving photos', () => {
     expect(await listNumbers()).toEqual(['Ölhafen 1', 'Ölhafen 2']);
   });
 
+  it('merges two spellings that an earlier release numbered separately', async () => {
+    const { queue, database, ids, listNumbers } = await setUpPhotos(
+      'Ölhafen',
+      'Dam',
+    );
+    await database.execute(
+      "UPDATE photo SET projectName = 'ölhafen', stampedProjectName = 'ölhafen' WHERE projectName = 'Dam'",
+    );
+
+    await queue.movePhotos(ids, 'Ölhafen');
+
+    expect(await listNumbers()).toEqual(['Ölhafen 1', 'Ölhafen 2']);
+  });
+
   it('back restores the numbers on their stamps', async () => {
     const { queue, ids, listNumbers } = await setUpPhotos('Pier', 'Pier');
     await queue.movePhotos(ids, 'Dam');

@@ -51,13 +51,18 @@ export function createProjectRepository(database: SqlDatabase) {
     const projectName = matchProjectName(typedName, earlierNames);
     let nextNumber = await getNextProjectNumber(projectName);
 
-    const updates = photos.map(photo =>
+    // Names are compared exactly here: stored projects that differ in case can have the same numbers.
+    const movedPhotos = photos.filter(
+      photo => photo.projectName !== projectName,
+    );
+    const updates = movedPhotos.map(photo =>
       buildProjectUpdate(photo.id, {
         projectName,
         // A counter never goes back, so the number on the image is still free in its project.
-        projectNumber: isSameProject(photo.stampedProjectName, projectName)
-          ? photo.stampedProjectNumber
-          : nextNumber++,
+        projectNumber:
+          photo.stampedProjectName === projectName
+            ? photo.stampedProjectNumber
+            : nextNumber++,
       }),
     );
     return [...updates, buildCounterUpdate(projectName, nextNumber - 1)];
@@ -80,15 +85,12 @@ export function createProjectRepository(database: SqlDatabase) {
 
     /** Gives the photos the project's next numbers, in their order, in one transaction. */
     async updateProject(photos: readonly Photo[], projectName: string | null) {
-      const movedPhotos = photos.filter(
-        photo => !isSameProject(photo.projectName, projectName),
-      );
       await database.executeTransaction(
         projectName === null
-          ? movedPhotos.map(({ id }) =>
+          ? photos.map(({ id }) =>
               buildProjectUpdate(id, { projectName, projectNumber: null }),
             )
-          : await buildMove(movedPhotos, projectName),
+          : await buildMove(photos, projectName),
       );
     },
   };
