@@ -94,5 +94,5 @@ export async function createPageFrame(
     });
   }
 
-  return { body, drawFrame };
+  return { body, headerItems, drawFrame };
 }

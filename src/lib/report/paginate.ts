@@ -11,6 +11,9 @@ import type { Entry, LayoutContext, PageItem } from './types';
 /** More numbers than this are hard to find on one page. */
 const MAX_OVERVIEW_POINT_COUNT = 100;
 
+/** A coarser position can be far outside the site, and would shrink the other points to one cluster. */
+const MAX_OVERVIEW_ACCURACY_M = 100;
+
 const BLOCK_GAP = 10;
 
 type PageHandler = (items: PageItem[]) => Promise<void> | void;
@@ -21,21 +24,32 @@ async function paginateOverviews(
   onPage: PageHandler,
 ) {
   const located = entries.filter(({ photo }) => photo.lat !== null);
+  const shown = located.filter(
+    ({ photo }) => (photo.accuracyM ?? 0) <= MAX_OVERVIEW_ACCURACY_M,
+  );
   const unlocatedCount = entries.length - located.length;
-  const isSplit = located.length > MAX_OVERVIEW_POINT_COUNT;
+  const coarseCount = located.length - shown.length;
+  const isSplit = shown.length > MAX_OVERVIEW_POINT_COUNT;
+  const caption = [
+    unlocatedCount > 0 &&
+      t('{{count}} photos have no position and are not shown here.', {
+        count: unlocatedCount,
+      }),
+    coarseCount > 0 &&
+      t(
+        '{{count}} photos have only an approximate position and are not shown here.',
+        { count: coarseCount },
+      ),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const captionLines =
-    unlocatedCount === 0
+    caption === ''
       ? []
-      : await typesetter.layOutText(
-          t('{{count}} photos have no position and are not shown here.', {
-            count: unlocatedCount,
-          }),
-          TEXT_STYLES.label,
-          body.width,
-        );
+      : await typesetter.layOutText(caption, TEXT_STYLES.label, body.width);
 
-  while (located.length > 0) {
-    const pageEntries = located.splice(0, MAX_OVERVIEW_POINT_COUNT);
+  while (shown.length > 0) {
+    const pageEntries = shown.splice(0, MAX_OVERVIEW_POINT_COUNT);
     const heading = [
       t('Overview'),
       name && isolateText(name),
@@ -76,11 +90,14 @@ async function paginateEntries(
   const bottom = body.y + body.height;
   const slotHeight = getSlotHeight(context);
   const items: PageItem[] = [];
+  // The bottom of the page's content, and of the last entry's slot, which a landscape photo does not fill.
   let y = body.y;
+  let slotBottom = body.y;
 
   async function finishPage() {
     await onPage(items.splice(0));
     y = body.y;
+    slotBottom = body.y;
   }
 
   async function continueOnNextPage({ heading }: Entry) {
@@ -107,19 +124,23 @@ async function paginateEntries(
 
     if (items.length > 0 && y + ENTRY_GAP + height > bottom) await finishPage();
     if (items.length > 0) {
-      items.push({ kind: 'rule', y: y + ENTRY_GAP / 2 });
-      y += ENTRY_GAP;
+      // Rounding down keeps a floating-point error from pushing the last line over the page's end.
+      const maxY = Math.floor(bottom - height);
+      y = Math.min(Math.max(y, slotBottom) + ENTRY_GAP, maxY);
+      items.push({ kind: 'rule', y: y - ENTRY_GAP / 2 });
     }
     const top = y;
     items.push(...layout.items.map(item => ({ ...item, y: top + item.y })));
 
-    y += layout.height + BLOCK_GAP;
+    slotBottom = top + slotHeight;
+
+    y += layout.height;
+    if (layout.longNoteLines.length > 0) y += BLOCK_GAP;
     for (const line of layout.longNoteLines) {
       if (y + line.height > bottom) await continueOnNextPage(entry);
       items.push(...stackLines([line], { x: body.x, y, right }));
       y += line.height;
     }
-    if (top + height <= bottom) y = top + height;
   }
   await finishPage();
 }

@@ -6,7 +6,7 @@ const WORD = /[^ ]{1,60} *| +/gu;
 /** A character with its combining marks. */
 const CHARACTER = /\P{M}\p{M}*|\p{M}+/gu;
 
-/** Breaks one paragraph after spaces, and within a word that is wider than a line. No character is dropped. */
+/** Breaks one paragraph after spaces, and within a word that is wider than a line. No character is dropped, and a line's width leaves out its last space. */
 export function* wrapText(
   text: string,
   maxWidth: number,
@@ -14,6 +14,7 @@ export function* wrapText(
 ): Task<{ text: string; width: number }[]> {
   let line = { text: '', width: 0 };
   const lines = [line];
+  let advance = 0;
 
   for (const word of text.match(WORD) ?? []) {
     const parts =
@@ -21,12 +22,14 @@ export function* wrapText(
 
     for (const part of parts) {
       const width = measureWidth(part);
-      if (line.text !== '' && line.width + width > maxWidth) {
+      if (line.text !== '' && advance + width > maxWidth) {
         line = { text: '', width: 0 };
         lines.push(line);
+        advance = 0;
       }
       line.text += part;
-      line.width += width;
+      advance += width;
+      line.width = part.endsWith(' ') ? advance - measureWidth(' ') : advance;
     }
     yield;
   }

@@ -10,7 +10,7 @@ import { drawOverview } from './drawOverview';
 import { createPageFrame } from './pageFrame';
 import { paginateReport } from './paginate';
 import { createPdfFile } from './pdfFile';
-import { encodeReportImage } from './photoImage';
+import { encodeReportImage, getImageLimitBytes } from './photoImage';
 import { COLORS, TEXT_STYLES, type Box } from './style';
 import { createTypesetter } from './typesetter';
 import type { PageItem, ReportOptions } from './types';
@@ -38,7 +38,7 @@ export async function writeReport(
   });
   const { document } = pdfFile;
   const typesetter = createTypesetter(pdfFile, services.imaging);
-  const { body, drawFrame } = await createPageFrame(
+  const { body, headerItems, drawFrame } = await createPageFrame(
     document,
     typesetter,
     photos,
@@ -48,9 +48,12 @@ export async function writeReport(
   const sections = buildSections(photos, format.t);
   const unreadablePhotos: Photo[] = [];
 
-  async function drawPhoto(photo: Photo, box: Box) {
+  async function drawPhoto(photo: Photo, box: Box, limitBytes: number) {
     try {
-      pdfFile.drawJpeg(await encodeReportImage(services, photo), box);
+      pdfFile.drawJpeg(
+        await encodeReportImage(services, photo, limitBytes),
+        box,
+      );
     } catch (error) {
       logError('encodeReportImage', error);
       unreadablePhotos.push(photo);
@@ -79,15 +82,22 @@ export async function writeReport(
     }
   }
 
-  // A written page cannot be changed, and its footer has the total, so a first pass only counts the pages.
+  // A written page cannot be changed, and its footer has the total, so a first pass only measures.
   let pageCount = 0;
   let photoCount = 0;
+  let rasterizedTextBytes = 0;
   await paginateReport(context, sections, items => {
     pageCount++;
-    photoCount += items.filter(item => item.kind === 'photo').length;
+    for (const item of [...headerItems, ...items]) {
+      if (item.kind === 'photo') photoCount++;
+      if (item.kind === 'text') {
+        rasterizedTextBytes += item.line.jpegBytes?.length ?? 0;
+      }
+    }
     onProgress((COUNTING_FRACTION * photoCount) / photos.length);
   });
 
+  const limitBytes = getImageLimitBytes(photos.length, rasterizedTextBytes);
   let pageNumber = 0;
   await paginateReport(context, sections, async items => {
     await yieldToEventLoop();
@@ -97,7 +107,7 @@ export async function writeReport(
     drawFrame(++pageNumber, pageCount);
     await runTask(drawItems(items));
     for (const item of items) {
-      if (item.kind === 'photo') await drawPhoto(item.photo, item);
+      if (item.kind === 'photo') await drawPhoto(item.photo, item, limitBytes);
     }
     await pdfFile.flushOutput();
     onProgress(

@@ -1,6 +1,7 @@
 import {
   encodeReportImage,
   estimateReportSizeBytes,
+  getImageLimitBytes,
 } from '~/lib/report/photoImage';
 import { createSimulatedFiles } from '~dev/services/files';
 import { createSimulator } from '~dev/simulator/state';
@@ -20,6 +21,7 @@ async function encodePhoto(bytesPerQuality: number) {
   const { length } = await encodeReportImage(
     { files, imageResizer: { resizeImage } },
     buildPhoto('a'),
+    225_000,
   );
   return { quality: length / bytesPerQuality, resizeImage, dispose };
 }
@@ -42,6 +44,30 @@ it.each([
 
 it('releases the bitmap', async () => {
   expect((await encodePhoto(1000)).dispose).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [80, 0, 225_000],
+  [80, 4_000_000, 175_000],
+  [80, 30_000_000, 100_000],
+  [10, 4_000_000, 225_000],
+  [800, 40_000_000, 175_000],
+])(
+  'limits each of %d photos beside %d bytes of rasterized text to %d bytes',
+  (photoCount, textBytes, expected) => {
+    expect(getImageLimitBytes(photoCount, textBytes)).toBe(expected);
+  },
+);
+
+it.each([
+  ['صدع '.repeat(25), 25_000],
+  ['🧱 '.repeat(20), 15_000],
+  ['Größe “3 m” – Трещина ρωγμή €', 0],
+])('adds the images of the note %j to the estimate', (note, expected) => {
+  const estimateSizeBytes = (text: string) =>
+    estimateReportSizeBytes([buildPhoto('a', { note: text })], 6e6);
+
+  expect(estimateSizeBytes(note) - estimateSizeBytes('')).toBe(expected);
 });
 
 it('estimates 80 detailed photos of 6 MB at 18 MB', () => {

@@ -16,6 +16,12 @@ it('keeps a combining mark with its letter', () => {
   expect(wrapAtTen('abcdefghiq\u0301z')).toEqual(['abcdefghi', 'q\u0301z']);
 });
 
+it('leaves the last space out of the width, so that right-aligned lines end together', () => {
+  const lines = runTaskSync(wrapText('one two three', 10, part => part.length));
+
+  expect(lines.map(line => line.width)).toEqual([7, 5]);
+});
+
 it('gives an empty paragraph one line', () => {
   expect(wrapAtTen('')).toEqual(['']);
 });

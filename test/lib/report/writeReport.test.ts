@@ -1,6 +1,7 @@
 import { DiskFullError } from '~/lib/storage/diskFull';
 import type { Photo } from '~/lib/photos/types';
 import type { ReportOptions } from '~/lib/report/types';
+import type { FilePath } from '~/services/files';
 import { createUnitFormatter } from '~/util/units';
 import { REPORT_REQUEST, setUpExport } from '~test/support/export';
 import { createJpeg } from '~test/support/jpeg';
@@ -72,6 +73,16 @@ describe('pages', () => {
     expect(page?.size).toEqual([612, 792]);
   });
 
+  it('gives a long note the room that a landscape photo above it leaves', async () => {
+    const landscape = { ...NO_POSITION, width: 40, height: 30 };
+    const pages = await readReport([
+      landscape,
+      { ...landscape, note: 'x\n'.repeat(13) },
+    ]);
+
+    expect(pages.map(page => page.imageCount)).toEqual([2]);
+  });
+
   it('keeps two photos a page on Letter under a title of two lines', async () => {
     const pages = await readReport([NO_POSITION, NO_POSITION], {
       paperSize: 'Letter',
@@ -79,6 +90,32 @@ describe('pages', () => {
     });
 
     expect(pages.map(page => page.imageCount)).toEqual([2]);
+  });
+});
+
+describe('size', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('stays under 20 MB with 80 detailed photos whose notes are drawn as images', async () => {
+    const { runExport, files, imageResizer, imaging } = await setUpReport(
+      Array(80).fill({ ...SNAPSHOT_WITHOUT_FIELDS, note: '亀裂' }),
+    );
+    const jpegBytes = await createJpeg(IMAGE_SIZE);
+    const padJpeg = (sizeBytes: number) =>
+      Buffer.concat([jpegBytes], sizeBytes);
+    jest
+      .spyOn(imaging, 'runOperation')
+      .mockResolvedValue([
+        { width: 200, height: 15, jpegBytes: padJpeg(50_000) },
+      ]);
+    jest.spyOn(imageResizer, 'resizeImage').mockResolvedValue({
+      encodeJpeg: async quality => padJpeg(quality * 2800),
+      dispose: () => undefined,
+    });
+
+    const { path } = await runExport(REPORT_REQUEST);
+
+    expect((await files.getInfo(path))?.sizeBytes).toBeLessThan(20e6);
   });
 });
 
@@ -90,6 +127,21 @@ describe('overview', () => {
   it('counts the photos that it cannot show', async () => {
     expect(await readText([{}, NO_POSITION, NO_POSITION])).toContain(
       '2 photos have no position and are not shown here.',
+    );
+  });
+
+  it('keeps the scale of the site beside a coarse position, which it counts', async () => {
+    const [page] = await readReport([
+      {},
+      { lat: 54.570389 },
+      { lat: 54.59, accuracyM: 2000 },
+    ]);
+
+    expect(page?.lines.map(line => line.text)).toEqual(
+      expect.arrayContaining([
+        '50 m',
+        expect.stringMatching(/^1 photos? ha.* only an approximate position/),
+      ]),
     );
   });
 
@@ -173,6 +225,17 @@ describe('entry', () => {
       'Page 1 of 1',
       'Photo 1',
     ]);
+  });
+
+  it('has none of the stored file’s EXIF tags', async () => {
+    const { runExport, files } = await setUpReport([{}]);
+    const readLatin1 = async (path: FilePath) =>
+      Buffer.from(await files.readBytes(path)).toString('latin1');
+
+    const { path } = await runExport(REPORT_REQUEST);
+
+    expect(await readLatin1('photos/1.jpg')).toContain('Exif');
+    expect(await readLatin1(path)).not.toContain('Exif');
   });
 
   it('names the stamp of a photo that was moved', async () => {
