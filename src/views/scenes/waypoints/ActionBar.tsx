@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MenuAction } from '~/hooks/useActionMenu';
 import { useTheme } from '~/hooks/useTheme';
@@ -9,6 +9,8 @@ import { ButtonRow } from '~/views/components/ButtonRow';
 
 /** Larger labels would stack the buttons, which then take a quarter of a small screen. */
 const MAX_FONT_SCALE = 1.25;
+/** In a narrower window, an icon makes a translated label wrap. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface Props {
   secondary: MenuAction;
@@ -17,6 +19,8 @@ interface Props {
 
 export const ActionBar = ({ secondary, primary }: Props) => {
   const { hasLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const hasIcons = !hasLargeText && width >= MIN_WIDTH_FOR_ICONS;
 
   const renderButton = (
     action: MenuAction,
@@ -25,7 +29,7 @@ export const ActionBar = ({ secondary, primary }: Props) => {
     <Button
       {...action}
       variant={variant}
-      icon={hasLargeText ? undefined : action.icon}
+      icon={hasIcons ? action.icon : undefined}
       maxFontScale={MAX_FONT_SCALE}
     />
   );
