@@ -58,6 +58,7 @@ export const DayHeader = ({
         weight="semibold"
         color="textMuted"
         role="heading"
+        maxFontScale={1.4}
         style={styles.title}
       >
         {photoCount === undefined

@@ -41,6 +41,7 @@ export const PhotoMoveScene = ({
         message={t(
           'Each photo gets the project’s next number in Gallery and in exports. Its stamp still shows what it was taken with.',
         )}
+        maxFontScale={1.4}
         style={styles.banner}
       />
       <TextField
