@@ -48,7 +48,12 @@ const ExportState = ({ plan, kind, photoExport, onStart }: Props) => {
           label={isReport ? t('Making the report…') : t('Making the ZIP file…')}
           fraction={progress}
         />
-        <Button variant="secondary" label={t('Cancel')} onPress={resetExport} />
+        <Button
+          variant="secondary"
+          label={t('Cancel')}
+          maxFontScale={MAX_FONT_SCALE}
+          onPress={resetExport}
+        />
       </>
     );
   }
@@ -70,7 +75,11 @@ const ExportState = ({ plan, kind, photoExport, onStart }: Props) => {
           }
           {...bannerProps}
         />
-        <Button label={t('Try again')} onPress={onStart} />
+        <Button
+          label={t('Try again')}
+          maxFontScale={MAX_FONT_SCALE}
+          onPress={onStart}
+        />
       </>
     );
   }
@@ -80,6 +89,7 @@ const ExportState = ({ plan, kind, photoExport, onStart }: Props) => {
       <Button
         icon="share-outline"
         label={t('Export and share')}
+        maxFontScale={MAX_FONT_SCALE}
         onPress={onStart}
       />
     );

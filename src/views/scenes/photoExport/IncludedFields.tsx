@@ -74,9 +74,11 @@ const useStyles = createThemedStyles(colors => ({
   text: { flex: 1 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   field: {
-    paddingHorizontal: 8,
-    paddingVertical: 4,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
     borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
     backgroundColor: colors.background,
   },
 }));
