@@ -34,6 +34,21 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+// Looking a global up through Jest's sandbox is slow, and React's development build does it for every element.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Function',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'String',
+  'Symbol',
+];
+
 const SCENE_TESTS = [
   '<rootDir>/test/{hooks,views}/**/*.test.{ts,tsx}',
   '<rootDir>/test/*.test.{ts,tsx}',
@@ -56,6 +71,7 @@ const createPlatformProject = (platform, testMatch) => ({
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
+  sandboxInjectedGlobals,
   transformIgnorePatterns,
 });
 
@@ -67,6 +83,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/{lib,runtime,store,util,dev}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupUnit.ts'],
+      sandboxInjectedGlobals,
       transformIgnorePatterns,
     },
     createPlatformProject('ios', [...SCENE_TESTS, ...PLATFORM_TESTS]),

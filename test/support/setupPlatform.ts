@@ -8,6 +8,9 @@ setUpTests();
 // React's development build captures a stack for every element, and Jest raises the depth to 100 frames.
 Error.stackTraceLimit = 6;
 
+// The preset makes this a mock, which would record each of the React scheduler's calls.
+performance.now = Date.now;
+
 // Reanimated waits for a frame that it has requested, so the next test's timers must not drop that request.
 afterEach(async () => {
   await cleanupAsync();

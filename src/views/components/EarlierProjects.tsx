@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { foldText } from '~/lib/text/foldText';
+import { SCREEN_MARGIN } from '~/util/theme';
 
 import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
@@ -52,5 +53,5 @@ export const EarlierProjects = ({
 
 const styles = StyleSheet.create({
   // Cancels the form's padding, because the section has its own margins.
-  fullWidth: { marginHorizontal: -16, marginTop: -12 },
+  fullWidth: { marginHorizontal: -SCREEN_MARGIN, marginTop: -12 },
 });
