@@ -46,7 +46,6 @@ const sandboxInjectedGlobals = [
   'Object',
   'Reflect',
   'String',
-  'Symbol',
 ];
 
 const SCENE_TESTS = [
