@@ -37,9 +37,7 @@ export const useWaypointsHeader = (
   useLayoutEffect(() => {
     const { ids } = selection;
     navigation.setOptions({
-      title: ids
-        ? t('{{count}} selected', { count: ids.size })
-        : t('Places'),
+      title: ids ? t('{{count}} selected', { count: ids.size }) : t('Places'),
       headerLeft: ids ? renderStopButton : undefined,
       headerRight: ids ? undefined : renderMenuButton,
     });
