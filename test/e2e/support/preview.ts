@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_WINDOW_MS } from '~/views/components/doubleTapGuard';
 import type { EventType } from '~dev/simulator/eventLog';
 import type { SimulatorState } from '~dev/simulator/state';
 import {
@@ -11,8 +12,8 @@ import {
 
 export { expect };
 
-/** Playwright taps faster than a person, and the app takes a quicker tap on the same spot for a double tap. */
-const TAP_INTERVAL_MS = 500;
+/** Playwright taps faster than a person, and the app would take the next tap on the same spot for a double tap. */
+const TAP_INTERVAL_MS = DOUBLE_TAP_WINDOW_MS;
 
 /** Fails a test in which the page throws, or tries to reach anything but the preview's own server. */
 export const test = baseTest.extend({

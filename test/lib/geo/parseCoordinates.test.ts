@@ -358,6 +358,8 @@ describe('refusal', () => {
     ['both decimal separators', '51.5 0,12'],
     ['three short numbers', '51.5, 0.12, 35'],
     ['a dash that may be a separator', '51.5 - 0.12'],
+    ['both hemispheres after the pair', '33.92487, 70.42406 SW'],
+    ['a point whose axis order is unknown', 'Point(9.84321, 46.81234)'],
     ['a sign and a hemisphere', '51.5N -0.12W'],
     ['one hemisphere letter before', 'at S 33.92487, 18.42406'],
     ['one hemisphere letter after', 'at 39.73915, 104.98470 W'],

@@ -10,7 +10,8 @@ import type { Finding, ParseOptions } from './result';
 
 /** Prices, times and distances have fewer. */
 const MIN_FRACTION_DIGIT_COUNT = 3;
-const HEMISPHERE = /^[NSEWO]$/;
+/** One hemisphere letter, or both in one token. */
+const HEMISPHERE = /^(?:[NSEWO]|[NS][EW])$/;
 const QUANTITY_UNIT = /^(?:[€$£%]|EUROS?|EUR|USD|GBP|CHF|KM|KG)$/;
 const TIME = String.raw`(?:[01]?\d|2[0-3]):\d\d(?::\d\d)?`;
 const TIMES = new RegExp(`^${TIME}(?:[ ,;/]+${TIME})?$`);

@@ -7,6 +7,9 @@ const LONGITUDE_FIRST_POINTS = [
   String.raw`<coordinates>\s?${NUMBER}, ?${NUMBER}(?:, ?[-\d.]{1,20})?\s?<`,
 ].map(source => new RegExp(source, 'gi'));
 
+/** Programs differ on the axis order of `Point(a, b)`, so it is read only with labels or hemisphere letters. */
+const OTHER_POINT = /\bPOINT\(/gi;
+
 /** As in a video's metadata: +46.8123+009.8432+1562/. */
 const ISO_6709_POINT =
   /(?<![\w.])([+-]\d\d\.\d{1,20})([+-]\d{3}\.\d{1,20})(?:[+-][\d.]{1,20})?\/?/g;
@@ -41,6 +44,7 @@ export function normalizeText(text: string): string {
     (result, pattern) => result.replace(pattern, ' LON $1 LAT $2 '),
     normalizeCharacters(text),
   )
+    .replace(OTHER_POINT, ' LONLAT ')
     .replace(ISO_6709_POINT, ' LAT $1 LON $2 ')
     .replace(PREFIXED_COMPACT_PAIR, '$2$1 $4$3')
     .replace(/[()[\]{}<> ]+/g, ' ')
